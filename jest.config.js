@@ -1,0 +1,58 @@
+const { transform: expoTransform } = require('jest-expo/jest-preset');
+
+const roots = ['src', 'webviews', 'dev', 'scripts', 'test'].map((name) => `<rootDir>/${name}`);
+
+/** Dependencies that ship only ES modules or untranspiled React Native code. */
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@gorhom',
+  '@noble',
+  '@shopify',
+  'lucide-react-native',
+  'standard-navigation',
+  'uuid',
+  'htmlparser2',
+  'dom(elementtype|handler|utils|-serializer)',
+  'entities',
+];
+
+function createExpoProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots,
+    testMatch,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['<rootDir>/test/jest/setupScreens.js'],
+    transform: {
+      '\\.mjs$': expoTransform['\\.[jt]sx?$'],
+      '\\.html$': require.resolve('jest-expo/src/preset/assetFileTransformer.js'),
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+const deviceTests = '<rootDir>/src/device/**/*.test.ts?(x)';
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      // jest-expo's UTF-8-only TextDecoder breaks PDFium, so logic runs under plain Node.
+      displayName: 'node',
+      roots,
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/device/'],
+      setupFiles: ['<rootDir>/test/jest/setupNode.js'],
+      transform: { '\\.(tsx?|m?js)$': '<rootDir>/test/jest/esbuildTransformer.js' },
+      transformIgnorePatterns: [],
+    },
+    createExpoProject('ios', ['**/*.test.tsx', deviceTests]),
+    createExpoProject('android', [deviceTests]),
+  ],
+};

@@ -1,0 +1,15 @@
+import type { ComponentType } from 'react';
+
+export const AD_CONSENTS = ['unknown', 'granted', 'denied'] as const;
+
+export type AdConsent = (typeof AD_CONSENTS)[number];
+
+/** The only service that may use the network. `onLoaded` and `onFailed` return an unsubscriber. */
+export interface AdProvider {
+  /** Requests one banner. It may never answer. */
+  load(consent: AdConsent): void;
+  onLoaded(listener: (Banner: ComponentType) => void): () => void;
+  onFailed(listener: () => void): () => void;
+  /** Discards the banner and any pending request. */
+  hide(): void;
+}

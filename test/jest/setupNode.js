@@ -1,0 +1,3 @@
+const { configureGlobal } = require('fast-check');
+
+configureGlobal({ seed: 20270110 });
