@@ -1,5 +1,7 @@
 export type ImageFormat = 'jpeg' | 'png';
 
+export const DEFAULT_JPEG_QUALITY = 0.9;
+
 export interface ImageFile {
   uri: string;
   widthPx: number;
@@ -8,7 +10,7 @@ export interface ImageFile {
 
 export interface TranscodeOptions {
   format: ImageFormat;
-  /** JPEG quality from 0 to 1. */
+  /** JPEG quality from 0 to 1. Defaults to `DEFAULT_JPEG_QUALITY`. */
   quality?: number;
   /** Output width; the height keeps the proportions. Defaults to the upright source's width. */
   widthPx?: number;
