@@ -1,0 +1,100 @@
+import { getDistance, mapQuad, type Point, type Quad } from '../../../src/core/geometry';
+import type { Imaging, Mat } from '../imaging/imaging';
+import { applyMorphology, shrinkToFit } from '../imaging/operations';
+import { type ColorField, createColorField, isPaperColor } from './colorField';
+import { findEdges } from './findEdges';
+import { findOutlines, type Outline } from './findOutlines';
+import { findPrint, type Print } from './findPrint';
+import { getCrossing, getLinePoint, getOffset, type Line } from './lines';
+
+/** A larger image does not improve detection. */
+export const DETECTION_SIDE_PX = 960;
+const FIELD_SIDE_PX = DETECTION_SIDE_PX / 2;
+const INK_KERNEL_PX = 5;
+
+const MAX_CANDIDATE_COUNT = 20;
+/** The score per pixel of the perimeter: 1 if every side is a visible edge throughout. */
+const MIN_CONFIDENCE = 0.35;
+const MIN_AREA_SHARE = 0.06;
+const MIN_PAPER_SHARE = 0.5;
+const SAMPLE_STEP_PX = 6;
+/** Marks this near a side are the texture of the edge itself. */
+const EDGE_MARGIN_PX = 3;
+const MAX_STRAY_MARK_COUNT = 4;
+const MAX_STRAY_MARK_SHARE = 0.03;
+
+function createBackgroundField(imaging: Imaging, image: Mat): ColorField {
+  const { cv } = imaging;
+  const sample = shrinkToFit(imaging, image, FIELD_SIDE_PX);
+  const background = applyMorphology(imaging, sample, cv.MORPH_CLOSE, INK_KERNEL_PX);
+  if (background.channels() === 1) cv.cvtColor(background, background, cv.COLOR_GRAY2RGB);
+  cv.GaussianBlur(background, background, new cv.Size(5, 5), 1);
+  return createColorField(background);
+}
+
+function getCorners({ edges: [top, right, bottom, left] }: Outline): Quad {
+  const intersect = (line: Line, other: Line) => getLinePoint(line, getCrossing(line, other));
+  return [
+    intersect(left, top),
+    intersect(top, right),
+    intersect(right, bottom),
+    intersect(bottom, left),
+  ];
+}
+
+function isInside({ edges }: Outline, point: Point, marginPx = 0): boolean {
+  return edges.every((edge) => getOffset(edge, point) <= marginPx);
+}
+
+function isConfident(outline: Outline): boolean {
+  const corners = getCorners(outline);
+  const perimeter = corners.reduce(
+    (sum, corner, index) => sum + getDistance(corner, corners[(index + 1) % 4]!),
+    0,
+  );
+  return outline.score >= MIN_CONFIDENCE * perimeter;
+}
+
+/** Writing outside the outline makes it a box on a page, or one page of several. */
+function keepsAllPrint(outline: Outline, { marks }: Print): boolean {
+  const strayCount = marks.filter((mark) => !isInside(outline, mark, EDGE_MARGIN_PX)).length;
+  return strayCount <= Math.max(MAX_STRAY_MARK_COUNT, MAX_STRAY_MARK_SHARE * marks.length);
+}
+
+function enclosesPaper(outline: Outline, field: ColorField, { paperColor }: Print): boolean {
+  const samples: Point[] = [];
+  for (let y = 0; y < field.height; y += SAMPLE_STEP_PX) {
+    for (let x = 0; x < field.width; x += SAMPLE_STEP_PX) samples.push({ x, y });
+  }
+  const inside = samples.filter((point) => isInside(outline, point));
+  const paper = inside.filter((point) => isPaperColor(field.getColor(point), paperColor));
+  return (
+    inside.length >= MIN_AREA_SHARE * samples.length &&
+    paper.length >= MIN_PAPER_SHARE * inside.length
+  );
+}
+
+/**
+ * Finds the sheet of paper in a photo, which may be gray, RGB or RGBA; color gives the best
+ * result. Returns its corners in pixels, which can lie outside the image, or null unless one
+ * outline holds all of the writing.
+ */
+export function detectPage(imaging: Imaging, photo: Mat): Quad | null {
+  const image = shrinkToFit(imaging, photo, DETECTION_SIDE_PX);
+  const field = createBackgroundField(imaging, image);
+  const print = findPrint(imaging, image, field);
+  if (!print) return null;
+  const page = findOutlines(findEdges(field, print))
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .find(
+      (outline) =>
+        isConfident(outline) &&
+        keepsAllPrint(outline, print) &&
+        enclosesPaper(outline, field, print),
+    );
+  if (!page) return null;
+  return mapQuad(getCorners(page), ({ x, y }) => ({
+    x: (x * photo.cols) / field.width,
+    y: (y * photo.rows) / field.height,
+  }));
+}

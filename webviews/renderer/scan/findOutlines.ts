@@ -1,0 +1,69 @@
+import type { Edge } from './findEdges';
+import { getCrossing, getTurn } from './lines';
+
+/** Four edges in clockwise order that enclose a convex quadrilateral. */
+export interface Outline {
+  edges: readonly [Edge, Edge, Edge, Edge];
+  score: number;
+}
+
+/** Perspective keeps the corners of a photographed page between about 50 and 130 degrees. */
+const MIN_CORNER_SINE = 0.76;
+const MIN_SIDE_PX = 30;
+const MIN_SIDE_SUPPORT = 0.35;
+const MIN_VISIBLE_SHARE = 0.3;
+const GAP_PENALTY = 1;
+/** The side of a page stops at its corners, whereas a stripe of the desk runs on. */
+const OVERRUN_RANGE_PX = [4, 24] as const;
+const OVERRUN_PENALTY = 1;
+
+/** Null if too little of `edge` between its neighbors is a visible edge of paper. */
+function scoreSide(previous: Edge, edge: Edge, next: Edge): number | null {
+  const start = getCrossing(edge, previous);
+  const end = getCrossing(edge, next);
+  if (end - start < MIN_SIDE_PX) return null;
+  if (edge.isFrameBorder) return 0;
+  const { visibleLength, supportedLength } = edge.measure(start, end);
+  if (visibleLength < MIN_VISIBLE_SHARE * (end - start)) return null;
+  if (supportedLength < MIN_SIDE_SUPPORT * visibleLength) return null;
+  const [near, far] = OVERRUN_RANGE_PX;
+  const overrunLength =
+    edge.measure(start - far, start - near).supportedLength +
+    edge.measure(end + near, end + far).supportedLength;
+  const gapLength = visibleLength - supportedLength;
+  return supportedLength - GAP_PENALTY * gapLength - OVERRUN_PENALTY * overrunLength;
+}
+
+/** Returns every outline that `edges` can form with at most one frame border, best first. */
+export function findOutlines(edges: readonly Edge[]): Outline[] {
+  const successors = new Map(
+    edges.map((edge) => [edge, edges.filter((next) => getTurn(edge, next) >= MIN_CORNER_SINE)]),
+  );
+  const getSuccessors = (edge: Edge) => successors.get(edge) ?? [];
+  const outlines: Outline[] = [];
+
+  function addOutline([top, right, bottom, left]: Outline['edges']) {
+    const sides = [top, right, bottom, left] as const;
+    if (getTurn(left, top) < MIN_CORNER_SINE) return;
+    // Each cycle is reached from all four of its edges; keep the one that starts at the top.
+    if (sides.some((side) => side.normal.y < top.normal.y)) return;
+    if (sides.filter((side) => side.isFrameBorder).length > 1) return;
+    let score = 0;
+    for (const [index, side] of sides.entries()) {
+      const sideScore = scoreSide(sides[(index + 3) % 4]!, side, sides[(index + 1) % 4]!);
+      if (sideScore === null) return;
+      score += sideScore;
+    }
+    outlines.push({ edges: sides, score });
+  }
+
+  for (const top of edges.filter(({ normal }) => normal.y < 0)) {
+    for (const right of getSuccessors(top)) {
+      for (const bottom of getSuccessors(right)) {
+        if (scoreSide(top, right, bottom) === null) continue;
+        for (const left of getSuccessors(bottom)) addOutline([top, right, bottom, left]);
+      }
+    }
+  }
+  return outlines.sort((first, second) => second.score - first.score);
+}
