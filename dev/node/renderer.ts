@@ -1,0 +1,68 @@
+import { readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import sharp from 'sharp';
+
+import { AppError } from '../../src/core/errors';
+import { createRendererClient } from '../../src/renderer/rendererClient';
+import type { FileSystem } from '../../src/services/fileSystem';
+import type { Renderer } from '../../src/services/renderer';
+import { createDispatcher } from '../../webviews/renderer/dispatcher';
+import { DEFAULT_JPEG_QUALITY, type WorkerContext } from '../../webviews/renderer/handlerTypes';
+import { loadPdfium, type Pdfium } from '../../webviews/renderer/pdfium/library';
+
+type FileReader = Pick<FileSystem, 'readBytes'>;
+
+const diskReader: FileReader = {
+  readBytes: (uri) =>
+    readFile(uri.startsWith('file:') ? fileURLToPath(uri) : uri).catch((cause: unknown) => {
+      throw new AppError('fileMissing', `cannot read uri ${uri}`, { cause });
+    }),
+};
+
+export function createNodeWorkerContext(fileReader: FileReader = diskReader): WorkerContext {
+  return {
+    readFile: async (uri) => new Uint8Array(await fileReader.readBytes(uri)),
+    async decodeImage(bytes, maxSidePx) {
+      try {
+        const { data, info } = await sharp(bytes)
+          .autoOrient()
+          .resize(maxSidePx, maxSidePx, { fit: 'inside', withoutEnlargement: true })
+          .toColourspace('srgb')
+          .ensureAlpha()
+          .raw()
+          .toBuffer({ resolveWithObject: true });
+        return { data: new Uint8ClampedArray(data), width: info.width, height: info.height };
+      } catch (cause) {
+        throw new AppError('unreadableImage', 'sharp cannot decode bytes', { cause });
+      }
+    },
+    async encodeImage({ data, width, height }, format, quality = DEFAULT_JPEG_QUALITY) {
+      const image = sharp(data, { raw: { width, height, channels: 4 } });
+      const encoder =
+        format === 'png'
+          ? image.png({ compressionLevel: 1 })
+          : image.jpeg({ quality: Math.round(quality * 100) });
+      const base64 = (await encoder.toBuffer()).toString('base64');
+      return { base64, format, widthPx: width, heightPx: height };
+    },
+  };
+}
+
+let pdfiumPromise: Promise<Pdfium> | undefined;
+
+/** Copies a value as the WebView bridge does. */
+function copyAsJson<Value>(value: Value): Value {
+  return JSON.parse(JSON.stringify(value)) as Value;
+}
+
+/** Runs the worker's handlers in this process. By default, a URI is a path or a `file:` URL. */
+export function createNodeRenderer(fileReader?: FileReader): Renderer {
+  pdfiumPromise ??= readFile(require.resolve('@embedpdf/pdfium/pdfium.wasm')).then((wasm) =>
+    loadPdfium(new Uint8Array(wasm).buffer),
+  );
+  const dispatcher = createDispatcher(pdfiumPromise, createNodeWorkerContext(fileReader));
+  return createRendererClient({
+    execute: async (request) => copyAsJson(await dispatcher.execute(copyAsJson(request))),
+    closeDocument: dispatcher.closeDocument,
+  });
+}

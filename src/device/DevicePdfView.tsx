@@ -1,0 +1,74 @@
+import { useEffect, useRef, useState } from 'react';
+import { Linking, Platform } from 'react-native';
+import Pdf from 'react-native-pdf';
+
+import { LoadingState } from '../components/EmptyState';
+import { MAX_ZOOM, PAGE_MARGIN } from '../components/page-list/pageLayout';
+import { showToast } from '../components/Toast';
+import { AppError } from '../core/errors';
+import type { PdfViewProps } from '../services/pdfView';
+import { createThemedStyles } from '../theme';
+
+const FIT_WIDTH = 0;
+const OPENABLE_LINK = /^(https?|mailto|tel):/i;
+
+/** The library's JavaScript decodes the URI, and its iOS code decodes the resulting path again. */
+function getSourceUri(uri: string): string {
+  return Platform.OS === 'ios' ? uri.replaceAll('%25', '%2525') : uri;
+}
+
+function convertError({ message }: Error): AppError {
+  const isPasswordError = message.startsWith('Password required');
+  return new AppError(isPasswordError ? 'unsupportedEncryption' : 'damagedPdf', message);
+}
+
+function openLink(url: string): void {
+  if (!OPENABLE_LINK.test(url)) return;
+  Linking.openURL(url).catch(() => showToast('No app can open this link', 'error'));
+}
+
+export function DevicePdfView({
+  uri,
+  password,
+  pageIndex,
+  onPageChange,
+  onTap,
+  onError,
+}: PdfViewProps) {
+  const styles = useStyles();
+  const shownPageIndex = useRef(pageIndex);
+  const [start, setStart] = useState({ pageIndex, key: 0 });
+
+  // A jump mounts a new view. Android's view reloads on any change of props, and on returning
+  // from another screen it restores its old offset over a page that was set in the meantime.
+  useEffect(() => {
+    if (pageIndex !== shownPageIndex.current) setStart(({ key }) => ({ pageIndex, key: key + 1 }));
+    shownPageIndex.current = pageIndex;
+  }, [pageIndex]);
+
+  return (
+    <Pdf
+      key={start.key}
+      source={{ uri: getSourceUri(uri) }}
+      password={password?.normalize('NFKC')}
+      page={start.pageIndex + 1}
+      fitPolicy={FIT_WIDTH}
+      maxScale={MAX_ZOOM}
+      spacing={PAGE_MARGIN}
+      trustAllCerts={false}
+      style={styles.view}
+      renderActivityIndicator={() => <LoadingState label="Opening PDF" />}
+      onPageChanged={(pageNumber) => {
+        shownPageIndex.current = pageNumber - 1;
+        onPageChange(pageNumber - 1);
+      }}
+      onPageSingleTap={() => onTap()}
+      onPressLink={openLink}
+      onError={(error) => onError(convertError(error))}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  view: { flex: 1, backgroundColor: colors.viewerBackground },
+}));

@@ -1,0 +1,4 @@
+// PLACEHOLDER for viewer
+export function HighlightScreen() {
+  return null;
+}

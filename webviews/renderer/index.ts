@@ -1,0 +1,44 @@
+/** The renderer's page relays calls between the app and the worker, and reads files for it. */
+import { createBirpc } from 'birpc';
+
+import type { HostFunctions, WorkerFunctions } from '../../src/services/rendererProtocol';
+import { listenToHost, sendToHost } from '../bridge';
+import { readFile } from './fileReader';
+import type { PageFunctions } from './workerProtocol';
+
+// Only a classic worker from a blob starts under every origin that a WebView gives this page.
+const workerSource = document.getElementById('worker-source')?.textContent ?? '';
+const workerThread = new Worker(
+  URL.createObjectURL(new Blob([workerSource], { type: 'text/javascript' })),
+);
+
+const host = createBirpc<HostFunctions, WorkerFunctions>(
+  {
+    execute: (request) => worker.execute(request),
+    closeDocument: (documentId) => worker.closeDocument(documentId),
+  },
+  {
+    post: sendToHost,
+    on: listenToHost,
+    serialize: JSON.stringify,
+    deserialize: JSON.parse,
+    timeout: -1,
+  },
+);
+
+const worker: WorkerFunctions = createBirpc<WorkerFunctions, PageFunctions>(
+  { readFile: (uri) => readFile(uri, host) },
+  {
+    // Buffers among the message's fields are transferred instead of copied.
+    post: (message: object) =>
+      workerThread.postMessage(
+        message,
+        Object.values(message).filter((value) => value instanceof ArrayBuffer),
+      ),
+    on: (onMessage) => workerThread.addEventListener('message', (event) => onMessage(event.data)),
+    timeout: -1,
+  },
+);
+
+workerThread.addEventListener('error', () => void host.reportCrash.asEvent());
+void host.reportReady.asEvent();

@@ -1,0 +1,71 @@
+import { mapQuad } from '../../../src/core/geometry';
+import type { PageWord } from '../../../src/core/pageWords';
+import type { PdfiumPage } from './document';
+import { type Pdfium, readValue, withMemory } from './library';
+import { isWatermarkObject } from './watermark';
+import { groupWords, type PageCharacter } from './wordGrouping';
+
+/** Room for an FS_MATRIX, the largest output struct. */
+const OUTPUT_BYTE_COUNT = 24;
+const WHITESPACE = /\s/;
+const LINE_BREAK = /[\r\n]/;
+const CONTROL_CHARACTER = /[\p{Cc}\ufffe\uffff]/u;
+
+function readGeometry(pdfium: Pdfium, textPage: number, index: number, output: number) {
+  const readFloat = (fieldIndex: number) => readValue(pdfium, output, 'float', fieldIndex);
+  pdfium.FPDFText_GetLooseCharBox(textPage, index, output);
+  const [left, top, right, bottom] = [readFloat(0), readFloat(1), readFloat(2), readFloat(3)];
+  pdfium.FPDFText_GetMatrix(textPage, index, output);
+  const angle = Math.atan2(readFloat(1), readFloat(0));
+  pdfium.FPDFText_GetCharOrigin(textPage, index, output, output + 8);
+  return {
+    center: { x: (left + right) / 2, y: (top + bottom) / 2 },
+    boundingSize: { width: Math.abs(right - left), height: Math.abs(top - bottom) },
+    origin: { x: readValue(pdfium, output, 'double'), y: readValue(pdfium, output, 'double', 1) },
+    angle,
+  };
+}
+
+function readCharacters(pdfium: Pdfium, textPage: number, output: number): PageCharacter[] {
+  const characters: PageCharacter[] = [];
+  const characterCount = pdfium.FPDFText_CountChars(textPage);
+  let hasSpaceBefore = false;
+  for (let index = 0; index < characterCount; index++) {
+    // PDFium replaces a hyphen at the end of a line with a control character.
+    const text =
+      pdfium.FPDFText_IsHyphen(textPage, index) === 1
+        ? '-'
+        : String.fromCodePoint(Math.min(pdfium.FPDFText_GetUnicode(textPage, index), 0x10ffff));
+    if (isWatermarkObject(pdfium, pdfium.FPDFText_GetTextObject(textPage, index))) continue;
+    if (WHITESPACE.test(text)) {
+      // PDFium also generates line breaks inside rotated lines, so geometry decides those.
+      hasSpaceBefore ||= !LINE_BREAK.test(text);
+    } else if (!CONTROL_CHARACTER.test(text)) {
+      characters.push({ text, hasSpaceBefore, ...readGeometry(pdfium, textPage, index, output) });
+      hasSpaceBefore = false;
+    }
+  }
+  return characters;
+}
+
+/** Returns the words inside the page's CropBox, except watermarks, in displayed coordinates. */
+export function readPageWords({
+  pdfium,
+  handle,
+  size,
+  convertToDisplayed,
+}: PdfiumPage): PageWord[] {
+  const textPage = pdfium.FPDFText_LoadPage(handle);
+  try {
+    const characters = withMemory(pdfium, OUTPUT_BYTE_COUNT, (output) =>
+      readCharacters(pdfium, textPage, output),
+    );
+    return groupWords(characters)
+      .map((word) => ({ ...word, quad: mapQuad(word.quad, convertToDisplayed) }))
+      .filter(({ quad }) =>
+        quad.some(({ x, y }) => x >= 0 && x <= size.width && y >= 0 && y <= size.height),
+      );
+  } finally {
+    pdfium.FPDFText_ClosePage(textPage);
+  }
+}

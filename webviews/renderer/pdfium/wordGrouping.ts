@@ -1,0 +1,125 @@
+import { mapQuad, type Point, type Size } from '../../../src/core/geometry';
+import type { PageWord } from '../../../src/core/pageWords';
+
+/** One character in user space, where y grows upwards. */
+export interface PageCharacter {
+  text: string;
+  hasSpaceBefore: boolean;
+  /** Start of the character on its baseline. */
+  origin: Point;
+  /** Direction of the baseline, in radians. */
+  angle: number;
+  /** Centre and size of the axis-aligned box around the character's cell. */
+  center: Point;
+  boundingSize: Size;
+}
+
+/** A box in a frame whose x axis is the baseline. */
+interface Cell {
+  left: number;
+  right: number;
+  bottom: number;
+  top: number;
+}
+
+type Boundary = 'none' | 'character' | 'space' | 'line';
+
+// Distances are in line heights.
+const MIN_SPACE_GAP = 0.2;
+const MIN_COLUMN_GAP = 3;
+const MAX_BASELINE_SHIFT = 0.5;
+const MAX_ANGLE_CHANGE = Math.PI / 12;
+
+/** Scripts without spaces in which each character can be selected on its own. */
+const CJK_CHARACTER = /[\u2e80-\u312f\u3190-\u9fff\uf900-\ufaff\uff00-\uff9f\u{20000}-\u{3ffff}]/u;
+
+function rotatePoint({ x, y }: Point, angle: number): Point {
+  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
+}
+
+/** Recovers a character's own cell from the axis-aligned box around it. */
+function getCell({ origin, angle, center, boundingSize }: PageCharacter, frameAngle: number): Cell {
+  const [cosine, sine] = [Math.abs(Math.cos(angle)), Math.abs(Math.sin(angle))];
+  const determinant = cosine * cosine - sine * sine;
+  // Near 45 degrees the box is square for any cell, and the origin gives the width instead.
+  const width =
+    Math.abs(determinant) > 0.5
+      ? (boundingSize.width * cosine - boundingSize.height * sine) / determinant
+      : 2 * Math.abs(rotatePoint({ x: center.x - origin.x, y: center.y - origin.y }, -angle).x);
+  const height = (boundingSize.width + boundingSize.height) / (cosine + sine) - width;
+  const { x, y } = rotatePoint(center, -frameAngle);
+  return { left: x - width / 2, right: x + width / 2, bottom: y - height / 2, top: y + height / 2 };
+}
+
+function getBoundary(previous: PageCharacter, next: PageCharacter): Boundary {
+  if (Math.cos(next.angle - previous.angle) < Math.cos(MAX_ANGLE_CHANGE)) return 'line';
+  const first = getCell(previous, previous.angle);
+  const second = getCell(next, previous.angle);
+  const lineHeight = Math.max(first.top - first.bottom, second.top - second.bottom);
+  const shift = Math.abs(second.top + second.bottom - first.top - first.bottom) / 2;
+  const gap = Math.max(second.left - first.right, first.left - second.right);
+  if (shift > lineHeight * MAX_BASELINE_SHIFT) return 'line';
+  if (next.hasSpaceBefore) return gap > lineHeight * MIN_COLUMN_GAP ? 'line' : 'space';
+  if (CJK_CHARACTER.test(previous.text) || CJK_CHARACTER.test(next.text)) {
+    return gap > lineHeight * MIN_COLUMN_GAP ? 'line' : 'character';
+  }
+  return gap > lineHeight * MIN_SPACE_GAP ? 'space' : 'none';
+}
+
+function createWord(
+  characters: readonly PageCharacter[],
+  angle: number,
+): Pick<PageWord, 'text' | 'quad' | 'characterEdges'> {
+  const cells = characters.map((character) => ({
+    ...getCell(character, angle),
+    unitCount: character.text.length,
+  }));
+  const { left, right, bottom, top } = cells.reduce<Cell>(
+    (union, cell) => ({
+      left: Math.min(union.left, cell.left),
+      right: Math.max(union.right, cell.right),
+      bottom: Math.min(union.bottom, cell.bottom),
+      top: Math.max(union.top, cell.top),
+    }),
+    { left: Infinity, right: -Infinity, bottom: Infinity, top: -Infinity },
+  );
+  const isRightToLeft = (cells.at(-1)?.right ?? 0) < (cells[0]?.right ?? 0);
+  const getFraction = (x: number) => Math.round(((x - left) / (right - left || 1)) * 100) / 100;
+  const startEdges = cells.flatMap((cell) =>
+    Array<number>(cell.unitCount).fill(getFraction(isRightToLeft ? cell.right : cell.left)),
+  );
+  return {
+    text: characters.map(({ text }) => text).join(''),
+    quad: mapQuad(
+      [
+        { x: left, y: top },
+        { x: right, y: top },
+        { x: right, y: bottom },
+        { x: left, y: bottom },
+      ],
+      (corner) => rotatePoint(corner, angle),
+    ),
+    characterEdges: [...startEdges, isRightToLeft ? 0 : 1],
+  };
+}
+
+/** Groups characters into words and lines. The quads are in user space. */
+export function groupWords(characters: readonly PageCharacter[]): PageWord[] {
+  const words: PageWord[] = [];
+  let wordStartIndex = 0;
+  let lineIndex = 0;
+  characters.forEach((character, index) => {
+    const next = characters[index + 1];
+    const boundary = next ? getBoundary(character, next) : 'line';
+    if (boundary === 'none') return;
+    words.push({
+      ...createWord(characters.slice(wordStartIndex, index + 1), character.angle),
+      lineIndex,
+      hasSpaceAfter: boundary !== 'character',
+    });
+    wordStartIndex = index + 1;
+    if (boundary === 'line') lineIndex++;
+  });
+  return words;
+}

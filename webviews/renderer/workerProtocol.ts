@@ -1,0 +1,5 @@
+/** What the renderer's page offers to its worker. */
+export interface PageFunctions {
+  /** Resolves to null if the file cannot be read. */
+  readFile(uri: string): Promise<ArrayBuffer | null>;
+}
