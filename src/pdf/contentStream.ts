@@ -1,0 +1,43 @@
+import { PDFContext, type PDFObject } from '@cantoo/pdf-lib';
+
+import { decodeBinaryText } from './binaryText';
+import { ObjectParser, SPACE } from './objectParser';
+
+export interface ContentOperation {
+  operator: string;
+  operands: PDFObject[];
+  /** The byte range of the operands and the operator. */
+  start: number;
+  end: number;
+}
+
+/** Image data can contain "EI", so the bytes after it must also look like operators. */
+const INLINE_IMAGE_END = new RegExp(
+  String.raw`(?:${SPACE}|>)EI(?=$|${SPACE}(?:[\t\n\r -~]{10}|[\t\n\r -~]*$))`,
+  'g',
+);
+
+/** Returns the position after the inline image whose BI operator ends at `position`. */
+export function skipInlineImage(text: string, position: number): number {
+  INLINE_IMAGE_END.lastIndex = position;
+  return INLINE_IMAGE_END.test(text) ? INLINE_IMAGE_END.lastIndex : text.length;
+}
+
+/** Lists the operations of decoded content. An inline image is one BI operation. */
+export function* parseContentStream(bytes: Uint8Array): Generator<ContentOperation> {
+  const parser = new ObjectParser(PDFContext.create());
+  parser.setText(decodeBinaryText(bytes));
+  let operands: PDFObject[] = [];
+  let start = 0;
+  for (let token = parser.readToken(); token !== ''; token = parser.readToken()) {
+    if (operands.length === 0) start = parser.position - token.length;
+    const operand = parser.parseObject(token);
+    if (operand) {
+      operands.push(operand);
+      continue;
+    }
+    if (token === 'BI') parser.position = skipInlineImage(parser.text, parser.position);
+    yield { operator: token, operands, start, end: parser.position };
+    operands = [];
+  }
+}

@@ -1,0 +1,50 @@
+import { PDFContext, PDFRef, type PDFObject } from '@cantoo/pdf-lib';
+
+/** The highest object number that a file may use (ISO 32000-1, annex C). */
+export const MAX_OBJECT_NUMBER = 8_388_607;
+
+/** The objects of a file, which are parsed on first use. */
+export interface ObjectLoader {
+  hasObject(objectNumber: number): boolean;
+  loadObject(objectNumber: number): PDFObject | undefined;
+}
+
+export interface LazyContext extends PDFContext {
+  /** Tells whether `ref` has a target, without loading it. */
+  hasObject(ref: PDFRef): boolean;
+}
+
+/**
+ * Returns a context whose lookups load missing objects from `loader`. The constructor of
+ * `PDFContext` is private, so its public methods are overridden on the instance.
+ */
+export function createLazyContext(loader?: ObjectLoader): LazyContext {
+  const context = PDFContext.create();
+  const lookup = context.lookup.bind(context) as (...args: unknown[]) => PDFObject | undefined;
+  const lookupMaybe = context.lookupMaybe.bind(context) as typeof lookup;
+  /** Undefined marks a deleted object. */
+  const objects = new Map<PDFRef, PDFObject | undefined>();
+
+  function resolve(value: PDFObject | undefined): PDFObject | undefined {
+    if (!(value instanceof PDFRef)) return value;
+    if (objects.has(value)) return objects.get(value);
+    const object = loader?.loadObject(value.objectNumber);
+    if (object) objects.set(value, object);
+    return object;
+  }
+
+  return Object.assign(context, {
+    // New objects are numbered above the file's, so that no dangling reference can reach them.
+    largestObjectNumber: MAX_OBJECT_NUMBER,
+    lookup: (value: PDFObject | undefined, ...types: unknown[]) =>
+      types.length === 0 ? resolve(value) : lookup(resolve(value), ...types),
+    lookupMaybe: (value: PDFObject | undefined, ...types: unknown[]) =>
+      lookupMaybe(resolve(value), ...types),
+    assign: (ref: PDFRef, object: PDFObject) => void objects.set(ref, object),
+    delete: (ref: PDFRef) => Boolean(objects.set(ref, undefined)),
+    hasObject: (ref: PDFRef) =>
+      objects.has(ref)
+        ? objects.get(ref) !== undefined
+        : (loader?.hasObject(ref.objectNumber) ?? false),
+  });
+}

@@ -1,0 +1,49 @@
+import { hasErrorCode } from '../../core/errors';
+import { createTask, type Task } from '../../core/task';
+import type { ByteSource } from '../../services/fileSystem';
+import { getDict, getNumber } from '../objects';
+import { unlockSecurity } from '../security/security';
+import type { FileObjects } from './fileObjects';
+import { readPageTree } from './pageTree';
+import { readWithRepair } from './readWithRepair';
+import { SourceReader } from './sourceReader';
+
+/** A page takes at least one byte, so a larger /Count than the file's size is wrong. */
+async function countPages({ trailer }: FileObjects, fileSize: number, task: Task): Promise<number> {
+  const count = getNumber(getDict(getDict(trailer, 'Root'), 'Pages'), 'Count') ?? 0;
+  if (Number.isInteger(count) && count > 0 && count < fileSize) return count;
+  return (await readPageTree(trailer, Infinity, task)).length;
+}
+
+export interface PdfSummary {
+  /** Null if the file is locked and its page tree is encrypted. */
+  pageCount: number | null;
+  /** False for a file that has only an owner password. */
+  needsPassword: boolean;
+  /**
+   * The spelling of `password` that the file accepts, which can differ in Unicode normalization.
+   * Other readers do not normalize, so they must be given this one.
+   */
+  acceptedPassword?: string;
+}
+
+/** Reads only the cross-reference and a few objects, so the file can have any size. */
+export async function inspectPdf(source: ByteSource, password?: string): Promise<PdfSummary> {
+  const task = createTask();
+  return readWithRepair(new SourceReader(source), task, async (objects) => {
+    try {
+      objects.security = await unlockSecurity(objects.trailer, password, task);
+    } catch (error) {
+      if (!hasErrorCode(error, 'passwordRequired')) throw error;
+      const isReadable = !objects.usesObjectStreams;
+      const pageCount = isReadable ? await countPages(objects, source.size, task) : null;
+      return { pageCount, needsPassword: true };
+    }
+    await objects.completeIndex(task);
+    return {
+      pageCount: await countPages(objects, source.size, task),
+      needsPassword: objects.security?.needsPassword ?? false,
+      acceptedPassword: objects.security?.acceptedPassword,
+    };
+  });
+}
