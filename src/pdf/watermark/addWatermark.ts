@@ -1,0 +1,76 @@
+import type { PDFContext, PDFRef } from '@cantoo/pdf-lib';
+
+import type { PageRange } from '../../core/pageRange';
+import type { Task } from '../../core/task';
+import { formatMatrix, multiplyMatrices } from '../matrix';
+import { addPageResource, appendPageContent } from '../pageContent';
+import { getPageTransform } from '../pageTransform';
+import type { PdfFile } from '../pdfFile';
+import type { TextShaper } from '../text/shaper';
+import { TextPainter } from '../text/textPainter';
+import {
+  fitWatermark,
+  type ShapedWatermark,
+  shapeWatermark,
+  WATERMARK_GRAY,
+} from './watermarkLayout';
+
+export interface Watermark extends PageRange {
+  text: string;
+  /** From 0.1 to 1. */
+  opacity: number;
+  /** Counterclockwise. */
+  rotationDeg: number;
+}
+
+/** The standard marking, by which search, selection, recognition and screen readers skip it. */
+function markAsWatermark(content: string): string {
+  return `/Artifact <</Type /Pagination /Subtype /Watermark>> BDC\n${content}\nEMC`;
+}
+
+function embedWatermarkForm(context: PDFContext, { line, outline }: ShapedWatermark): PDFRef {
+  const painter = new TextPainter(context);
+  const content = `${WATERMARK_GRAY} g ${WATERMARK_GRAY} G ${painter.drawLine(line, 0, 0)}`;
+  painter.embedFonts();
+  const { x, y, width, height } = outline.bounds;
+  const padding = line.fontSize / 10;
+  const form = context.flateStream(markAsWatermark(content), {
+    Type: 'XObject',
+    Subtype: 'Form',
+    BBox: [x - padding, y - padding, x + width + padding, y + height + padding],
+    // Opacity applies to the group as a whole, so overlapping glyphs are no darker.
+    Group: { S: 'Transparency' },
+    Resources: { Font: painter.fontResources },
+  });
+  return context.register(form);
+}
+
+/** Draws the watermark over each page of its range. All pages share one copy of it. */
+export async function addWatermark(
+  pdf: PdfFile,
+  { text, opacity, rotationDeg, pageFrom, pageTo }: Watermark,
+  shaper: TextShaper,
+  task: Task,
+): Promise<void> {
+  const { context } = pdf;
+  const shapedWatermark = await shapeWatermark(shaper, text, task);
+  const formRef = embedWatermarkForm(context, shapedWatermark);
+  const opacityRef = context.register(context.obj({ Type: 'ExtGState', ca: opacity, CA: opacity }));
+
+  for (let pageNumber = pageFrom; pageNumber <= pageTo; pageNumber++) {
+    const page = pdf.getPage(pageNumber - 1);
+    const { size, uprightToUser } = getPageTransform(page);
+    const matrix = multiplyMatrices(
+      fitWatermark(shapedWatermark, rotationDeg, size),
+      uprightToUser,
+    );
+    const opacityName = addPageResource(page, 'ExtGState', opacityRef);
+    const formName = addPageResource(page, 'XObject', formRef);
+    const content = `${formatMatrix(matrix)} cm ${opacityName} gs ${formName} Do`;
+    appendPageContent(page, markAsWatermark(content));
+
+    if (!task.isCheckpointDue()) continue;
+    task.reportProgress({ fraction: (pageNumber - pageFrom) / (pageTo - pageFrom + 1) });
+    await task.checkpoint();
+  }
+}
