@@ -12,9 +12,12 @@ export interface Document {
   name: string;
   /** Relative to the documents directory, whose location can change between launches. */
   filePath: string;
+  /** 0 if the file is damaged, or locked in a way that hides the count. */
   pageCount: number;
   sizeBytes: number;
+  /** The file needs a password to open. */
   isProtected: boolean;
+  /** At least one page has digital or recognized text. */
   hasTextLayer: boolean;
   source: DocumentSource;
   createdAt: number;
@@ -44,7 +47,17 @@ export interface Highlight {
 export interface Signature {
   id: string;
   strokes: Point[][];
+  colour: string;
   /** Relative to the private directory. */
   pngPath: string;
   createdAt: number;
+}
+
+/** Changes whenever the document's content changes. A rename keeps it. */
+export function getRevision({ modifiedAt, sizeBytes }: Document): string {
+  return `${modifiedAt}-${sizeBytes}`;
+}
+
+export function isDamaged({ pageCount, isProtected }: Document): boolean {
+  return pageCount === 0 && !isProtected;
 }

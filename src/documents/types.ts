@@ -18,6 +18,8 @@ export interface DocumentEdit {
   copy?: { name: string; source: DocumentSource };
   /** Set when `apply` changes the password; null when it removes the password. */
   newPassword?: string | null;
+  /** Receives the size of the written file. Throwing discards that file. */
+  verifySize?(sizeBytes: number): void;
 }
 
 /** The one save path. Every method leaves no partial output if it fails or is cancelled. */

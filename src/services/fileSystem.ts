@@ -19,7 +19,9 @@ export interface ByteSink {
  * - `cache`: thumbnails; the system may purge it.
  * - `temporary`: work in progress, on the same volume as `documents`; emptied at launch.
  */
-export type DirectoryName = 'documents' | 'private' | 'cache' | 'temporary';
+export const DIRECTORY_NAMES = ['documents', 'private', 'cache', 'temporary'] as const;
+
+export type DirectoryName = (typeof DIRECTORY_NAMES)[number];
 
 export interface FileInfo {
   name: string;
@@ -44,9 +46,40 @@ export interface FileSystem {
   /** Creates or truncates the file. */
   createSink(uri: string): Promise<ByteSink>;
   writeBytes(uri: string, bytes: Uint8Array): Promise<void>;
+  writeBase64(uri: string, base64: string): Promise<void>;
   copy(sourceUri: string, destinationUri: string): Promise<void>;
   /** Moves a file atomically, replacing `destinationUri` if it exists. */
   replace(sourceUri: string, destinationUri: string): Promise<void>;
   /** Succeeds if the file does not exist. */
   delete(uri: string): Promise<void>;
+  /** Empties `temporary` and deletes what the pickers, the camera and `ImageCodec` left behind. */
+  clearTemporaryFiles(): Promise<void>;
+}
+
+/** Opens the file at `uri`, and closes it whether or not `read` succeeds. */
+export async function withSource<Result>(
+  fileSystem: FileSystem,
+  uri: string,
+  read: (source: ByteSource) => Promise<Result>,
+): Promise<Result> {
+  const source = await fileSystem.openSource(uri);
+  try {
+    return await read(source);
+  } finally {
+    source.close();
+  }
+}
+
+/** Creates the file at `uri`, and closes it whether or not `write` succeeds. */
+export async function withSink(
+  fileSystem: FileSystem,
+  uri: string,
+  write: (sink: ByteSink) => Promise<void>,
+): Promise<void> {
+  const sink = await fileSystem.createSink(uri);
+  try {
+    await write(sink);
+  } finally {
+    await sink.close();
+  }
 }

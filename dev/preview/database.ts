@@ -1,0 +1,9 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import type { OpenDatabase } from '../../src/services/database';
+
+/** In a browser, expo-sqlite keeps its files in its own part of the origin private file system. */
+export const openPreviewDatabase: OpenDatabase = async (fileName, options) => {
+  if (options?.discardExisting) await deleteDatabaseAsync(fileName);
+  return openDatabaseAsync(fileName);
+};

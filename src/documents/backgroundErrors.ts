@@ -1,0 +1,4 @@
+/** Reports the failure of upkeep that no user action waits for and that the next refresh retries. */
+export function reportBackgroundError(error: unknown): void {
+  console.warn('Document library upkeep failed:', error);
+}

@@ -1,0 +1,105 @@
+import { v4 as createUuid } from 'uuid';
+
+import { normalizeSearchText, unwrapLines } from '../../core/searchText';
+import type { Database } from '../../services/database';
+import type { Catalog } from '../catalog';
+import type { Connection } from '../database/connection';
+import { deleteRows, replaceRows } from '../database/statements';
+import { type Document, getRevision, type Highlight } from '../model';
+
+const CONTENT_TABLES = ['pageTexts', 'highlights', 'indexedRevisions'];
+
+export interface DocumentContent {
+  pageTexts: string[];
+  highlights: Omit<Highlight, 'id' | 'documentId'>[];
+}
+
+export interface PageMatch {
+  documentId: string;
+  /** The first page that matches. */
+  pageIndex: number;
+  pageText: string;
+}
+
+/** The text and highlights of the current revision of each unprotected document. */
+export interface ContentIndex {
+  /** Does nothing if `document` has changed since `content` was read. */
+  save(document: Document, content: DocumentContent): Promise<void>;
+  /** Erases what belongs to a changed or deleted document, and returns the ids that remain. */
+  removeStale(): Promise<Set<string>>;
+  listHighlights(documentId: string): Promise<Highlight[]>;
+  findText(query: string): Promise<PageMatch[]>;
+}
+
+type HighlightRow = Omit<Highlight, 'quads'> & { quads: string };
+
+async function deleteContent(database: Database, documentIds: readonly string[]): Promise<void> {
+  for (const table of CONTENT_TABLES) await deleteRows(database, table, 'documentId', documentIds);
+}
+
+async function insertContent(database: Database, document: Document, content: DocumentContent) {
+  const documentId = document.id;
+  const pageRows = content.pageTexts.map(unwrapLines).flatMap((text, pageIndex) => {
+    const searchText = normalizeSearchText(text);
+    return searchText ? [{ documentId, pageIndex, searchText, text }] : [];
+  });
+  const highlightRows = content.highlights.map(({ pageIndex, quads, text, colour }) => ({
+    id: createUuid(),
+    documentId,
+    pageIndex,
+    quads: JSON.stringify(quads),
+    text,
+    colour,
+  }));
+  const revisionRow = { documentId, revision: getRevision(document) };
+  await replaceRows(database, 'pageTexts', pageRows);
+  await replaceRows(database, 'highlights', highlightRows);
+  await replaceRows(database, 'indexedRevisions', [revisionRow]);
+}
+
+export function createContentIndex(connection: Connection, catalog: Catalog): ContentIndex {
+  return {
+    save: (document, content) =>
+      connection.write(async (database) => {
+        if (!catalog.isCurrent(document)) return;
+        await deleteContent(database, [document.id]);
+        await insertContent(database, document, content);
+      }),
+
+    async removeStale() {
+      const rows = await connection.query<{ documentId: string; revision: string }>(
+        'SELECT * FROM indexedRevisions',
+      );
+      const currentIds = new Set<string>();
+      const staleIds: string[] = [];
+      for (const { documentId, revision } of rows) {
+        const document = catalog.find(documentId);
+        if (document && getRevision(document) === revision) currentIds.add(documentId);
+        else staleIds.push(documentId);
+      }
+      if (staleIds.length > 0) {
+        await connection.write((database) => deleteContent(database, staleIds));
+      }
+      return currentIds;
+    },
+
+    async listHighlights(documentId) {
+      const rows = await connection.query<HighlightRow>(
+        'SELECT * FROM highlights WHERE documentId = ? ORDER BY pageIndex, rowid',
+        [documentId],
+      );
+      return rows.map((row) => ({ ...row, quads: JSON.parse(row.quads) as number[][] }));
+    },
+
+    async findText(query) {
+      const searchText = normalizeSearchText(query);
+      if (!searchText) return [];
+      // Beside min(), SQLite takes the other columns from the row that has the minimum.
+      return connection.query<PageMatch>(
+        `SELECT documentId, min(pageIndex) AS pageIndex, text AS pageText
+         FROM pageTexts WHERE instr(searchText, ?) > 0 GROUP BY documentId`,
+        [searchText],
+      );
+    },
+  };
+}
