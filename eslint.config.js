@@ -67,6 +67,10 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/app/lazyScreens.ts', ...TEST_FILES],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {

@@ -13,6 +13,7 @@ const UNTRANSPILED_PACKAGES = [
   'lucide-react-native',
   'standard-navigation',
   'uuid',
+  'birpc',
   'htmlparser2',
   'dom(elementtype|handler|utils|-serializer)',
   'entities',

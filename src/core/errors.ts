@@ -4,6 +4,7 @@ export type ErrorCode =
   | 'notEnoughSpace'
   | 'fileMissing'
   | 'fileChanged'
+  | 'fileUnreadable'
   | 'emptyFile'
   | 'notPdf'
   | 'damagedPdf'
@@ -20,6 +21,7 @@ export type ErrorCode =
   | 'unsupportedCharacters'
   | 'unreadableImage'
   | 'noPagesLeft'
+  | 'alreadyOptimized'
   | 'xfaOnlyForm'
   | 'rendererUnavailable'
   | 'recognitionFailed';

@@ -30,7 +30,7 @@ export type StackRoutes = {
   ImageCreator: undefined;
   Camera: undefined;
   ScanEditor: { imageId: string };
-  Viewer: DocumentParams & { pageIndex?: number; query?: string };
+  Viewer: DocumentParams & { pageIndex?: number; query?: string; shouldRecognize?: boolean };
   OcrReview: DocumentParams;
   Highlight: DocumentParams;
   Sign: DocumentParams;

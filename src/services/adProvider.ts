@@ -1,8 +1,6 @@
 import type { ComponentType } from 'react';
 
-export const AD_CONSENTS = ['unknown', 'granted', 'denied'] as const;
-
-export type AdConsent = (typeof AD_CONSENTS)[number];
+export type AdConsent = 'unknown' | 'granted' | 'denied';
 
 /** The only service that may use the network. `onLoaded` and `onFailed` return an unsubscriber. */
 export interface AdProvider {

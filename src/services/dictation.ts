@@ -1,4 +1,5 @@
-export type DictationFailure = 'permissionDenied' | 'languageUnavailable' | 'microphoneUnavailable';
+export type DictationFailure =
+  'permissionDenied' | 'languageUnavailable' | 'microphoneUnavailable' | 'interrupted';
 
 export type DictationEvent =
   /** Replaces the text of the segment in progress. */
@@ -8,7 +9,7 @@ export type DictationEvent =
   /** Input level from 0 to 1. */
   | { type: 'level'; level: number }
   /** The last event of every session, whether or not `stop` was called. */
-  | { type: 'end'; failure?: DictationFailure | 'interrupted' };
+  | { type: 'end'; failure?: DictationFailure };
 
 export type ModelDownloadResult = 'installed' | 'requested';
 

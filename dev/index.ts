@@ -1,0 +1,7 @@
+import './preview/scrollLock';
+
+import { registerRootComponent } from 'expo';
+
+import { Preview } from './preview/Preview';
+
+registerRootComponent(Preview);

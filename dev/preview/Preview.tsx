@@ -1,0 +1,54 @@
+import { Suspense, use } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { App } from '../../src/app/App';
+import { createThemedStyles } from '../../src/theme';
+import { createPreviewServices } from './services';
+
+const PHONE_SIZE = { width: 390, height: 844 };
+const MAX_UNFRAMED_WIDTH = 500;
+const MAX_SMALL_PHONE_HEIGHT = 667;
+const NOTCHED_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+const SMALL_PHONE_INSETS = { top: 20, right: 0, bottom: 0, left: 0 };
+
+const servicesPromise = createPreviewServices();
+
+function PreviewApp() {
+  return <App services={use(servicesPromise)} />;
+}
+
+/** Shows the app with a phone's safe-area insets, and in a phone-sized frame on a wide window. */
+export function Preview() {
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  const isFramed = window.width > MAX_UNFRAMED_WIDTH;
+  const size = isFramed
+    ? { width: PHONE_SIZE.width, height: Math.min(PHONE_SIZE.height, window.height) }
+    : { width: window.width, height: window.height };
+  const insets = size.height > MAX_SMALL_PHONE_HEIGHT ? NOTCHED_INSETS : SMALL_PHONE_INSETS;
+  return (
+    <View style={styles.window}>
+      <View style={[styles.phone, size, isFramed && styles.framedPhone]}>
+        <SafeAreaFrameContext value={{ x: 0, y: 0, ...size }}>
+          <SafeAreaInsetsContext value={insets}>
+            <Suspense>
+              <PreviewApp />
+            </Suspense>
+          </SafeAreaInsetsContext>
+        </SafeAreaFrameContext>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  window: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.viewerBackground,
+  },
+  phone: { overflow: 'hidden', backgroundColor: colors.background },
+  framedPhone: { borderRadius: 40 },
+}));

@@ -1,0 +1,50 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { interpolatePoint, type Point, type Rect } from '../../src/core/geometry';
+
+const STEPS_PER_SEGMENT = 10;
+const FRAME_MS = 16;
+
+export async function getBox(locator: Locator): Promise<Rect> {
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`locator ${locator} is not visible`);
+  return box;
+}
+
+export async function getCenter(locator: Locator): Promise<Point> {
+  const { x, y, width, height } = await getBox(locator);
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+interface DragOptions {
+  /** How long the finger rests on the first point. */
+  holdMs?: number;
+  /** Runs before the finger lifts. */
+  beforeRelease?: () => Promise<unknown>;
+}
+
+/** Moves one finger through `path` with real touch events. A single point is a long press. */
+export async function dragTouch(
+  page: Page,
+  path: [Point, ...Point[]],
+  { holdMs = 0, beforeRelease }: DragOptions = {},
+): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const dispatch = (type: 'touchStart' | 'touchMove' | 'touchEnd', touchPoints: Point[]) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  let [previousPoint] = path;
+  await dispatch('touchStart', [previousPoint]);
+  await page.waitForTimeout(holdMs);
+  for (const point of path.slice(1)) {
+    for (let step = 1; step <= STEPS_PER_SEGMENT; step++) {
+      await dispatch('touchMove', [
+        interpolatePoint(previousPoint, point, step / STEPS_PER_SEGMENT),
+      ]);
+      await page.waitForTimeout(FRAME_MS);
+    }
+    previousPoint = point;
+  }
+  await beforeRelease?.();
+  await dispatch('touchEnd', []);
+  await session.detach();
+}

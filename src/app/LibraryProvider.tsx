@@ -1,0 +1,52 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { EmptyState } from '../components/EmptyState';
+import { Screen } from '../components/Screen';
+import { describeError } from '../documents/errorMessages';
+import { LibraryContext } from '../documents/hooks';
+import { createDocumentLibrary, type DocumentLibrary } from '../documents/library';
+import { loadSettings } from '../documents/settings';
+import { useServices } from '../services/context';
+
+/** Opens the library and the settings behind the splash screen, and rescans on each foreground. */
+export function LibraryProvider({ children }: { children: ReactNode }) {
+  const services = useServices();
+  const [library, setLibrary] = useState<DocumentLibrary>();
+  const [failure, setFailure] = useState<{ error: unknown }>();
+
+  useEffect(() => {
+    if (failure) return;
+    Promise.all([createDocumentLibrary(services), loadSettings()])
+      .then(([openedLibrary]) => setLibrary(openedLibrary))
+      .catch((error: unknown) => setFailure({ error }))
+      .finally(hideSplashScreen);
+  }, [services, failure]);
+
+  useEffect(() => {
+    if (!library) return undefined;
+    void library.refresh();
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void library.refresh();
+    });
+    return () => subscription.remove();
+  }, [library]);
+
+  if (failure) {
+    const { message, advice } = describeError(failure.error);
+    return (
+      <Screen>
+        <EmptyState
+          isError
+          icon={TriangleAlert}
+          title={message}
+          message={advice}
+          action={{ label: 'Try again', onPress: () => setFailure(undefined) }}
+        />
+      </Screen>
+    );
+  }
+  return library ? <LibraryContext value={library}>{children}</LibraryContext> : null;
+}

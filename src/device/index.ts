@@ -1,0 +1,31 @@
+import { createWebViewRenderer } from '../renderer/webViewRenderer';
+import type { Services } from '../services';
+import { createDeviceAdProvider } from './adProvider';
+import { createDeviceAssetLoader } from './assetLoader';
+import { openDeviceDatabase } from './database';
+import { DevicePdfView } from './DevicePdfView';
+import { DeviceWebViewHost } from './DeviceWebViewHost';
+import { createDeviceDictation } from './dictation';
+import { createDeviceFileSystem } from './fileSystem';
+import { createDeviceImageCodec } from './imageCodec';
+import { createDeviceIncomingFiles } from './incomingFiles';
+import { createDeviceOcr } from './ocr';
+import { createDeviceSharing } from './sharing';
+
+export function createDeviceServices(): Services {
+  const fileSystem = createDeviceFileSystem();
+  return {
+    ...createWebViewRenderer(DeviceWebViewHost, fileSystem),
+    adProvider: createDeviceAdProvider(),
+    assetLoader: createDeviceAssetLoader(),
+    dictation: createDeviceDictation(),
+    fileSystem,
+    imageCodec: createDeviceImageCodec(),
+    incomingFiles: createDeviceIncomingFiles(),
+    ocr: createDeviceOcr(),
+    openDatabase: openDeviceDatabase,
+    sharing: createDeviceSharing(),
+    PdfView: DevicePdfView,
+    WebViewHost: DeviceWebViewHost,
+  };
+}

@@ -1,0 +1,118 @@
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import { ScrollView, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { DocumentThumbnail } from '../../components/DocumentThumbnail';
+import { Icon } from '../../components/Icon';
+import { Pressable } from '../../components/Pressable';
+import { Text } from '../../components/Text';
+import { formatCount } from '../../core/format';
+import { useDocuments, useHasScanned } from '../../documents/hooks';
+import { type Document, isDamaged } from '../../documents/model';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { useAppNavigation } from '../routes';
+
+const RECENT_DOCUMENT_COUNT = 5;
+const THUMBNAIL_WIDTH = 100;
+
+function describeDocument(document: Document): string {
+  if (isDamaged(document)) return 'Damaged';
+  return document.pageCount === 0 ? 'Protected' : formatCount(document.pageCount, 'page');
+}
+
+function RecentDocument({ document }: { document: Document }) {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const description = describeDocument(document);
+  return (
+    <Pressable
+      accessibilityLabel={`${document.name}, ${description}`}
+      onPress={() => navigation.navigate('Viewer', { documentId: document.id })}
+      style={styles.document}
+    >
+      <DocumentThumbnail document={document} width={THUMBNAIL_WIDTH} />
+      <Text variant="metadata" numberOfLines={1} style={styles.name}>
+        {document.name}
+      </Text>
+      <Text variant="metadata" color="textSecondary" numberOfLines={1}>
+        {description}
+      </Text>
+    </Pressable>
+  );
+}
+
+function FirstRunHint() {
+  const styles = useStyles();
+  return (
+    <View style={styles.hint}>
+      <Icon icon={FilePlus} color="primary" size={32} />
+      <Text variant="header" isCentered>
+        Your first PDF goes here
+      </Text>
+      <Text variant="metadata" color="textSecondary" isCentered>
+        Start with text, your voice or a photo.{'\n'}No account, and it works offline.
+      </Text>
+    </View>
+  );
+}
+
+export function RecentDocuments() {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const documents = useDocuments().slice(0, RECENT_DOCUMENT_COUNT);
+  const hasScanned = useHasScanned();
+  const isEmpty = documents.length === 0;
+  return (
+    <View>
+      <View style={styles.heading}>
+        <Text role="heading" variant="section">
+          Recent
+        </Text>
+        {!isEmpty && (
+          <Button
+            label="See all"
+            variant="plain"
+            size="small"
+            onPress={() => navigation.navigate('Tabs', { screen: 'Files' })}
+            style={styles.seeAll}
+          />
+        )}
+      </View>
+      {isEmpty && hasScanned && <FirstRunHint />}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.row}
+        contentContainerStyle={styles.rowContent}
+      >
+        {documents.map((document) => (
+          <RecentDocument key={document.id} document={document} />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  heading: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: spacing.xs,
+  },
+  seeAll: { paddingHorizontal: spacing.xs },
+  row: { marginHorizontal: -spacing.gutter },
+  rowContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  document: { width: THUMBNAIL_WIDTH },
+  name: { marginTop: 6, fontWeight: '600' },
+  hint: {
+    alignItems: 'center',
+    gap: 6,
+    padding: spacing.xl,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+    borderRadius: radii.card,
+  },
+}));
