@@ -1,0 +1,62 @@
+import { type PDFDict, type PDFRef, PDFStream } from '@cantoo/pdf-lib';
+
+import type { Rotation } from '../../core/geometry';
+import { getDict, setEntries } from '../objects';
+import { getOnState, OFF_STATE } from './buttonStates';
+import { drawValue, type TextTools } from './drawValue';
+import type { ChoiceField, TextField } from './model';
+import { drawButtonMark, drawFrame } from './widgetGraphics';
+import { FieldFlag, hasFieldFlag, type Widget } from './widgets';
+import { readWidgetStyle, type WidgetStyle } from './widgetStyle';
+
+/** Readers move the rotated box onto the widget's /Rect, so no translation is needed. */
+const ROTATION_MATRICES: Record<Rotation, number[]> = {
+  0: [1, 0, 0, 1, 0, 0],
+  90: [0, 1, -1, 0, 0, 0],
+  180: [-1, 0, 0, -1, 0, 0],
+  270: [0, -1, 1, 0, 0, 0],
+};
+
+function createAppearance(
+  { dict: { context } }: Widget,
+  { size, rotation }: WidgetStyle,
+  content: string,
+  fonts?: PDFRef,
+): PDFRef {
+  return context.register(
+    context.stream(content, {
+      Type: 'XObject',
+      Subtype: 'Form',
+      BBox: [0, 0, size.width, size.height],
+      Matrix: ROTATION_MATRICES[rotation],
+      Resources: fonts ? { Font: fonts } : {},
+    }),
+  );
+}
+
+/** Replaces the appearance of a text or choice widget. /DA stays, so other readers can edit. */
+export function setValueAppearance(
+  widget: Widget,
+  field: TextField | ChoiceField,
+  acroForm: PDFDict,
+  tools: TextTools,
+): void {
+  const style = readWidgetStyle(widget, acroForm);
+  const cellCount = field.type === 'text' && field.isComb ? field.maxLength : 1;
+  const content = `${drawFrame(style, cellCount)}\n${drawValue(field, style, tools)}`;
+  const appearance = createAppearance(widget, style, content, tools.painter.fontResources);
+  setEntries(widget.dict, { AP: { N: appearance }, AS: undefined });
+}
+
+/** Gives a checkbox or radio button both of its appearances, unless the file drew its on-state. */
+export function addButtonAppearances(widget: Widget, widgetIndex: number, acroForm: PDFDict): void {
+  const onState = getOnState(widget, widgetIndex);
+  if (getDict(getDict(widget.dict, 'AP'), 'N')?.lookup(onState) instanceof PDFStream) return;
+  const style = readWidgetStyle(widget, acroForm);
+  const frame = drawFrame(style);
+  const mark = drawButtonMark(style, hasFieldFlag(widget, FieldFlag.radio) ? 'dot' : 'tick');
+  const states = widget.dict.context.obj({});
+  states.set(onState, createAppearance(widget, style, `${frame}\n${mark}`));
+  states.set(OFF_STATE, createAppearance(widget, style, frame));
+  setEntries(widget.dict, { AP: { N: states } });
+}

@@ -1,0 +1,61 @@
+import { colorString, colorToComponents, type PDFRef } from '@cantoo/pdf-lib';
+
+import type { Rect } from '../../core/geometry';
+import type { Task } from '../../core/task';
+import { formatMatrix, type Matrix, multiplyMatrices } from '../matrix';
+import { formatNumbers } from '../objects';
+import { addPageResource, appendPageContent } from '../pageContent';
+import { getPageTransform } from '../pageTransform';
+import type { PdfFile } from '../pdfFile';
+import { formatPdfPath, type Ink } from './ink';
+
+export interface SignaturePlacement {
+  ink: Ink;
+  /** "#RRGGBB". */
+  color: string;
+  pageIndex: number;
+  /** Where the bounds of `ink` go, in displayed coordinates. */
+  rect: Rect;
+}
+
+function embedInk({ context }: PdfFile, { outlines, bounds }: Ink): PDFRef {
+  // One fill each, because crossing outlines that wind in opposite directions would cancel out.
+  const content = outlines.map((outline) => `${formatPdfPath(outline)} f`).join('\n');
+  const { x, y, width, height } = bounds;
+  return context.register(
+    context.flateStream(content, {
+      Type: 'XObject',
+      Subtype: 'Form',
+      BBox: [x, y, x + width, y + height],
+      Resources: {},
+    }),
+  );
+}
+
+function getInkToDisplayedMatrix({ ink: { bounds }, rect }: SignaturePlacement): Matrix {
+  const scale = rect.width / bounds.width;
+  return [scale, 0, 0, scale, rect.x - bounds.x * scale, rect.y - bounds.y * scale];
+}
+
+/** Draws signatures into the content of their pages as vectors. Each `ink` is stored once. */
+export async function drawSignatures(
+  pdf: PdfFile,
+  placements: readonly SignaturePlacement[],
+  task: Task,
+): Promise<void> {
+  const inkRefs = new Map<Ink, PDFRef>();
+  for (const placement of placements) {
+    await task.checkpoint();
+    const { ink, color, pageIndex } = placement;
+    const page = pdf.getPage(pageIndex);
+    const inkRef = inkRefs.get(ink) ?? embedInk(pdf, ink);
+    inkRefs.set(ink, inkRef);
+    const resourceName = addPageResource(page, 'XObject', inkRef);
+    const matrix = multiplyMatrices(
+      getInkToDisplayedMatrix(placement),
+      getPageTransform(page).displayedToUser,
+    );
+    const components = formatNumbers(colorToComponents(colorString(color).rgb));
+    appendPageContent(page, `${formatMatrix(matrix)} cm ${components} rg ${resourceName} Do`);
+  }
+}
