@@ -40,7 +40,7 @@ const NUMBER_START = /^[+\-.\d]/;
 /** Tokens that end an array or a dictionary whose closing delimiter is missing. */
 const OBJECT_TERMINATORS = new Set(['', 'endobj', 'stream']);
 
-function parseName(token: string): PDFName {
+export function parseName(token: string): PDFName {
   // `PDFName.of` decodes only upper-case escapes.
   return PDFName.of(token.slice(1).replace(/#[\da-f]{2}/gi, (escape) => escape.toUpperCase()));
 }

@@ -103,7 +103,7 @@ export function appendPageContent(
 }
 
 /** Replaces a child dictionary, which other pages may share, by a copy. */
-function detachDict(parent: PDFDict, key: string): PDFDict {
+export function detachDict(parent: PDFDict, key: string): PDFDict {
   const copy = getDict(parent, key)?.clone() ?? PDFDict.withContext(parent.context);
   parent.set(toName(key), copy);
   return copy;
