@@ -1,133 +1,137 @@
-import { type PDFContext, type PDFRef, PDFString } from '@cantoo/pdf-lib';
+import type { PDFContext, PDFDict } from '@cantoo/pdf-lib';
 import type { Subset } from 'fontkit/core';
 
-import { ASCENT, DESCENT } from './model';
+import { getBoundingRect } from '../../core/geometry';
+import { embedCidFont, formatHex } from '../cidFont';
+import { appendCompositeGlyphs, type CompositeGlyph } from './compositeGlyphs';
+import { ASCENT, type Cluster, DESCENT, type PositionedGlyph, UNITS_PER_EM } from './model';
 import type { Typeface } from './typeface';
 
-const SYMBOLIC_FLAG = 4;
-const STEM_WIDTH = 80;
-const MAX_CMAP_BLOCK_LENGTH = 100;
 const MAX_CID = 0xffff;
 const SPACE_CODE_POINT = 0x20;
 
-function formatHex(value: number): string {
-  return value.toString(16).padStart(4, '0');
+/** What one character code draws, is extracted as, and advances by. */
+interface Cell {
+  glyphs: PositionedGlyph[];
+  text: string;
+  width: number;
 }
 
-/** Returns `text` as the digits of a UTF-16BE hexadecimal string. */
-export function encodeUtf16Hex(text: string): string {
-  return text
-    .split('')
-    .map((codeUnit) => formatHex(codeUnit.charCodeAt(0)))
-    .join('');
-}
-
-function buildToUnicodeCMap(texts: string[]): string {
-  const entries = texts.map((text, index) => `<${formatHex(index + 1)}> <${encodeUtf16Hex(text)}>`);
-  const blocks: string[] = [];
-  for (let start = 0; start < entries.length; start += MAX_CMAP_BLOCK_LENGTH) {
-    const block = entries.slice(start, start + MAX_CMAP_BLOCK_LENGTH);
-    blocks.push(`${block.length} beginbfchar\n${block.join('\n')}\nendbfchar`);
-  }
-  return [
-    '/CIDInit /ProcSet findresource begin 12 dict begin begincmap',
-    '/CIDSystemInfo << /Registry (Adobe) /Ordering (UCS) /Supplement 0 >> def',
-    '/CMapName /Adobe-Identity-UCS def /CMapType 2 def',
-    '1 begincodespacerange <0000> <ffff> endcodespacerange',
-    ...blocks,
-    'endcmap CMapName currentdict /CMap defineresource pop end end',
-  ].join('\n');
+function getPlainGlyphId(glyphs: PositionedGlyph[]): number | undefined {
+  const [glyph] = glyphs;
+  return glyphs.length === 1 && glyph?.x === 0 && glyph.y === 0 ? glyph.id : undefined;
 }
 
 /** A subset's name starts with six capital letters that set it apart from other subsets. */
-function createSubsetTag(glyphIds: number[]): string {
-  const hash = glyphIds.reduce((value, glyphId) => (value * 31 + glyphId) % 26 ** 6, 0);
+function createSubsetTag(cells: Cell[]): string {
+  const hash = cells.reduce(
+    (value, { glyphs }) => (value * 31 + (glyphs[0]?.id ?? 0)) % 26 ** 6,
+    0,
+  );
   const getLetter = (index: number) =>
     String.fromCharCode(65 + (Math.floor(hash / 26 ** index) % 26));
   return [0, 1, 2, 3, 4, 5].map(getLetter).join('');
 }
 
 /**
- * The part of a typeface that one PDF uses. Each combination of glyph, text and width has its own
- * CID, so a glyph that stands for several different characters is always extracted correctly.
+ * The part of a typeface that one PDF uses.
+ *
+ * A cluster of several glyphs, such as a Devanagari syllable or a letter with marks, is embedded as
+ * one composite glyph. Every character code then has exactly one text in the ToUnicode map, which
+ * all readers honor; ActualText is ignored by some and misplaced by PDFium.
  */
 export class FontSubset {
-  readonly blankGlyphId: number;
-  private readonly codes = new Map<string, string>();
-  /** CID 0 is reserved, so the entry at `index` has CID `index + 1`. */
-  private readonly entries: { glyphId: number; text: string; width: number }[] = [];
+  private readonly cells: Cell[] = [];
+  private readonly codesByCell = new Map<string, string>();
+  private readonly blankGlyphs: PositionedGlyph[];
 
   constructor(
-    readonly typeface: Typeface,
+    private readonly typeface: Typeface,
     readonly resourceName: string,
-    readonly ref: PDFRef,
   ) {
-    this.blankGlyphId = typeface.font.glyphForCodePoint(SPACE_CODE_POINT).id;
+    this.blankGlyphs = [{ id: typeface.font.glyphForCodePoint(SPACE_CODE_POINT).id, x: 0, y: 0 }];
   }
 
-  /** Returns the hexadecimal string that draws the glyph, reads as `text` and advances `width`. */
-  encodeGlyph(glyphId: number, text: string, width: number): string {
-    const key = `${glyphId} ${width} ${text}`;
-    let code = this.codes.get(key);
+  /** Returns the elements of a TJ array that draw `cluster` and advance by its width. */
+  encodeCluster({ text, width, glyphs }: Cluster, isRightToLeft: boolean): string {
+    // Readers reverse right-to-left text by character, even within one code's text. So each
+    // character gets a code, in visual order, and the first of them draws the whole cluster.
+    const texts = isRightToLeft ? [...text].reverse() : [text];
+    const glyphId = getPlainGlyphId(glyphs);
+    const advance = glyphId === undefined ? Math.max(width, 0) : this.typeface.getAdvance(glyphId);
+    const cellWidth = Math.floor(advance / texts.length);
+    const codes = texts.map((cellText, index) => {
+      const cellGlyphs = index === 0 && glyphs.length > 0 ? glyphs : this.blankGlyphs;
+      return this.encodeCell({ glyphs: cellGlyphs, text: cellText, width: cellWidth });
+    });
+    const adjustment = cellWidth * texts.length - width;
+    return codes.join('') + (adjustment === 0 ? '' : adjustment);
+  }
+
+  embed(context: PDFContext): PDFDict {
+    const { typeface, cells } = this;
+    const subset = typeface.font.createSubset();
+    const composites: CompositeGlyph[] = [];
+    const references = cells.map((cell) => {
+      const glyphId = getPlainGlyphId(cell.glyphs);
+      return glyphId === undefined
+        ? { isComposite: true, index: composites.push(this.createComposite(cell, subset)) - 1 }
+        : { isComposite: false, index: subset.includeGlyph(glyphId) };
+    });
+    const { program, firstGlyphId } = appendCompositeGlyphs(subset.encode(), composites);
+    const glyphIds = references.map(
+      ({ isComposite, index }) => index + (isComposite ? firstGlyphId : 0),
+    );
+
+    const { bbox, capHeight, italicAngle } = typeface.font;
+    const corners = [bbox.minX, bbox.minY, bbox.maxX, bbox.maxY];
+    return embedCidFont(context, {
+      name: `${createSubsetTag(cells)}+${typeface.name}`,
+      program,
+      glyphs: cells.map(({ text, width }, index) => ({
+        text,
+        width,
+        glyphId: glyphIds[index] ?? 0,
+      })),
+      metrics: {
+        FontBBox: corners.map((value) => typeface.toGlyphSpace(value)),
+        ItalicAngle: italicAngle,
+        Ascent: ASCENT,
+        Descent: -DESCENT,
+        CapHeight: typeface.toGlyphSpace(capHeight),
+      },
+    });
+  }
+
+  private encodeCell(cell: Cell): string {
+    const key = JSON.stringify(cell);
+    let code = this.codesByCell.get(key);
     if (!code) {
-      const cid = this.entries.push({ glyphId, text, width });
+      const cid = this.cells.push(cell);
       if (cid > MAX_CID) throw new RangeError(`${this.typeface.name} needs over ${MAX_CID} CIDs`);
       code = `<${formatHex(cid)}>`;
-      this.codes.set(key, code);
+      this.codesByCell.set(key, code);
     }
     return code;
   }
 
-  embed(context: PDFContext): void {
-    const { entries } = this;
-    const subset = this.typeface.font.createSubset();
-    const cidToGid = new DataView(new ArrayBuffer(2 * (entries.length + 1)));
-    entries.forEach(({ glyphId }, index) => {
-      cidToGid.setUint16(2 * (index + 1), subset.includeGlyph(glyphId));
+  private createComposite({ glyphs, width }: Cell, subset: Subset): CompositeGlyph {
+    const { font } = this.typeface;
+    const toFontUnits = (value: number) => Math.round((value * font.unitsPerEm) / UNITS_PER_EM);
+    const parts = glyphs.map(({ id, x, y }) => ({ id, x: toFontUnits(x), y: toFontUnits(y) }));
+    const corners = parts.flatMap(({ id, x, y }) => {
+      const { minX, minY, maxX, maxY } = font.getGlyph(id).cbox;
+      const glyphCorners = [
+        { x: x + minX, y: y + minY },
+        { x: x + maxX, y: y + maxY },
+      ];
+      return Number.isFinite(minX) ? glyphCorners : [{ x, y }];
     });
-    const name = `${createSubsetTag(entries.map((entry) => entry.glyphId))}+${this.typeface.name}`;
-    const cidFont = context.obj({
-      Type: 'Font',
-      Subtype: 'CIDFontType2',
-      BaseFont: name,
-      CIDSystemInfo: {
-        Registry: PDFString.of('Adobe'),
-        Ordering: PDFString.of('Identity'),
-        Supplement: 0,
-      },
-      FontDescriptor: this.embedDescriptor(context, name, subset),
-      W: [1, entries.map((entry) => entry.width)],
-      CIDToGIDMap: context.register(context.flateStream(new Uint8Array(cidToGid.buffer))),
-    });
-    const toUnicode = buildToUnicodeCMap(entries.map((entry) => entry.text));
-    const font = context.obj({
-      Type: 'Font',
-      Subtype: 'Type0',
-      BaseFont: name,
-      Encoding: 'Identity-H',
-      DescendantFonts: [context.register(cidFont)],
-      ToUnicode: context.register(context.flateStream(toUnicode)),
-    });
-    context.assign(this.ref, font);
-  }
-
-  private embedDescriptor(context: PDFContext, name: string, subset: Subset): PDFRef {
-    const { typeface } = this;
-    const { bbox, capHeight, italicAngle } = typeface.font;
-    const program = subset.encode();
-    const corners = [bbox.minX, bbox.minY, bbox.maxX, bbox.maxY];
-    const descriptor = context.obj({
-      Type: 'FontDescriptor',
-      FontName: name,
-      Flags: SYMBOLIC_FLAG,
-      FontBBox: corners.map((value) => typeface.toGlyphSpace(value)),
-      ItalicAngle: italicAngle,
-      Ascent: ASCENT,
-      Descent: -DESCENT,
-      CapHeight: typeface.toGlyphSpace(capHeight),
-      StemV: STEM_WIDTH,
-      FontFile2: context.register(context.flateStream(program, { Length1: program.length })),
-    });
-    return context.register(descriptor);
+    const bounds = getBoundingRect(corners);
+    return {
+      advance: toFontUnits(width),
+      bounds: [bounds.x, bounds.y, bounds.x + bounds.width, bounds.y + bounds.height],
+      components: parts.map(({ id, x, y }) => ({ glyphId: subset.includeGlyph(id), x, y })),
+    };
   }
 }

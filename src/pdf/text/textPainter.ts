@@ -2,7 +2,6 @@ import type { PDFContext, PDFRef } from '@cantoo/pdf-lib';
 
 import type { FontName } from '../../services/assetLoader';
 import { formatNumber, formatNumbers, toName } from '../objects';
-import { encodeCluster } from './encodeCluster';
 import { FontSubset } from './fontSubset';
 import { type Cluster, type GlyphRun, type StyledFont, type TextLine, UNITS_PER_EM } from './model';
 import type { Typeface } from './typeface';
@@ -48,8 +47,7 @@ export class TextPainter {
   embedFonts(): void {
     const fonts = this.context.obj({});
     for (const subset of this.subsets.values()) {
-      subset.embed(this.context);
-      fonts.set(toName(subset.resourceName), subset.ref);
+      fonts.set(toName(subset.resourceName), this.context.register(subset.embed(this.context)));
     }
     this.context.assign(this.fontResources, fonts);
   }
@@ -70,7 +68,7 @@ export class TextPainter {
       const isRightToLeft = run.level % 2 === 1;
       const codes = run.clusters.map((cluster) => {
         const code =
-          this.encodedClusters.get(cluster) ?? encodeCluster(subset, cluster, isRightToLeft);
+          this.encodedClusters.get(cluster) ?? subset.encodeCluster(cluster, isRightToLeft);
         this.encodedClusters.set(cluster, code);
         return code;
       });
@@ -83,7 +81,7 @@ export class TextPainter {
   private getSubset(typeface: Typeface): FontSubset {
     let subset = this.subsets.get(typeface.name);
     if (!subset) {
-      subset = new FontSubset(typeface, `F${this.subsets.size + 1}`, this.context.nextRef());
+      subset = new FontSubset(typeface, `F${this.subsets.size + 1}`);
       this.subsets.set(typeface.name, subset);
     }
     return subset;
