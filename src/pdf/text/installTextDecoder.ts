@@ -1,4 +1,7 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-
-// fontkit constructs an ASCII decoder on import, and Expo's TextDecoder accepts only UTF-8.
-globalThis.TextDecoder = TextDecoder;
+// fontkit constructs an ASCII decoder on import and for each table tag, but Expo's TextDecoder
+// accepts only the label of UTF-8, of which ASCII is a subset.
+globalThis.TextDecoder = class extends TextDecoder {
+  constructor(label?: string, options?: TextDecoderOptions) {
+    super(label === 'ascii' ? 'utf-8' : label, options);
+  }
+};
