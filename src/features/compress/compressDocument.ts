@@ -1,0 +1,32 @@
+import { hasErrorCode } from '../../core/errors';
+import type { Task } from '../../core/task';
+import { createFileName } from '../../documents/fileNames';
+import type { DocumentLibrary } from '../../documents/library';
+import type { Document } from '../../documents/model';
+import type { DocumentEdit } from '../../documents/types';
+import { assertSmaller, compressPdf } from '../../pdf/compress/compressPdf';
+import { type ImageServices, withImageEncoder } from '../../pdf/compress/imageEncoder';
+import type { CompressionLevel } from '../../pdf/compress/levels';
+
+/** Saves a compressed copy with the same password. Resolves to null if it would not be smaller. */
+export async function compressDocument(
+  library: DocumentLibrary,
+  services: ImageServices,
+  document: Document,
+  level: CompressionLevel,
+  task: Task,
+): Promise<Document | null> {
+  try {
+    return await withImageEncoder(services, (encoder) => {
+      const edit: DocumentEdit = {
+        apply: (pdf, applyTask) => compressPdf(pdf, level, encoder, applyTask),
+        copy: { name: createFileName(document.name, ' compressed', '.pdf'), source: 'compress' },
+        verifySize: (sizeBytes) => assertSmaller(sizeBytes, document.sizeBytes),
+      };
+      return library.editDocument(document.id, edit, task);
+    });
+  } catch (error) {
+    if (hasErrorCode(error, 'alreadyOptimized')) return null;
+    throw error;
+  }
+}

@@ -1,0 +1,48 @@
+import fc from 'fast-check';
+
+import {
+  computeGridLayout,
+  getAutoScrollSpeed,
+  getCellIndex,
+  getCellOrigin,
+  getItemIndex,
+  listMountedIndices,
+} from './gridLayout';
+import { createOrganizerState, reduceOrganizer } from './organizerState';
+
+const layout = computeGridLayout({ width: 390, height: 600 }, 1000);
+
+test('finds every cell at the center of its thumbnail', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 320, max: 1366 }), fc.nat(999), (width, index) => {
+      const grid = computeGridLayout({ width, height: 600 }, 1000);
+      const { x, y } = getCellOrigin(grid, index);
+      const center = { x: x + grid.thumbnail.width / 2, y: y + grid.thumbnail.height / 2 };
+      expect(getCellIndex(grid, center)).toBe(index);
+    }),
+  );
+});
+
+test('mounts the visible cells and few others', () => {
+  const indices = listMountedIndices(layout, 100);
+  const bottomRight = { x: 389, y: 101 * layout.rowPitch + 599 };
+  expect(indices).toEqual(expect.arrayContaining([300, getCellIndex(layout, bottomRight)]));
+  expect(indices.length).toBeLessThan(30);
+});
+
+test('previews a drag in the order that dropping produces', () => {
+  fc.assert(
+    fc.property(fc.nat(7), fc.nat(7), (fromIndex, toIndex) => {
+      const move = { type: 'movePage', fromIndex, toIndex };
+      const { pages } = reduceOrganizer(createOrganizerState(8), move);
+      expect(pages.map((_, cellIndex) => getItemIndex(cellIndex, move))).toEqual(
+        pages.map((page) => page.sourceIndex),
+      );
+    }),
+  );
+});
+
+test('scrolls towards the edge that the finger is near', () => {
+  const speeds = [10, 300, 590].map((pointerY) => getAutoScrollSpeed(layout, pointerY, 0));
+  expect(speeds.map(Math.sign)).toEqual([-1, 0, 1]);
+});

@@ -1,0 +1,76 @@
+import { type PDFContext, PDFDict, type PDFObject, PDFStream } from '@cantoo/pdf-lib';
+
+import { getArray, getDict, getName, getNumber, getValue } from '../objects';
+import { getLocalDestination, isGoToAction } from './destinations';
+import { listDicts } from './keyedTrees';
+import { getOwnerDict, ObjectCopier } from './objectCopier';
+import type { Part, SourcePages } from './sourceIndex';
+
+function hasVisibleBorder(link: PDFDict): boolean {
+  const border = getArray(link, 'Border');
+  const width = getNumber(getDict(link, 'BS'), 'W') ?? Number(border?.lookup(2) ?? 1);
+  return width > 0 || getValue(link, 'AP') !== undefined;
+}
+
+/**
+ * Schedules the selected pages and their annotations. Links are given explicit destinations, so
+ * names that clash between sources cannot misdirect them.
+ */
+export function createPart(context: PDFContext, selection: SourcePages): Part {
+  const { source, pageIndices } = selection;
+  const selectedIndices = new Set(pageIndices);
+  const omitsPages = selectedIndices.size < source.pdf.getPages().length;
+
+  const resolveDestination = (value: PDFObject | undefined) => {
+    const destination = source.destinations.resolve(value);
+    return destination && selectedIndices.has(destination.pageIndex)
+      ? destination.array
+      : undefined;
+  };
+  const isDeadAction = (dict: PDFDict) =>
+    isGoToAction(dict) && !resolveDestination(getValue(dict, 'D'));
+  // A dead link with a border stays, without its action, because the border is part of the page.
+  const isRemovedLink = (annotation: PDFDict) => {
+    const destination =
+      getName(annotation, 'Subtype') === 'Link' && getLocalDestination(annotation);
+    return destination && !resolveDestination(destination) && !hasVisibleBorder(annotation);
+  };
+
+  const copier = new ObjectCopier(
+    source.pdf.context,
+    context,
+    (dict) => source.isPageData(dict) || isDeadAction(dict),
+  );
+  copier.rewriteEntries('Dest', (value) =>
+    value instanceof PDFStream ? value : resolveDestination(value),
+  );
+  copier.rewriteEntries('OpenAction', (value) =>
+    value instanceof PDFDict ? value : resolveDestination(value),
+  );
+  copier.rewriteEntries('D', (value, owner) =>
+    isGoToAction(getOwnerDict(owner)) ? resolveDestination(value) : value,
+  );
+  if (omitsPages) {
+    copier.rewriteEntries('Resources', (value, owner) =>
+      value instanceof PDFDict ? source.resourcePruner.prune(value, owner) : value,
+    );
+    // Drawing applications keep an editable copy of the whole document here.
+    copier.rewriteEntries('PieceInfo', () => undefined);
+  }
+
+  for (const pageIndex of pageIndices) {
+    const { dict } = source.pdf.getPage(pageIndex);
+    const annotationRefs = listDicts(dict, 'Annots')
+      .filter((annotation) => !isRemovedLink(annotation))
+      .map((annotation) => copier.include(annotation));
+    copier.include(dict);
+    copier.overrideEntries(dict, {
+      Parent: undefined,
+      Annots: annotationRefs.length > 0 ? context.obj(annotationRefs) : undefined,
+      // Article threads and document parts are chains through other pages.
+      B: undefined,
+      DPart: undefined,
+    });
+  }
+  return { ...selection, copier, omitsPages };
+}

@@ -1,0 +1,86 @@
+import type { PDFDict, PDFObject } from '@cantoo/pdf-lib';
+
+import { AppError } from '../../core/errors';
+import type { Task } from '../../core/task';
+import { getBoolean, getDict, getName, getValue } from '../objects';
+import type { PdfFile } from '../pdfFile';
+import { type DestinationIndex, indexDestinations } from './destinations';
+import { indexFields } from './formFields';
+import { listDicts } from './keyedTrees';
+import type { ObjectCopier } from './objectCopier';
+import { indexOutline } from './outline';
+import { type PageLabel, readPageLabels } from './pageLabels';
+import type { PageLinkedTree, PageSelection } from './pageLinkedTree';
+import { ResourcePruner } from './resourcePruner';
+import { indexStructure, type StructureIndex } from './structureTree';
+
+/** The page index of each page dictionary and annotation. */
+export type PageIndices = ReadonlyMap<PDFObject | undefined, number>;
+
+/** What belongs to each page of a file. Built once, it serves any number of page selections. */
+export interface SourceIndex {
+  pdf: PdfFile;
+  destinations: DestinationIndex;
+  outline: PageLinkedTree<PDFDict>;
+  fields: PageLinkedTree<PDFDict>;
+  structure: StructureIndex;
+  pageLabels: PageLabel[];
+  resourcePruner: ResourcePruner;
+  /** Whether `dict` is, belongs to or leads to a page. */
+  isPageData(dict: PDFDict): boolean;
+}
+
+export interface SourcePages extends PageSelection {
+  source: SourceIndex;
+}
+
+/** Pages of one source on their way into the target file. */
+export interface Part extends SourcePages {
+  copier: ObjectCopier;
+  omitsPages: boolean;
+}
+
+/** Dictionaries of these types lead to pages even when no tree of the file lists them. */
+const PAGE_DATA_TYPES = new Set<string | undefined>([
+  'Catalog',
+  'Pages',
+  'Page',
+  'Outlines',
+  'StructTreeRoot',
+  'StructElem',
+]);
+
+export async function indexSource(pdf: PdfFile, task: Task): Promise<SourceIndex> {
+  const { catalog } = pdf;
+  if (getBoolean(catalog, 'NeedsRendering') && getValue(getDict(catalog, 'AcroForm'), 'XFA')) {
+    throw new AppError('xfaOnlyForm', 'the pages of a dynamic XFA form are placeholders');
+  }
+
+  const pageIndices = new Map<PDFObject | undefined, number>();
+  const widgetsByPage: PDFDict[][] = [];
+  for (const [pageIndex, { dict }] of pdf.getPages().entries()) {
+    const annotations = listDicts(dict, 'Annots');
+    for (const object of [dict, ...annotations]) pageIndices.set(object, pageIndex);
+    widgetsByPage.push(annotations.filter((item) => getName(item, 'Subtype') === 'Widget'));
+    if (task.isCheckpointDue()) await task.checkpoint();
+  }
+
+  const destinations = await indexDestinations(pdf, pageIndices, task);
+  const outline = await indexOutline(catalog, destinations, task);
+  const fields = await indexFields(catalog, widgetsByPage, pageIndices, task);
+  const structure = await indexStructure(catalog, pageIndices, task);
+  const treeValues = new Set(
+    [outline, fields, structure.tree].flatMap((tree) => tree.nodes.map((node) => node.value)),
+  );
+  return {
+    pdf,
+    destinations,
+    outline,
+    fields,
+    structure,
+    pageLabels: readPageLabels(pdf),
+    resourcePruner: new ResourcePruner(),
+    isPageData: (dict) =>
+      pageIndices.has(dict) || treeValues.has(dict) || PAGE_DATA_TYPES.has(getName(dict, 'Type')),
+  };
+}

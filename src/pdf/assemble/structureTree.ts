@@ -1,0 +1,161 @@
+import { type PDFContext, PDFDict, PDFNumber, type PDFObject, type PDFRef } from '@cantoo/pdf-lib';
+
+import type { Task } from '../../core/task';
+import { decodeBinaryText } from '../binaryText';
+import { getBytes, getDict, getItems, getValue } from '../objects';
+import { createNameTree, readNumberTree } from './keyedTrees';
+import {
+  indexTree,
+  type PageLinkedTree,
+  selectSubtree,
+  type Subtree,
+  type TreeNode,
+} from './pageLinkedTree';
+import type { PageIndices, Part } from './sourceIndex';
+
+/** The tags of an accessible PDF. Its leaves are marked content, annotations and empty elements. */
+export interface StructureIndex {
+  root: PDFDict | undefined;
+  tree: PageLinkedTree<PDFObject>;
+  parentTree: Map<number, PDFObject>;
+}
+
+type StructureNode = TreeNode<PDFObject>;
+
+/** Entries that describe all of an element's content, including any on a removed page. */
+const OMITTED_TEXT = { ActualText: undefined, Alt: undefined, E: undefined, T: undefined };
+
+function isElement(value: PDFObject): value is PDFDict {
+  return value instanceof PDFDict && getValue(value, 'S') !== undefined;
+}
+
+function listKids(value: PDFObject | undefined): PDFObject[] {
+  return value instanceof PDFDict
+    ? getItems(value, 'K').filter((kid) => kid instanceof PDFDict || kid instanceof PDFNumber)
+    : [];
+}
+
+export async function indexStructure(
+  catalog: PDFDict,
+  pageIndices: PageIndices,
+  task: Task,
+): Promise<StructureIndex> {
+  const findDeclaredPage = (value: PDFObject, parent?: StructureNode): number | undefined => {
+    const ownPageIndex =
+      value instanceof PDFDict
+        ? (pageIndices.get(getDict(value, 'Obj')) ?? pageIndices.get(getDict(value, 'Pg')))
+        : undefined;
+    return ownPageIndex ?? (parent && findDeclaredPage(parent.value, parent.parent));
+  };
+  // A leaf that names no page, such as an empty table cell, is on the page of the leaf before it.
+  let leafPageIndex = 0;
+  const root = getDict(catalog, 'StructTreeRoot');
+  const tree = await indexTree<PDFObject>(
+    {
+      roots: listKids(root),
+      listChildren: listKids,
+      findPageIndex(value, parent) {
+        if (listKids(value).length > 0) return undefined;
+        leafPageIndex = findDeclaredPage(value, parent) ?? leafPageIndex;
+        return leafPageIndex;
+      },
+    },
+    task,
+  );
+  return { root, tree, parentTree: readNumberTree(getDict(root, 'ParentTree')) };
+}
+
+function findIncompleteNodes({ nodes, getChildren }: Subtree<PDFObject>): Set<StructureNode> {
+  const incompleteNodes = new Set(
+    nodes.filter((node) => getChildren(node).length < node.childCount),
+  );
+  for (const { parent } of incompleteNodes) if (parent) incompleteNodes.add(parent);
+  return incompleteNodes;
+}
+
+/** Schedules the elements of the selected pages and returns them, with the new root's kids. */
+async function includeElements(context: PDFContext, part: Part, rootRef: PDFRef, task: Task) {
+  const { copier, source } = part;
+  const subtree = selectSubtree(source.structure.tree, part);
+  const incompleteNodes = findIncompleteNodes(subtree);
+  const copyKid = ({ value }: StructureNode) => {
+    if (!(value instanceof PDFDict)) return [value];
+    const annotation = getDict(value, 'Obj');
+    return annotation && !copier.findRef(annotation) ? [] : [copier.include(value)];
+  };
+
+  const elements: PDFDict[] = [];
+  for (const node of subtree.nodes) {
+    if (!isElement(node.value)) continue;
+    const parent = node.parent?.value;
+    elements.push(node.value);
+    copier.overrideEntries(node.value, {
+      P: parent instanceof PDFDict ? copier.include(parent) : rootRef,
+      K: context.obj(subtree.getChildren(node).flatMap(copyKid)),
+      ...(incompleteNodes.has(node) && OMITTED_TEXT),
+    });
+    if (task.isCheckpointDue()) await task.checkpoint();
+  }
+  return { elements, rootKids: subtree.getChildren(undefined).flatMap(copyKid) };
+}
+
+/** Joins the `key` dictionaries of the structure roots. The first definition of a name is kept. */
+function joinRootDicts(context: PDFContext, parts: readonly Part[], key: string): PDFDict {
+  const joined = context.obj({});
+  for (const { source, copier } of parts) {
+    for (const [name, value] of getDict(source.structure.root, key)?.entries() ?? []) {
+      const copy = joined.has(name) ? undefined : copier.copy(value);
+      if (copy) joined.set(name, copy);
+    }
+  }
+  return joined;
+}
+
+/**
+ * Joins the tags of the selected pages. The parent tree is filled as the pages and annotations are
+ * copied, each with a new key. Undefined if no source is tagged.
+ */
+export async function copyStructure(
+  context: PDFContext,
+  parts: readonly Part[],
+  task: Task,
+): Promise<PDFRef | undefined> {
+  const rootRef = context.nextRef();
+  const parentTreeItems = context.obj([]);
+  const kids: PDFObject[] = [];
+  const idEntries: [string, PDFRef][] = [];
+
+  for (const part of parts) {
+    const { copier, source } = part;
+    const renumberKey = (key: PDFObject) => {
+      const parents = key instanceof PDFNumber && source.structure.parentTree.get(key.asNumber());
+      const copy = parents && copier.copy(parents);
+      if (!copy) return undefined;
+      const newKey = PDFNumber.of(parentTreeItems.size() / 2);
+      parentTreeItems.push(newKey);
+      parentTreeItems.push(copy);
+      return newKey;
+    };
+    copier.rewriteEntries('StructParent', renumberKey);
+    copier.rewriteEntries('StructParents', renumberKey);
+
+    const { elements, rootKids } = await includeElements(context, part, rootRef, task);
+    for (const kid of rootKids) kids.push(kid);
+    for (const element of elements) {
+      const id = getBytes(element, 'ID');
+      if (id) idEntries.push([decodeBinaryText(id), copier.include(element)]);
+    }
+  }
+  if (kids.length === 0) return undefined;
+
+  const root = context.obj({
+    Type: 'StructTreeRoot',
+    K: kids,
+    ParentTree: context.register(context.obj({ Nums: parentTreeItems })),
+    IDTree: createNameTree(context, idEntries),
+    RoleMap: joinRootDicts(context, parts, 'RoleMap'),
+    ClassMap: joinRootDicts(context, parts, 'ClassMap'),
+  });
+  context.assign(rootRef, root);
+  return rootRef;
+}

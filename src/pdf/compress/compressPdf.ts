@@ -1,0 +1,91 @@
+import { PDFStream } from '@cantoo/pdf-lib';
+
+import { AppError } from '../../core/errors';
+import type { Task } from '../../core/task';
+import { getFilterNames } from '../filters/decodeStream';
+import { setEntries } from '../objects';
+import { getContentRefs } from '../pageContent';
+import type { PdfFile } from '../pdfFile';
+import { DeferredStream } from '../streams';
+import { type CompressibleImage, listCompressibleImages } from './compressibleImages';
+import type { EncodedJpeg, ImageEncoder } from './imageEncoder';
+import type { CompressionLevel } from './levels';
+
+/** Rewriting any file changes its size a little; a smaller saving is not worth a second file. */
+const MIN_SAVING_RATIO = 0.01;
+const MIN_DEFLATED_BYTES = 256;
+
+export function isSmaller(sizeBytes: number, originalSizeBytes: number): boolean {
+  return sizeBytes <= originalSizeBytes * (1 - MIN_SAVING_RATIO);
+}
+
+/** Fails with `alreadyOptimized` unless the compressed file is worth keeping. */
+export function assertSmaller(sizeBytes: number, originalSizeBytes: number): void {
+  if (!isSmaller(sizeBytes, originalSizeBytes)) {
+    const message = `sizeBytes ${sizeBytes} is not below originalSizeBytes ${originalSizeBytes}`;
+    throw new AppError('alreadyOptimized', message);
+  }
+}
+
+export function listUncompressedContent(pdf: PdfFile) {
+  const refs = new Set(pdf.getPages().flatMap(getContentRefs));
+  return [...refs].flatMap((ref) => {
+    const stream = pdf.context.lookup(ref);
+    const isUncompressed = stream instanceof PDFStream && getFilterNames(stream).length === 0;
+    return isUncompressed && stream.getContentsSize() >= MIN_DEFLATED_BYTES ? { ref, stream } : [];
+  });
+}
+
+async function deflateContent(pdf: PdfFile, task: Task): Promise<void> {
+  for (const { ref, stream } of listUncompressedContent(pdf)) {
+    const deflated = pdf.context.flateStream(stream.getContents());
+    for (const [key, value] of stream.dict.entries()) {
+      if (!deflated.dict.has(key)) deflated.dict.set(key, value);
+    }
+    pdf.context.assign(ref, deflated);
+    await task.checkpoint();
+  }
+}
+
+/** The image keeps its soft mask, which PDF allows to have another size. */
+function replaceImage(
+  pdf: PdfFile,
+  { ref, stream }: CompressibleImage,
+  jpeg: EncodedJpeg,
+  encoder: ImageEncoder,
+): void {
+  const dict = stream.dict.clone();
+  setEntries(dict, {
+    Width: jpeg.widthPx,
+    Height: jpeg.heightPx,
+    BitsPerComponent: 8,
+    Filter: 'DCTDecode',
+    DecodeParms: undefined,
+    Decode: undefined,
+    DL: undefined,
+    Alternates: undefined,
+  });
+  if (!jpeg.keepsColorSpace) {
+    setEntries(dict, { ColorSpace: jpeg.componentCount === 1 ? 'DeviceGray' : 'DeviceRGB' });
+  }
+  pdf.context.assign(ref, new DeferredStream(dict, () => encoder.readJpeg(jpeg)));
+}
+
+/** Re-encodes the images of `pdf` and packs the rest losslessly. Text and forms are not changed. */
+export async function compressPdf(
+  pdf: PdfFile,
+  level: CompressionLevel,
+  encoder: ImageEncoder,
+  task: Task,
+): Promise<void> {
+  const images = await listCompressibleImages(pdf, task);
+  for (const [index, image] of images.entries()) {
+    const label = `Image ${index + 1} of ${images.length}`;
+    task.reportProgress({ fraction: index / images.length, label });
+    const jpeg = await encoder.encode(image, level, task);
+    if (jpeg) replaceImage(pdf, image, jpeg, encoder);
+    await task.checkpoint();
+  }
+  await deflateContent(pdf, task);
+  pdf.usesObjectStreams = true;
+}

@@ -1,0 +1,78 @@
+import { AppError } from '../../core/errors';
+import { normalizeRotation, type Rotation } from '../../core/geometry';
+import type { Task } from '../../core/task';
+import { assemblePages, PRESENTATION_KEYS } from '../assemble/assemblePages';
+import { createPageLabelTree, readPageLabels } from '../assemble/pageLabels';
+import { indexSource } from '../assemble/sourceIndex';
+import { decodeBinaryText, encodeBinaryText } from '../binaryText';
+import { decodeStream } from '../filters/decodeStream';
+import { getNumber, getStream, setEntries } from '../objects';
+import type { PdfFile, PdfPage } from '../pdfFile';
+
+export interface PagePlacement {
+  /** The page's index before the edit. */
+  sourceIndex: number;
+  /** Added to the page's own rotation. */
+  rotation: Rotation;
+}
+
+/** What describes the whole document and cannot hold the content of a deleted page. */
+const KEPT_CATALOG_KEYS = [
+  ...PRESENTATION_KEYS,
+  ...['AA', 'AF', 'Collection', 'Extensions', 'Metadata', 'OpenAction', 'OutputIntents'],
+  ...['PageMode', 'Version'],
+];
+const XMP_THUMBNAILS = /<(xmp|xap):(Thumbnails|PageInfo)\b[\s\S]*?<\/\1:\2>/g;
+
+export function rotatePage({ dict }: PdfPage, degrees: Rotation): void {
+  setEntries(dict, { Rotate: normalizeRotation((getNumber(dict, 'Rotate') ?? 0) + degrees) });
+}
+
+/** Design applications put pictures of the pages in the document's metadata. */
+function removeMetadataThumbnails({ catalog, context }: PdfFile): void {
+  const metadata = getStream(catalog, 'Metadata');
+  if (!metadata) return;
+  const xml = decodeBinaryText(decodeStream(metadata)).replace(XMP_THUMBNAILS, '');
+  const stream = context.stream(encodeBinaryText(xml), { Type: 'Metadata', Subtype: 'XML' });
+  setEntries(catalog, { Metadata: context.register(stream) });
+}
+
+async function keepPages(pdf: PdfFile, pageIndices: number[], task: Task): Promise<void> {
+  const source = await indexSource(pdf, task);
+  await assemblePages(pdf, [{ source, pageIndices, includesDocumentData: true }], {
+    catalogKeys: KEPT_CATALOG_KEYS,
+    task,
+  });
+  removeMetadataThumbnails(pdf);
+}
+
+function reorderPages(pdf: PdfFile, pageIndices: number[]): void {
+  const labels = readPageLabels(pdf);
+  const reorderedLabels = pageIndices.map((pageIndex) => labels[pageIndex]);
+  setEntries(pdf.catalog, { PageLabels: createPageLabelTree(pdf.context, reorderedLabels) });
+  pdf.setPages(pageIndices.map((pageIndex) => pdf.getPage(pageIndex)));
+}
+
+/**
+ * Rotates and reorders the pages of `pdf`. A page that `placements` leaves out is deleted with
+ * everything that only it uses.
+ */
+export async function organizePages(
+  pdf: PdfFile,
+  placements: readonly PagePlacement[],
+  task: Task,
+): Promise<void> {
+  if (placements.length === 0) throw new AppError('noPagesLeft', 'placements is empty');
+  const pageIndices = placements.map((placement) => placement.sourceIndex);
+  if (new Set(pageIndices).size < pageIndices.length) {
+    throw new RangeError('placements has the same sourceIndex more than once');
+  }
+
+  for (const { sourceIndex, rotation } of placements) {
+    if (rotation !== 0) rotatePage(pdf.getPage(sourceIndex), rotation);
+  }
+  if (pageIndices.length < pdf.getPages().length) await keepPages(pdf, pageIndices, task);
+  else if (pageIndices.some((pageIndex, index) => pageIndex !== index)) {
+    reorderPages(pdf, pageIndices);
+  }
+}
