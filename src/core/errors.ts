@@ -13,6 +13,7 @@ export type ErrorCode =
   | 'incorrectPassword'
   | 'unsupportedEncryption'
   | 'fileTooLarge'
+  | 'exportTooLarge'
   | 'tooManyPages'
   | 'tooManyImages'
   | 'tooManyWords'

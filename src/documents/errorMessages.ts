@@ -48,6 +48,7 @@ function getDescriptions(subject: string | undefined): Record<ErrorCode, [string
       `The limit is ${formatFileSize(MAX_EDITABLE_BYTES)} per PDF`,
       'Larger files can be read and shared, but not made, edited or searched.',
     ],
+    exportTooLarge: ['The limit is 4 GB per export', 'Export fewer pages at a time, or use JPEG.'],
     tooManyPages: [
       `The limit is ${formatNumber(MAX_EDITABLE_PAGE_COUNT)} pages per PDF`,
       'Longer files can be read and shared, but not made, edited or searched.',

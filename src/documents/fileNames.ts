@@ -50,6 +50,17 @@ export function findNameProblem(name: string): NameProblem | null {
   return isWithinLimits(cleanedName, '.pdf') ? null : 'tooLong';
 }
 
+/** Returns the inline message for a name that cannot be used. */
+export function describeNameProblem(name: string): string | undefined {
+  const problem = findNameProblem(name);
+  if (!problem) return undefined;
+  if (problem === 'empty') return 'Enter a name';
+  // Characters outside ASCII take several bytes, so the byte limit can come first.
+  return [...name].length > MAX_NAME_LENGTH
+    ? `Use ${MAX_NAME_LENGTH} characters or fewer`
+    : 'Use a shorter name';
+}
+
 /** Returns a safe file name. `name` is shortened if needed; `suffix` is kept whole. */
 export function createFileName(name: string, suffix: string, extension: string): string {
   const characters = [...(cleanName(name) || DEFAULT_NAME)].slice(0, MAX_NAME_LENGTH);

@@ -29,7 +29,7 @@ export interface DocumentLibrary extends DocumentWriter {
   readonly state: StoreApi<CatalogState>;
   readonly drafts: DraftStore;
   readonly signatures: SignatureStore;
-  readonly content: Pick<ContentIndex, 'findText' | 'listHighlights'>;
+  readonly content: Pick<ContentIndex, 'findText' | 'listHighlights' | 'subscribe'>;
   readonly thumbnails: Pick<ThumbnailCache, 'peek' | 'load'>;
 
   /** Most recently modified first. */

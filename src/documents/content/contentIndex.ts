@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { createStore } from 'zustand/vanilla';
 
 import { normalizeSearchText, unwrapLines } from '../../core/searchText';
 import type { Database } from '../../services/database';
@@ -29,6 +30,8 @@ export interface ContentIndex {
   removeStale(): Promise<Set<string>>;
   listHighlights(documentId: string): Promise<Highlight[]>;
   findText(query: string): Promise<PageMatch[]>;
+  /** Calls `listener` after each `save`. Returns the function that unsubscribes it. */
+  subscribe(listener: () => void): () => void;
 }
 
 type HighlightRow = Omit<Highlight, 'quads'> & { quads: string };
@@ -58,13 +61,19 @@ async function insertContent(database: Database, document: Document, content: Do
 }
 
 export function createContentIndex(connection: Connection, catalog: Catalog): ContentIndex {
+  const saveCount = createStore(() => 0);
+
   return {
-    save: (document, content) =>
-      connection.write(async (database) => {
+    subscribe: saveCount.subscribe,
+
+    async save(document, content) {
+      await connection.write(async (database) => {
         if (!catalog.isCurrent(document)) return;
         await deleteContent(database, [document.id]);
         await insertContent(database, document, content);
-      }),
+      });
+      saveCount.setState((count) => count + 1);
+    },
 
     async removeStale() {
       const rows = await connection.query<{ documentId: string; revision: string }>(

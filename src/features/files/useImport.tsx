@@ -1,0 +1,40 @@
+import Download from 'lucide-react-native/icons/download';
+import { useState } from 'react';
+
+import { OperationSheet } from '../../components/OperationSheet';
+import { showToast } from '../../components/Toast';
+import { formatCount } from '../../core/format';
+import type { ImportResult } from '../../documents/files/importFiles';
+import { useLibrary } from '../../documents/hooks';
+import type { Document } from '../../documents/model';
+import { useOperation } from '../../documents/useOperation';
+import type { ExternalFile } from '../../services/incomingFiles';
+import { ImportFailureSheet } from './ImportFailureSheet';
+
+function describeImport(documents: readonly Document[]): string {
+  if (documents.length === 1) return `Imported “${documents[0]?.name}”`;
+  return `Imported ${formatCount(documents.length, 'PDF')}`;
+}
+
+/** Imports files and tells the user the outcome. The caller renders `sheets`. */
+export function useImport() {
+  const library = useLibrary();
+  const operation = useOperation();
+  const [failedResult, setFailedResult] = useState<ImportResult>();
+
+  async function importFiles(files: readonly ExternalFile[]): Promise<Document[]> {
+    const result = await operation.run('Importing', (task) => library.importFiles(files, task));
+    if (!result) return [];
+    if (result.failures.length > 0) setFailedResult(result);
+    else showToast(describeImport(result.documents));
+    return result.documents;
+  }
+
+  const sheets = (
+    <>
+      <OperationSheet operation={operation} chip={{ icon: Download, color: 'indigo' }} />
+      <ImportFailureSheet result={failedResult} onClose={() => setFailedResult(undefined)} />
+    </>
+  );
+  return { importFiles, sheets };
+}

@@ -1,0 +1,106 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Images from 'lucide-react-native/icons/images';
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+
+import { Card } from '../../components/Card';
+import type { Chip } from '../../components/IconChip';
+import { ListRow } from '../../components/ListRow';
+import { OperationSheet } from '../../components/OperationSheet';
+import { Sheet } from '../../components/Sheet';
+import { showErrorToast } from '../../components/Toast';
+import { formatFileSize } from '../../core/format';
+import { useLibrary } from '../../documents/hooks';
+import type { Document } from '../../documents/model';
+import { useOperation } from '../../documents/useOperation';
+import { useServices } from '../../services/context';
+import { ImageExportForm } from './ImageExportForm';
+import { exportPageImages, type PageImageRequest } from './pageImages';
+import { createPrintCopy } from './printCopy';
+import { useSharePdf } from './useSharePdf';
+
+const SHARE_CHIP: Chip = { icon: Share, color: 'indigo' };
+const IMAGES_CHIP: Chip = { icon: Images, color: 'violet' };
+
+interface ShareSheetProps {
+  document: Document;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function ShareSheet({ document, isOpen, onClose }: ShareSheetProps) {
+  const library = useLibrary();
+  const { fileSystem, sharing } = useServices();
+  const operation = useOperation();
+  const sharePdf = useSharePdf();
+  const [isExporting, setIsExporting] = useState(false);
+
+  function close() {
+    setIsExporting(false);
+    onClose();
+  }
+
+  function deleteAfter(dialog: Promise<void>, temporaryUri: string) {
+    dialog.finally(() => fileSystem.delete(temporaryUri)).catch(showErrorToast);
+  }
+
+  function share() {
+    close();
+    sharePdf(document);
+  }
+
+  async function print() {
+    close();
+    const uri = await operation.run('Preparing to print', (task) =>
+      createPrintCopy(library, fileSystem, document, task),
+    );
+    if (uri) deleteAfter(sharing.printPdf(uri), uri);
+  }
+
+  async function exportImages(request: PageImageRequest) {
+    close();
+    const file = await operation.run('Exporting images', (task) =>
+      exportPageImages(fileSystem, request, task),
+    );
+    if (file) deleteAfter(sharing.shareFile(file), file.uri);
+  }
+
+  const size = formatFileSize(document.sizeBytes);
+  return (
+    <>
+      <Sheet
+        isOpen={isOpen && !isExporting}
+        title="Share"
+        subtitle={document.name}
+        chip={SHARE_CHIP}
+        onClose={close}
+      >
+        <Card hasDividers>
+          <ListRow
+            title="Share PDF"
+            subtitle={document.isProtected ? `${size} · keeps its password` : size}
+            chip={{ icon: FileText, color: 'blue' }}
+            onPress={share}
+          />
+          <ListRow title="Print" chip={{ icon: Printer, color: 'cyan' }} onPress={print} />
+          <ListRow
+            title="Export pages as images"
+            subtitle="PNG or JPEG"
+            chip={IMAGES_CHIP}
+            onPress={() => setIsExporting(true)}
+          />
+        </Card>
+      </Sheet>
+      <Sheet
+        isOpen={isOpen && isExporting}
+        title="Export pages as images"
+        chip={IMAGES_CHIP}
+        onClose={close}
+      >
+        <ImageExportForm document={document} onExport={exportImages} />
+      </Sheet>
+      <OperationSheet operation={operation} chip={SHARE_CHIP} />
+    </>
+  );
+}
