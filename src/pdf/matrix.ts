@@ -1,5 +1,5 @@
 import type { Point } from '../core/geometry';
-import { formatNumbers } from './objects';
+import { formatNumbers } from './numberFormat';
 
 /** An affine transform in the order of the `cm` operator's operands. */
 export type Matrix = readonly [a: number, b: number, c: number, d: number, e: number, f: number];

@@ -6,10 +6,10 @@ import { createUnpaddedCbc } from './cipher';
 import type { EncryptionSettings } from './encryptionSettings';
 import { computeHash } from './hashes';
 import { encodeInt32 } from './legacyKeys';
+import { MAX_PASSWORD_BYTES } from './passwordEncoding';
 
 /* Key derivation of revisions 5 and 6. Algorithm numbers are those of ISO 32000-2, section 7.6. */
 
-const MAX_PASSWORD_BYTES = 127;
 const ROUND_HASHES = ['sha256', 'sha384', 'sha512'] as const;
 const NO_BYTES = new Uint8Array(0);
 

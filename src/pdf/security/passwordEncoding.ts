@@ -1,6 +1,9 @@
 import { pdfDocEncodingDecode } from '@cantoo/pdf-lib';
 import { utf8ToBytes } from '@noble/ciphers/utils.js';
 
+/** Revision 6 ignores the bytes after these, and readers disagree on how. */
+export const MAX_PASSWORD_BYTES = 127;
+
 /** Tables C.1.2 and B.1 of RFC 3454. */
 const NON_ASCII_SPACE = /[\u00a0\u1680\u2000-\u200b\u202f\u205f\u3000]/g;
 const MAPPED_TO_NOTHING =
@@ -32,10 +35,9 @@ export function listPasswordEncodings(
   revision: number,
 ): { text: string; bytes: Uint8Array }[] {
   const spellings = new Set([preparePassword(password), password, password.normalize('NFD')]);
-  return [...spellings].flatMap((text) =>
-    [...(revision < 5 ? encodePdfDoc(text) : []), utf8ToBytes(text)].map((bytes) => ({
-      text,
-      bytes,
-    })),
-  );
+  return [...spellings].flatMap((text) => {
+    const isUtf8Only = revision >= 5 || /^[ -~]*$/.test(text);
+    const encodings = [...(isUtf8Only ? [] : encodePdfDoc(text)), utf8ToBytes(text)];
+    return encodings.map((bytes) => ({ text, bytes }));
+  });
 }

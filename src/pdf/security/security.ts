@@ -8,7 +8,7 @@ import { authenticateAes256, createPasswordEntries } from './aes256Keys';
 import type { Cipher } from './cipher';
 import { readEncryptionSettings, readFileId, type EncryptionSettings } from './encryptionSettings';
 import { authenticateLegacy, deriveObjectKey } from './legacyKeys';
-import { listPasswordEncodings, preparePassword } from './passwordEncoding';
+import { listPasswordEncodings, MAX_PASSWORD_BYTES, preparePassword } from './passwordEncoding';
 
 const ALL_PERMISSIONS = -4;
 
@@ -92,25 +92,31 @@ export async function unlockSecurity(
   const settings = readEncryptionSettings(dict, readFileId(trailer));
   const authenticate = settings.revision >= 5 ? authenticateAes256 : authenticateLegacy;
 
-  const openKey = await authenticate(settings, new Uint8Array(0), 'user', task);
-  if (openKey) return buildSecurity(dict, settings, openKey, '');
-  if (password === undefined) throw new AppError('passwordRequired', 'password is undefined');
-
-  for (const role of ['user', 'owner'] as const) {
-    for (const { text, bytes } of listPasswordEncodings(password, settings.revision)) {
-      const fileKey = await authenticate(settings, bytes, role, task);
-      if (fileKey) return buildSecurity(dict, settings, fileKey, text);
-    }
+  // A check takes 0.2 s or more on a phone, so the likeliest comes first.
+  const encodings = password ? listPasswordEncodings(password, settings.revision) : [];
+  const attempts = [
+    ...encodings.map((encoding) => ({ ...encoding, role: 'user' as const })),
+    { text: '', bytes: new Uint8Array(0), role: 'user' as const },
+    ...encodings.map((encoding) => ({ ...encoding, role: 'owner' as const })),
+  ];
+  for (const { text, bytes, role } of attempts) {
+    const fileKey = await authenticate(settings, bytes, role, task);
+    if (fileKey) return buildSecurity(dict, settings, fileKey, text);
   }
+  if (password === undefined) throw new AppError('passwordRequired', 'password is undefined');
   throw new AppError('incorrectPassword', 'password is neither the user nor the owner password');
 }
 
 /** Returns AES-256 encryption (revision 6) with a new random key and all permissions granted. */
 export async function createSecurity(password: string, task: Task): Promise<Security> {
   const preparedPassword = preparePassword(password);
-  if (preparedPassword === '') throw new RangeError('password is empty after SASLprep');
-  const fileKey = randomBytes(32);
   const passwordBytes = utf8ToBytes(preparedPassword);
+  if (passwordBytes.length === 0 || passwordBytes.length > MAX_PASSWORD_BYTES) {
+    throw new RangeError(
+      `password has ${passwordBytes.length} bytes, not 1 to ${MAX_PASSWORD_BYTES}`,
+    );
+  }
+  const fileKey = randomBytes(32);
   const entries = await createPasswordEntries(fileKey, passwordBytes, ALL_PERMISSIONS, task);
   const dict = PDFContext.create().obj({
     Filter: 'Standard',

@@ -1,11 +1,9 @@
-import type { PDFDict, PDFObject, PDFRef, PDFStream } from '@cantoo/pdf-lib';
+import { PDFNumber, type PDFDict, type PDFObject, type PDFRef } from '@cantoo/pdf-lib';
 import { zlibSync } from 'fflate';
 
-import type { Task } from '../../core/task';
 import { encodeBinaryText } from '../binaryText';
-import { setEntries } from '../objects';
+import { toName } from '../objects';
 import type { PdfFile } from '../pdfFile';
-import { DeferredStream, SourceStream } from '../streams';
 import type { OutputBuffer } from './outputBuffer';
 import { serializeObject } from './serializeObject';
 import { convertStreamData, createPlainData, type StoredData } from './streamData';
@@ -19,12 +17,6 @@ export interface NumberedRef {
   objectNumber: number;
 }
 
-async function loadStoredData(stream: PDFStream): Promise<StoredData> {
-  if (stream instanceof SourceStream) return stream;
-  const isDeferred = stream instanceof DeferredStream;
-  return createPlainData(isDeferred ? await stream.load() : stream.getContents());
-}
-
 /** Writes indirect objects, and numbers each object when the first reference to it is written. */
 export class ObjectWriter {
   /** Every object that has been referred to, in that order. */
@@ -34,14 +26,12 @@ export class ObjectWriter {
 
   private readonly pdf: PdfFile;
   private readonly output: OutputBuffer;
-  private readonly task: Task;
   private readonly referenceTexts = new Map<PDFRef, string>();
   private packedObjects = { objectNumbers: [] as number[], header: '', body: '' };
 
-  constructor(pdf: PdfFile, output: OutputBuffer, task: Task) {
+  constructor(pdf: PdfFile, output: OutputBuffer) {
     this.pdf = pdf;
     this.output = output;
-    this.task = task;
   }
 
   readonly formatReference = (ref: PDFRef): string => {
@@ -56,10 +46,6 @@ export class ObjectWriter {
     return text;
   };
 
-  get isObjectStreamFull(): boolean {
-    return this.packedObjects.body.length >= OBJECT_STREAM_LENGTH;
-  }
-
   writeObject(objectNumber: number, object: PDFObject): void {
     if (!this.pdf.usesObjectStreams) {
       this.startObject(objectNumber, `${this.serialize(objectNumber, object)}\nendobj\n`);
@@ -70,6 +56,7 @@ export class ObjectWriter {
     packedObjects.objectNumbers.push(objectNumber);
     packedObjects.header += `${objectNumber} ${packedObjects.body.length} `;
     packedObjects.body += `${serializeObject(object, this.formatReference, null)}\n`;
+    if (packedObjects.body.length >= OBJECT_STREAM_LENGTH) this.flushObjectStream();
   }
 
   /** Writes the encryption dictionary, which is never encrypted or packed. Returns its number. */
@@ -79,30 +66,22 @@ export class ObjectWriter {
     return objectNumber;
   }
 
-  /** `onProgress` receives the share of the stream that has been written. */
-  async writeStream(
-    objectNumber: number,
-    stream: PDFStream,
-    onProgress?: (fraction: number) => void,
-  ): Promise<void> {
-    const { output, task } = this;
-    const storedData = await loadStoredData(stream);
-    const cipher = this.pdf.security?.getStreamCipher({ objectNumber, generation: 0 }, stream.dict);
-    const { length, chunks } = convertStreamData(storedData, cipher ?? null);
-    setEntries(stream.dict, { Length: length });
-    this.startObject(objectNumber, `${this.serialize(objectNumber, stream.dict)}\nstream\n`);
+  /** Pauses after each chunk, and yields the share of the data that has been written. */
+  *writeStream(objectNumber: number, dict: PDFDict, data: StoredData): Generator<number> {
+    const { output } = this;
+    const cipher = this.pdf.security?.getStreamCipher({ objectNumber, generation: 0 }, dict);
+    const { length, chunks } = convertStreamData(data, cipher ?? null);
+    dict.set(toName('Length'), PDFNumber.of(length));
+    this.startObject(objectNumber, `${this.serialize(objectNumber, dict)}\nstream\n`);
     const dataOffset = output.offset;
     for (const chunk of chunks) {
       output.writeBytes(chunk);
-      if (task.isCheckpointDue()) {
-        onProgress?.((output.offset - dataOffset) / length);
-        await task.checkpoint();
-      }
+      yield (output.offset - dataOffset) / length;
     }
     output.writeText('\nendstream\nendobj\n');
   }
 
-  async flushObjectStream(): Promise<void> {
+  flushObjectStream(): void {
     const { objectNumbers, header, body } = this.packedObjects;
     if (objectNumbers.length === 0) return;
     this.packedObjects = { objectNumbers: [], header: '', body: '' };
@@ -110,13 +89,15 @@ export class ObjectWriter {
     objectNumbers.forEach((objectNumber, index) => {
       this.locations[objectNumber - 1] = { objectStreamNumber, index };
     });
-    const stream = this.pdf.context.stream(zlibSync(encodeBinaryText(header + body)), {
+    const data = createPlainData(zlibSync(encodeBinaryText(header + body)));
+    const dict = this.pdf.context.obj({
       Type: 'ObjStm',
       N: objectNumbers.length,
       First: header.length,
       Filter: 'FlateDecode',
     });
-    await this.writeStream(objectStreamNumber, stream);
+    // The stream is short, so it is written without a pause.
+    Array.from(this.writeStream(objectStreamNumber, dict, data));
   }
 
   private allocateNumber(): number {

@@ -1,3 +1,5 @@
+import { copyStringIntoBuffer } from '@cantoo/pdf-lib';
+
 import type { ByteSink } from '../../services/fileSystem';
 import { encodeBinaryText } from '../binaryText';
 
@@ -17,7 +19,10 @@ export class OutputBuffer {
   }
 
   writeText(text: string): void {
-    this.writeBytes(encodeBinaryText(text));
+    if (this.length + text.length > CAPACITY) return this.writeBytes(encodeBinaryText(text));
+    copyStringIntoBuffer(text, this.buffer, this.length);
+    this.length += text.length;
+    this.offset += text.length;
   }
 
   writeBytes(bytes: Uint8Array): void {

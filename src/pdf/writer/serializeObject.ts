@@ -1,4 +1,12 @@
-import { PDFArray, PDFDict, PDFRef, PDFStream, type PDFObject } from '@cantoo/pdf-lib';
+import {
+  PDFArray,
+  PDFDict,
+  PDFName,
+  PDFNumber,
+  PDFRef,
+  PDFStream,
+  type PDFObject,
+} from '@cantoo/pdf-lib';
 
 import { isString } from '../objects';
 import type { Cipher } from '../security/cipher';
@@ -7,7 +15,7 @@ import { encryptString, isSignatureValue } from '../security/objectEncryption';
 /** Returns the text of a reference in the output file, or "null" if its target is not written. */
 export type ReferenceFormatter = (ref: PDFRef) => string;
 
-export function serializeEntries(
+function serializeEntries(
   dict: PDFDict,
   formatReference: ReferenceFormatter,
   cipher: Cipher | null,
@@ -27,6 +35,7 @@ export function serializeObject(
   formatReference: ReferenceFormatter,
   cipher: Cipher | null,
 ): string {
+  if (object instanceof PDFName || object instanceof PDFNumber) return object.toString();
   if (object instanceof PDFRef) return formatReference(object);
   if (object instanceof PDFDict) return `<<${serializeEntries(object, formatReference, cipher)}>>`;
   if (object instanceof PDFArray) {

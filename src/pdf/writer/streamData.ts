@@ -1,3 +1,5 @@
+import type { PDFStream } from '@cantoo/pdf-lib';
+
 import { createByteRange, readChunks, type ByteRange } from '../byteRange';
 import {
   CIPHER_CHUNK_LENGTH,
@@ -8,6 +10,7 @@ import {
   isSameCipher,
   type Cipher,
 } from '../security/cipher';
+import { SourceStream } from '../streams';
 
 const COPY_CHUNK_LENGTH = 1_048_576;
 
@@ -19,6 +22,10 @@ export interface StoredData {
 
 export function createPlainData(bytes: Uint8Array): StoredData {
   return { storedData: createByteRange(bytes), cipher: null };
+}
+
+export function getStoredData(stream: PDFStream): StoredData {
+  return stream instanceof SourceStream ? stream : createPlainData(stream.getContents());
 }
 
 /** Converts stored data to `outputCipher`, one chunk at a time. Matching data is only copied. */

@@ -6,10 +6,11 @@ import type { ByteSink } from '../../services/fileSystem';
 import { getDict, getOrCreateDict, setEntries, toName } from '../objects';
 import type { PdfFile } from '../pdfFile';
 import { readFileId } from '../security/encryptionSettings';
-import { DeferredStream, SourceStream } from '../streams';
+import { DeferredStream } from '../streams';
 import { ObjectWriter } from './objectWriter';
 import { OutputBuffer } from './outputBuffer';
 import { serializeObject } from './serializeObject';
+import { createPlainData, getStoredData } from './streamData';
 import { writeXrefStream, writeXrefTable } from './xrefWriter';
 
 /** Marks the file as binary for programs that inspect its first bytes. */
@@ -21,7 +22,7 @@ const DEFERRED_STREAM_WEIGHT = 1_000_000;
 
 function getStreamWeight(stream: PDFStream): number {
   if (stream instanceof DeferredStream) return DEFERRED_STREAM_WEIGHT;
-  return stream instanceof SourceStream ? stream.storedData.length : stream.getContentsSize();
+  return getStoredData(stream).storedData.length;
 }
 
 /** Streams wait until no other object is left, so that most of the work is known in advance. */
@@ -34,12 +35,13 @@ async function writeReachableObjects(pdf: PdfFile, writer: ObjectWriter, task: T
   let writtenStreamWeight = 0;
   let fraction = 0;
 
-  function reportProgress(currentStreamWeight: number) {
+  function pauseWithProgress(currentStreamWeight: number) {
     const total = referencedObjects.length * OBJECT_WEIGHT + totalStreamWeight;
     const written = objectIndex * OBJECT_WEIGHT + writtenStreamWeight + currentStreamWeight;
     // The total is unknown before the first stream, and can still grow after it.
     fraction = Math.max(fraction, (written / total) * (streamIndex === 0 ? 0.1 : 1));
     task.reportProgress({ fraction });
+    return task.checkpoint();
   }
 
   while (objectIndex < referencedObjects.length || streamIndex < streams.length) {
@@ -52,19 +54,21 @@ async function writeReachableObjects(pdf: PdfFile, writer: ObjectWriter, task: T
         totalStreamWeight += weight;
       } else {
         writer.writeObject(objectNumber, object);
-        if (writer.isObjectStreamFull) await writer.flushObjectStream();
       }
     } else {
       const { objectNumber, stream, weight } = streams[streamIndex++]!;
-      await writer.writeStream(objectNumber, stream, (share) => reportProgress(share * weight));
+      const data =
+        stream instanceof DeferredStream
+          ? createPlainData(await stream.load())
+          : getStoredData(stream);
+      for (const share of writer.writeStream(objectNumber, stream.dict, data)) {
+        if (task.isCheckpointDue()) await pauseWithProgress(share * weight);
+      }
       writtenStreamWeight += weight;
     }
-    if (task.isCheckpointDue()) {
-      reportProgress(0);
-      await task.checkpoint();
-    }
+    if (task.isCheckpointDue()) await pauseWithProgress(0);
   }
-  await writer.flushObjectStream();
+  writer.flushObjectStream();
 }
 
 /** Before PDF 2.0, revision 6 was an extension of PDF 1.7 that a file has to declare. */
@@ -98,7 +102,7 @@ function formatIdEntry(pdf: PdfFile, trailer: PDFDict): string {
 export async function writePdf(pdf: PdfFile, sink: ByteSink, task: Task): Promise<void> {
   await task.checkpoint();
   const output = new OutputBuffer(sink);
-  const writer = new ObjectWriter(pdf, output, task);
+  const writer = new ObjectWriter(pdf, output);
   const trailer = pdf.buildTrailer();
   declareEncryptionExtension(pdf);
 
@@ -112,9 +116,9 @@ export async function writePdf(pdf: PdfFile, sink: ByteSink, task: Task): Promis
   const xrefOffset = output.offset;
   const { locations } = writer;
   if (locations.every((location) => typeof location === 'number')) {
-    writeXrefTable(output, locations, trailerEntries);
+    await writeXrefTable(output, locations, trailerEntries, task);
   } else {
-    writeXrefStream(output, locations, trailerEntries);
+    await writeXrefStream(output, locations, trailerEntries, task);
   }
   output.writeText(`startxref\n${xrefOffset}\n%%EOF\n`);
   output.flush();

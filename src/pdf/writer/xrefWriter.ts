@@ -1,5 +1,7 @@
-import { zlibSync } from 'fflate';
+import { concatBytes } from '@noble/ciphers/utils.js';
+import { Zlib } from 'fflate';
 
+import type { Task } from '../../core/task';
 import type { OutputBuffer } from './outputBuffer';
 
 /** The offset of an object in the file, or its position in an object stream. */
@@ -7,38 +9,63 @@ export type ObjectLocation = number | { objectStreamNumber: number; index: numbe
 
 /** The type, a value of four bytes and an index of two. */
 const STREAM_ENTRY_LENGTH = 7;
+const FREE_STREAM_ENTRY = Uint8Array.of(0, 0, 0, 0, 0, 0xff, 0xff);
+
+const ENTRIES_PER_CHUNK = 2048;
+
+async function forEachChunk<Entry>(
+  entries: readonly Entry[],
+  task: Task,
+  handleChunk: (chunk: Entry[]) => void,
+): Promise<void> {
+  for (let index = 0; index < entries.length; index += ENTRIES_PER_CHUNK) {
+    handleChunk(entries.slice(index, index + ENTRIES_PER_CHUNK));
+    await task.checkpoint();
+  }
+}
 
 /** `offsets` starts with that of object 1. `trailerEntries` lacks only /Size. */
-export function writeXrefTable(
+export async function writeXrefTable(
   output: OutputBuffer,
   offsets: readonly number[],
   trailerEntries: string,
-): void {
+  task: Task,
+): Promise<void> {
   const size = offsets.length + 1;
   output.writeText(`xref\n0 ${size}\n0000000000 65535 f \n`);
-  output.writeText(
-    offsets.map((offset) => `${String(offset).padStart(10, '0')} 00000 n \n`).join(''),
-  );
+  await forEachChunk(offsets, task, (chunk) => {
+    for (const offset of chunk) output.writeText(`${String(offset).padStart(10, '0')} 00000 n \n`);
+  });
   output.writeText(`trailer\n<</Size ${size}${trailerEntries}>>\n`);
 }
 
-/** `locations` starts with that of object 1. The stream is itself the last object. */
-export function writeXrefStream(
-  output: OutputBuffer,
-  locations: readonly ObjectLocation[],
-  trailerEntries: string,
-): void {
-  const size = locations.length + 2;
-  const table = new DataView(new ArrayBuffer(size * STREAM_ENTRY_LENGTH));
-  table.setUint16(5, 0xffff);
-  [...locations, output.offset].forEach((location, index) => {
-    const position = (index + 1) * STREAM_ENTRY_LENGTH;
+function encodeStreamEntries(locations: ObjectLocation[]): Uint8Array {
+  const table = new DataView(new ArrayBuffer(locations.length * STREAM_ENTRY_LENGTH));
+  locations.forEach((location, index) => {
+    const position = index * STREAM_ENTRY_LENGTH;
     const isOffset = typeof location === 'number';
     table.setUint8(position, isOffset ? 1 : 2);
     table.setUint32(position + 1, isOffset ? location : location.objectStreamNumber);
     table.setUint16(position + 5, isOffset ? 0 : location.index);
   });
-  const data = zlibSync(new Uint8Array(table.buffer), { level: 1 });
+  return new Uint8Array(table.buffer);
+}
+
+/** `locations` starts with that of object 1. The stream is itself the last object. */
+export async function writeXrefStream(
+  output: OutputBuffer,
+  locations: readonly ObjectLocation[],
+  trailerEntries: string,
+  task: Task,
+): Promise<void> {
+  const compressedChunks: Uint8Array[] = [];
+  const compressor = new Zlib((chunk) => compressedChunks.push(chunk));
+  compressor.push(FREE_STREAM_ENTRY);
+  await forEachChunk(locations, task, (chunk) => compressor.push(encodeStreamEntries(chunk)));
+  compressor.push(encodeStreamEntries([output.offset]), true);
+
+  const data = concatBytes(...compressedChunks);
+  const size = locations.length + 2;
   const entries = `/Type/XRef/Size ${size}/W[1 4 2]/Filter/FlateDecode/Length ${data.length}`;
   output.writeText(`${size - 1} 0 obj\n<<${entries}${trailerEntries}>>\nstream\n`);
   output.writeBytes(data);
