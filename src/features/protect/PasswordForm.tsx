@@ -1,0 +1,129 @@
+import { useRef, useState } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { PasswordField } from '../../components/PasswordField';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Text } from '../../components/Text';
+import { MIN_PASSWORD_LENGTH } from '../../core/limits';
+import { describeError } from '../../documents/errorMessages';
+import {
+  validatePasswords,
+  type PasswordErrors,
+  type PasswordValues,
+  type ProtectAction,
+} from './passwordRules';
+
+const PROTECTED_FILE_ACTIONS = [
+  { value: 'change', label: 'Change' },
+  { value: 'remove', label: 'Remove' },
+] as const;
+
+const SUBMIT_LABELS: Record<ProtectAction, string> = {
+  set: 'Protect PDF',
+  change: 'Change password',
+  remove: 'Remove password',
+};
+
+interface PasswordFormProps {
+  isProtected: boolean;
+  /** Rejects if `password` does not open the document. */
+  verifyPassword: (password: string) => Promise<void>;
+  onSubmit: (action: ProtectAction, newPassword: string) => Promise<void>;
+}
+
+export function PasswordForm({ isProtected, verifyPassword, onSubmit }: PasswordFormProps) {
+  const [action, setAction] = useState<ProtectAction>(isProtected ? 'change' : 'set');
+  const [values, setValues] = useState({ currentPassword: '', newPassword: '', confirmation: '' });
+  const [errors, setErrors] = useState<PasswordErrors>({});
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const newPasswordInput = useRef<TextInput>(null);
+  const confirmationInput = useRef<TextInput>(null);
+
+  async function findErrors(): Promise<PasswordErrors> {
+    const ruleErrors = validatePasswords(action, values);
+    if (action === 'set' || Object.keys(ruleErrors).length > 0) return ruleErrors;
+    return verifyPassword(values.currentPassword).then(
+      () => ({}),
+      (error) => ({ currentPassword: describeError(error).message }),
+    );
+  }
+
+  async function submit() {
+    if (isSubmitting) return;
+    setIsSubmitting(true);
+    const foundErrors = await findErrors();
+    setErrors(foundErrors);
+    if (Object.keys(foundErrors).length === 0) {
+      Keyboard.dismiss();
+      await onSubmit(action, values.newPassword);
+    }
+    setIsSubmitting(false);
+  }
+
+  /** The return key moves to the next field, and submits from the last. */
+  const getFieldProps = (field: keyof PasswordValues, focusNext?: () => void) => ({
+    value: values[field],
+    error: errors[field],
+    onChangeText(text: string) {
+      setValues((previousValues) => ({ ...previousValues, [field]: text }));
+      setErrors({});
+    },
+    returnKeyType: focusNext ? ('next' as const) : ('done' as const),
+    submitBehavior: 'submit' as const,
+    onSubmitEditing: focusNext ?? submit,
+  });
+  const focusNewPassword = () => newPasswordInput.current?.focus();
+  const focusConfirmation = () => confirmationInput.current?.focus();
+
+  return (
+    <>
+      {action !== 'set' && (
+        <>
+          <SegmentedControl
+            accessibilityLabel="Password action"
+            options={PROTECTED_FILE_ACTIONS}
+            value={action}
+            onChange={(nextAction) => {
+              setAction(nextAction);
+              setErrors({});
+            }}
+          />
+          <PasswordField
+            label="Current password"
+            {...getFieldProps(
+              'currentPassword',
+              action === 'change' ? focusNewPassword : undefined,
+            )}
+          />
+        </>
+      )}
+      {action !== 'remove' && (
+        <>
+          <PasswordField
+            ref={newPasswordInput}
+            label={action === 'set' ? 'Password' : 'New password'}
+            hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+            {...getFieldProps('newPassword', focusConfirmation)}
+          />
+          <PasswordField
+            ref={confirmationInput}
+            label="Confirm password"
+            {...getFieldProps('confirmation')}
+          />
+        </>
+      )}
+      <Text variant="metadata" color="textSecondary">
+        {action === 'remove'
+          ? 'Anyone who has this PDF will be able to open it.'
+          : 'Keep the password somewhere safe. Sheaf never stores it and cannot recover it.'}
+      </Text>
+      <Button
+        label={SUBMIT_LABELS[action]}
+        variant={action === 'remove' ? 'danger' : 'primary'}
+        disabled={isSubmitting}
+        onPress={submit}
+      />
+    </>
+  );
+}
