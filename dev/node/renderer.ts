@@ -6,9 +6,14 @@ import { AppError } from '../../src/core/errors';
 import { createRendererClient } from '../../src/renderer/rendererClient';
 import type { FileSystem } from '../../src/services/fileSystem';
 import type { Renderer } from '../../src/services/renderer';
-import { createDispatcher } from '../../webviews/renderer/dispatcher';
+import { parseFontUri } from '../../src/services/rendererProtocol';
+import {
+  createDispatcher,
+  loadPdfEngine,
+  type PdfEngine,
+} from '../../webviews/renderer/dispatcher';
 import { DEFAULT_JPEG_QUALITY, type WorkerContext } from '../../webviews/renderer/handlerTypes';
-import { loadPdfium, type Pdfium } from '../../webviews/renderer/pdfium/library';
+import { createNodeAssetLoader } from './assetLoader';
 
 type FileReader = Pick<FileSystem, 'readBytes'>;
 
@@ -21,7 +26,13 @@ const diskReader: FileReader = {
 
 export function createNodeWorkerContext(fileReader: FileReader = diskReader): WorkerContext {
   return {
-    readFile: async (uri) => new Uint8Array(await fileReader.readBytes(uri)),
+    async readFile(uri) {
+      const fontName = parseFontUri(uri);
+      const bytes = fontName
+        ? createNodeAssetLoader().loadFont(fontName)
+        : fileReader.readBytes(uri);
+      return new Uint8Array(await bytes);
+    },
     async decodeImage(bytes, maxSidePx) {
       try {
         const { data, info } = await sharp(bytes)
@@ -48,7 +59,7 @@ export function createNodeWorkerContext(fileReader: FileReader = diskReader): Wo
   };
 }
 
-let pdfiumPromise: Promise<Pdfium> | undefined;
+let enginePromise: Promise<PdfEngine> | undefined;
 
 /** Copies a value as the WebView bridge does. */
 function copyAsJson<Value>(value: Value): Value {
@@ -57,10 +68,10 @@ function copyAsJson<Value>(value: Value): Value {
 
 /** Runs the worker's handlers in this process. By default, a URI is a path or a `file:` URL. */
 export function createNodeRenderer(fileReader?: FileReader): Renderer {
-  pdfiumPromise ??= readFile(require.resolve('@embedpdf/pdfium/pdfium.wasm')).then((wasm) =>
-    loadPdfium(new Uint8Array(wasm).buffer),
+  enginePromise ??= readFile(require.resolve('@embedpdf/pdfium/pdfium.wasm')).then((wasm) =>
+    loadPdfEngine(new Uint8Array(wasm).buffer),
   );
-  const dispatcher = createDispatcher(pdfiumPromise, createNodeWorkerContext(fileReader));
+  const dispatcher = createDispatcher(enginePromise, createNodeWorkerContext(fileReader));
   return createRendererClient({
     execute: async (request) => copyAsJson(await dispatcher.execute(copyAsJson(request))),
     closeDocument: dispatcher.closeDocument,

@@ -19,7 +19,7 @@ function getSourceUri(uri: string): string {
 
 function convertError({ message }: Error): AppError {
   const isPasswordError = message.startsWith('Password required');
-  return new AppError(isPasswordError ? 'unsupportedEncryption' : 'damagedPdf', message);
+  return new AppError(isPasswordError ? 'incorrectPassword' : 'damagedPdf', message);
 }
 
 function openLink(url: string): void {
@@ -50,7 +50,7 @@ export function DevicePdfView({
     <Pdf
       key={start.key}
       source={{ uri: getSourceUri(uri) }}
-      password={password?.normalize('NFKC')}
+      password={password}
       page={start.pageIndex + 1}
       fitPolicy={FIT_WIDTH}
       maxScale={MAX_ZOOM}

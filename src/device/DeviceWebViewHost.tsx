@@ -68,6 +68,8 @@ export function DeviceWebViewHost({
           setBuiltInZoomControls={false}
           allowsLinkPreview={false}
           automaticallyAdjustContentInsets={false}
+          // A bundled page scales its own text.
+          textZoom={assetId === undefined ? undefined : 100}
           overScrollMode="never"
           hideKeyboardAccessoryView
           keyboardDisplayRequiresUserAction={false}

@@ -2,9 +2,9 @@ import { useCallback, useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 
 import { AppError } from '../core/errors';
-import { MAX_EDITABLE_BYTES, MAX_EDITABLE_PAGE_COUNT } from '../core/limits';
 import { useServices } from '../services/context';
 import type { RenderedDocument } from '../services/renderer';
+import { findLimitError } from './documentLimits';
 import { useDocument, useLibrary } from './hooks';
 import { type Document, getRevision } from './model';
 
@@ -70,20 +70,6 @@ async function loadSession(
   } catch (error) {
     if (isAwaited()) updateSession(documentId, () => ({ error }));
   }
-}
-
-/** Returns the error for a document that is too large to edit or search, or else null. */
-export function findLimitError({ sizeBytes, pageCount }: Document): AppError | null {
-  if (sizeBytes > MAX_EDITABLE_BYTES) {
-    return new AppError('fileTooLarge', `sizeBytes ${sizeBytes} exceeds ${MAX_EDITABLE_BYTES}`);
-  }
-  if (pageCount > MAX_EDITABLE_PAGE_COUNT) {
-    return new AppError(
-      'tooManyPages',
-      `pageCount ${pageCount} exceeds ${MAX_EDITABLE_PAGE_COUNT}`,
-    );
-  }
-  return null;
 }
 
 /**

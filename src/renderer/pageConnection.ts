@@ -1,12 +1,9 @@
-import { fromByteArray } from 'base64-js';
 import { createBirpc } from 'birpc';
 
-import type { FileSystem } from '../services/fileSystem';
-import type { FileChunk, HostFunctions, WorkerFunctions } from '../services/rendererProtocol';
+import type { HostFunctions, WorkerFunctions } from '../services/rendererProtocol';
 
 /** How long a call may run, or the page may take to start, without sending any message. */
 export const SILENCE_TIMEOUT_MS = 45_000;
-const CHUNK_BYTE_COUNT = 768 * 1024;
 
 /** The app's link to one instance of the renderer's page. */
 export interface PageConnection {
@@ -18,20 +15,9 @@ export interface PageConnection {
   close(reason: string): void;
 }
 
-async function readFileChunk(
-  fileSystem: Pick<FileSystem, 'openSource'>,
-  uri: string,
-  offset: number,
-): Promise<FileChunk> {
-  const source = await fileSystem.openSource(uri);
-  try {
-    return { base64: fromByteArray(source.read(offset, CHUNK_BYTE_COUNT)), fileSize: source.size };
-  } finally {
-    source.close();
-  }
-}
-
-export function createPageConnection(fileSystem: Pick<FileSystem, 'openSource'>): PageConnection {
+export function createPageConnection(
+  readFileChunk: HostFunctions['readFileChunk'],
+): PageConnection {
   let postMessage: ((message: string) => void) | undefined;
   let onMessage: ((message: string) => void) | undefined;
   let closeError: Error | undefined;
@@ -61,7 +47,7 @@ export function createPageConnection(fileSystem: Pick<FileSystem, 'openSource'>)
         activeCall?.start();
       },
       reportCrash: () => close('worker crashed'),
-      readFileChunk: (uri, offset) => readFileChunk(fileSystem, uri, offset).catch(() => null),
+      readFileChunk,
     },
     {
       post: (message: string) => postMessage?.(message),

@@ -4,10 +4,12 @@ import { create } from 'zustand';
 
 import rendererPage from '../../assets/generated/renderer.html';
 import { AppError } from '../core/errors';
+import type { AssetLoader } from '../services/assetLoader';
 import type { FileSystem } from '../services/fileSystem';
 import type { Renderer } from '../services/renderer';
 import type { WorkerFunctions } from '../services/rendererProtocol';
 import type { WebViewHandle, WebViewHost } from '../services/webViewHost';
+import { createChunkReader } from './chunkReader';
 import { createPageConnection } from './pageConnection';
 import { createRendererClient } from './rendererClient';
 
@@ -18,12 +20,17 @@ const PAGE_SOURCE = { asset: rendererPage };
 export function createWebViewRenderer(
   WebView: WebViewHost,
   fileSystem: FileSystem,
+  assetLoader: AssetLoader,
 ): { renderer: Renderer; RendererHost: ComponentType } {
-  const usePage = create(() => ({ key: 0, connection: createPageConnection(fileSystem) }));
+  const readFileChunk = createChunkReader(fileSystem, assetLoader);
+  const usePage = create(() => ({ key: 0, connection: createPageConnection(readFileChunk) }));
 
   function restartPage() {
     usePage.getState().connection.close('page was restarted');
-    usePage.setState(({ key }) => ({ key: key + 1, connection: createPageConnection(fileSystem) }));
+    usePage.setState(({ key }) => ({
+      key: key + 1,
+      connection: createPageConnection(readFileChunk),
+    }));
   }
 
   async function runOnPage<Result>(call: (worker: WorkerFunctions) => Promise<Result>) {

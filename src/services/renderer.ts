@@ -2,6 +2,7 @@ import type { EncodedImage } from '../core/encodedImage';
 import type { Rect, Size } from '../core/geometry';
 import type { PageWord } from '../core/pageWords';
 import type { ImageFormat } from './imageCodec';
+import type { OcrDocumentCalls } from './ocrImageCalls';
 import type { ScanImageCalls } from './scanImageCalls';
 
 export type { EncodedImage, PageWord };
@@ -26,13 +27,15 @@ export interface PageCalls {
   renderPage(params: PageParams & RenderOptions): EncodedImage;
   getPageWords(params: PageParams): PageWord[];
   getPageText(params: PageParams): string;
+  /** The `text` of `createSearchableText`, which the worker computes faster than the app. */
+  getSearchableText(params: PageParams): string;
 }
 
 /**
  * Functions that run in the renderer's worker on an open document. Parameters and results are
  * JSON. A call is repeated if the renderer restarts, so it must not depend on an earlier call.
  */
-export type DocumentCalls = PageCalls;
+export type DocumentCalls = PageCalls & OcrDocumentCalls;
 
 /** Like `DocumentCalls`, for functions that need no document. */
 export type ImageCalls = ScanImageCalls;

@@ -1,4 +1,14 @@
 import type { ErrorCode } from '../core/errors';
+import type { FontName } from './assetLoader';
+
+/** The page reads a bundled font as the file with this prefix and the font's name. */
+export const FONT_URI_PREFIX = 'font:';
+
+export function parseFontUri(uri: string): FontName | undefined {
+  return uri.startsWith(FONT_URI_PREFIX)
+    ? (uri.slice(FONT_URI_PREFIX.length) as FontName)
+    : undefined;
+}
 
 /** Sent with every call, so that a restarted worker can reopen the document. */
 export interface DocumentReference {

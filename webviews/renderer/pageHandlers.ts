@@ -1,4 +1,5 @@
 import { joinWords } from '../../src/core/pageWords';
+import { createSearchableText } from '../../src/core/searchText';
 import type { PageCalls } from '../../src/services/renderer';
 import type { DocumentHandlers } from './handlerTypes';
 import { renderPage } from './pdfium/render';
@@ -13,4 +14,6 @@ export const pageHandlers: DocumentHandlers<PageCalls> = {
   getPageWords: ({ pageIndex }, { document }) => document.withPage(pageIndex, readPageWords),
   getPageText: ({ pageIndex }, { document }) =>
     joinWords(document.withPage(pageIndex, readPageWords)),
+  getSearchableText: ({ pageIndex }, { document }) =>
+    createSearchableText(document.withPage(pageIndex, readPageWords)).text,
 };

@@ -4,8 +4,7 @@ import { createBirpc } from 'birpc';
 import { AppError } from '../../src/core/errors';
 import type { WorkerFunctions } from '../../src/services/rendererProtocol';
 import { decodeImage, encodeImage } from './canvasCodec';
-import { createDispatcher } from './dispatcher';
-import { loadPdfium } from './pdfium/library';
+import { createDispatcher, loadPdfEngine } from './dispatcher';
 import type { PageFunctions } from './workerProtocol';
 
 async function readFile(uri: string): Promise<Uint8Array<ArrayBuffer>> {
@@ -15,7 +14,7 @@ async function readFile(uri: string): Promise<Uint8Array<ArrayBuffer>> {
 }
 
 const page: PageFunctions = createBirpc<PageFunctions, WorkerFunctions>(
-  createDispatcher(loadPdfium(wasmBytes.buffer), { readFile, decodeImage, encodeImage }),
+  createDispatcher(loadPdfEngine(wasmBytes.buffer), { readFile, decodeImage, encodeImage }),
   {
     post: (message) => self.postMessage(message),
     on: (onMessage) => self.addEventListener('message', (event) => onMessage(event.data)),

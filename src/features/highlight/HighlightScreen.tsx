@@ -1,4 +1,89 @@
-// PLACEHOLDER for viewer
-export function HighlightScreen() {
-  return null;
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../../components/IconButton';
+import { DocumentStatus } from '../../components/page-list/DocumentStatus';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { showToast } from '../../components/Toast';
+import { useLeaveGuard } from '../../components/useLeaveGuard';
+import { useOpenDocument } from '../../documents/useOpenDocument';
+import { writeHighlightEdits } from '../../pdf/highlight/writeHighlights';
+import { spacing } from '../../theme';
+import { OcrSheet } from '../ocr/OcrSheet';
+import type { ScreenProps } from '../routes';
+import { useDocumentEditor } from '../useDocumentEditor';
+import { NoTextBanner } from '../viewer/words/NoTextBanner';
+import { HighlightPages } from './HighlightPages';
+import { HighlightToolbar } from './HighlightToolbar';
+import { useHighlightEditor } from './useHighlightEditor';
+import { useSavedHighlights } from './useSavedHighlights';
+
+export function HighlightScreen({ route }: ScreenProps<'Highlight'>) {
+  const { documentId } = route.params;
+  const { document, renderedDocument, error, pageIndex, setPageIndex, retry } =
+    useOpenDocument(documentId);
+  const saved = useSavedHighlights(documentId, renderedDocument);
+  const editor = useHighlightEditor(saved.highlights);
+  const documentEditor = useDocumentEditor(documentId);
+  const hasChanges = editor.edits.length > 0;
+  const leaveGuard = useLeaveGuard(hasChanges);
+  const [isOcrOpen, setIsOcrOpen] = useState(false);
+  const isReady = renderedDocument !== null && saved.highlights !== undefined;
+
+  async function saveHighlights() {
+    const savedDocument = await documentEditor.save('Saving highlights', {
+      apply: (pdf) => writeHighlightEdits(pdf, editor.edits),
+    });
+    if (!savedDocument) return;
+    leaveGuard.allowLeave();
+    showToast('Highlights saved');
+    documentEditor.showInViewer(savedDocument);
+  }
+
+  const header = (
+    <ScreenHeader
+      title="Highlight"
+      subtitle={editor.selectedHighlight ? 'Pick a colour' : 'Drag across words'}
+      action={{ label: 'Save', disabled: !hasChanges, onPress: () => void saveHighlights() }}
+    >
+      <IconButton
+        icon={Undo2}
+        variant="accent"
+        accessibilityLabel="Undo"
+        disabled={!hasChanges}
+        onPress={editor.undoEdit}
+      />
+    </ScreenHeader>
+  );
+
+  return (
+    <Screen layout="fill" header={header} toolbar={isReady && <HighlightToolbar editor={editor} />}>
+      {isReady ? (
+        <View style={styles.pages}>
+          <HighlightPages
+            renderedDocument={renderedDocument}
+            editor={editor}
+            pageIndex={pageIndex}
+            onPageChange={setPageIndex}
+          />
+          <NoTextBanner
+            renderedDocument={renderedDocument}
+            pageIndex={pageIndex}
+            onRunOcr={() => setIsOcrOpen(true)}
+          />
+        </View>
+      ) : (
+        <DocumentStatus error={error ?? saved.error} onRetry={retry} />
+      )}
+      {document && (
+        <OcrSheet document={document} isOpen={isOcrOpen} onClose={() => setIsOcrOpen(false)} />
+      )}
+      {documentEditor.sheets}
+      {leaveGuard.sheet}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ pages: { flex: 1, marginTop: spacing.md } });

@@ -56,15 +56,6 @@ function createFileAccess(pdfium: Pdfium, bytes: Uint8Array) {
   };
 }
 
-/** PDFium compares passwords bytewise, and writers differ in how they normalize accents. */
-function loadDocument(pdfium: Pdfium, fileAccess: number, password = ''): number {
-  for (const form of new Set([password.normalize('NFKC'), password, password.normalize('NFD')])) {
-    const handle = pdfium.FPDF_LoadCustomDocument(fileAccess, form);
-    if (handle) return handle;
-  }
-  return 0;
-}
-
 function describePage(pdfium: Pdfium, handle: number, formHandle: number): PdfiumPage {
   const size = {
     width: pdfium.FPDF_GetPageWidthF(handle),
@@ -100,7 +91,7 @@ export function openPdfiumDocument(
   password?: string,
 ): PdfiumDocument {
   const fileAccess = createFileAccess(pdfium, bytes);
-  const handle = loadDocument(pdfium, fileAccess.pointer, password);
+  const handle = pdfium.FPDF_LoadCustomDocument(fileAccess.pointer, password ?? '');
   if (!handle) {
     fileAccess.release();
     throw createOpenError(pdfium.FPDF_GetLastError(), password);

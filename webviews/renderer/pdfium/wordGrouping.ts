@@ -1,5 +1,6 @@
-import { mapQuad, type Point, type Size } from '../../../src/core/geometry';
+import { mapQuad, type Point, rotatePoint, type Size } from '../../../src/core/geometry';
 import type { PageWord } from '../../../src/core/pageWords';
+import { CJK_CHARACTER } from '../../../src/core/scripts';
 
 /** One character in user space, where y grows upwards. */
 export interface PageCharacter {
@@ -29,14 +30,6 @@ const MIN_SPACE_GAP = 0.2;
 const MIN_COLUMN_GAP = 3;
 const MAX_BASELINE_SHIFT = 0.5;
 const MAX_ANGLE_CHANGE = Math.PI / 12;
-
-/** Scripts without spaces in which each character can be selected on its own. */
-const CJK_CHARACTER = /[\u2e80-\u312f\u3190-\u9fff\uf900-\ufaff\uff00-\uff9f\u{20000}-\u{3ffff}]/u;
-
-function rotatePoint({ x, y }: Point, angle: number): Point {
-  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
-  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
-}
 
 /** Recovers a character's own cell from the axis-aligned box around it. */
 function getCell({ origin, angle, center, boundingSize }: PageCharacter, frameAngle: number): Cell {

@@ -1,0 +1,99 @@
+import { buildTextPdf } from '../../test/pdf/fixtures';
+import { transformWithQpdf } from '../../test/pdf/readers';
+import { buildLeasePdf } from '../../test/viewer/fixtures';
+import { buildScanPdf } from '../../test/viewer/scan';
+import { openAppWithDocument, setAppState, tapButton } from '../support/app';
+import { capture } from '../support/capture';
+import { getWordCenter, pinchTouch, waitForPageImage, waitForPageWords } from '../support/pages';
+import { deleteDocument } from '../support/storage';
+import { expect, test } from '../support/test';
+import { dragTouch } from '../support/touch';
+
+const lease = buildLeasePdf(6);
+const LONG_NAME = 'Lease agreement for the second-floor flat at 14 Harbour Road '
+  .repeat(2)
+  .slice(0, 120);
+
+test('viewer and its modes @main', async ({ page }) => {
+  await openAppWithDocument(page, 'Lease agreement', lease);
+  await waitForPageImage(page);
+  await capture(page, 'viewer');
+
+  await tapButton(page, 'Go to page');
+  await capture(page, 'viewer-go-to-page');
+  await tapButton(page, 'Page 1');
+
+  await tapButton(page, 'Search');
+  await page.getByRole('searchbox', { name: 'Search this PDF' }).fill('deposit');
+  await expect(page.getByText('1 of 12', { exact: true })).toBeVisible();
+  await capture(page, 'viewer-search');
+  await tapButton(page, 'Done');
+
+  await tapButton(page, 'Select text');
+  await waitForPageWords(page);
+  await dragTouch(page, [
+    await getWordCenter(page, lease, 'agrees'),
+    await getWordCenter(page, lease, 'length'),
+  ]);
+  await capture(page, 'viewer-select-text');
+  await tapButton(page, 'Done');
+
+  await waitForPageImage(page);
+  await pinchTouch(page, { x: 120, y: 140 }, 60, 200);
+  await page.touchscreen.tap(160, 300);
+  await expect(page.getByRole('button', { name: 'Share' })).toBeHidden();
+  await capture(page, 'viewer-zoomed-without-bars');
+});
+
+test('highlight @main', async ({ page }) => {
+  await openAppWithDocument(page, 'Lease agreement', lease);
+  await tapButton(page, 'Highlight');
+  await waitForPageWords(page);
+  await waitForPageImage(page);
+  await capture(page, 'highlight-empty');
+  for (const [first, last, colour] of [
+    ['pay', 'held', 'Yellow'],
+    ['Rent', 'month', 'Green'],
+    ['Either', 'months', 'Blue'],
+  ]) {
+    await dragTouch(page, [
+      await getWordCenter(page, lease, first),
+      await getWordCenter(page, lease, last),
+    ]);
+    await page.getByRole('radio', { name: colour }).tap();
+  }
+  await capture(page, 'highlight');
+  await tapButton(page, 'Save');
+  await page.getByText('Highlights saved').waitFor();
+  await waitForPageImage(page);
+  await capture(page, 'highlight-saved');
+});
+
+test('scan with a long name @main', async ({ page }) => {
+  await openAppWithDocument(page, LONG_NAME, await buildScanPdf(lease));
+  await waitForPageImage(page);
+  await capture(page, 'viewer-scan');
+  await tapButton(page, 'Highlight');
+  await page.getByText('No text on this page').waitFor();
+  await capture(page, 'highlight-scan');
+});
+
+test('password prompt @main', async ({ page }) => {
+  const encrypted = transformWithQpdf(lease, ['--encrypt', 'abcd', 'owner', '256', '--']);
+  await openAppWithDocument(page, 'Tax return', encrypted);
+  await page.getByLabel('Password', { exact: true }).fill('abce');
+  await tapButton(page, 'Open');
+  await page.getByText('Incorrect password').waitFor();
+  await capture(page, 'viewer-password');
+});
+
+test('damaged and missing files', async ({ page }) => {
+  await openAppWithDocument(page, 'Invoice', buildTextPdf(['Invoice']).slice(0, 40));
+  await page.getByText('This PDF is damaged').waitFor();
+  await capture(page, 'viewer-damaged');
+  await deleteDocument(page, 'Invoice.pdf');
+  await setAppState(page, 'background');
+  await setAppState(page, 'active');
+  await page.getByText('This file is no longer here').waitFor();
+  await capture(page, 'viewer-missing');
+});

@@ -1,0 +1,60 @@
+import type { Locator, Page } from '@playwright/test';
+
+import type { Point, Rect } from '../../src/core/geometry';
+import { readWordBoxes, type WordBox } from '../../test/pdf/readers';
+import { getBox } from './touch';
+
+const A4_WIDTH = 595;
+const PINCH_STEP_COUNT = 10;
+
+/** A page of the list that is on screen; screens below it keep their own lists. */
+export function getListedPage(page: Page, pageIndex: number): Locator {
+  return page.getByTestId(`page-${pageIndex}`).filter({ visible: true });
+}
+
+export async function waitForPageImage(page: Page, pageIndex = 0): Promise<void> {
+  await getListedPage(page, pageIndex).locator('img').first().waitFor();
+}
+
+export async function waitForPageWords(page: Page, pageIndex = 0): Promise<void> {
+  await page.getByTestId(`page-words-${pageIndex}`).waitFor();
+}
+
+/** Returns poppler's box of the first word on the page that starts with `text`. */
+export function findWordBox(bytes: Uint8Array, text: string, pageIndex = 0): WordBox {
+  const box = readWordBoxes(bytes)[pageIndex]?.find((word) => word.text.startsWith(text));
+  if (!box) throw new Error(`pageIndex ${pageIndex} has no word ${text}`);
+  return box;
+}
+
+/** Converts a box on an A4 page, in displayed coordinates, to the screen. */
+export async function getScreenBox(page: Page, box: Rect, pageIndex = 0): Promise<Rect> {
+  const frame = await getBox(getListedPage(page, pageIndex));
+  const scale = frame.width / A4_WIDTH;
+  return {
+    x: frame.x + box.x * scale,
+    y: frame.y + box.y * scale,
+    width: box.width * scale,
+    height: box.height * scale,
+  };
+}
+
+/** Returns the screen position of the centre of a word on the first page. */
+export async function getWordCenter(page: Page, bytes: Uint8Array, text: string): Promise<Point> {
+  const { x, y, width, height } = await getScreenBox(page, findWordBox(bytes, text));
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Moves two fingers apart or together horizontally, from one distance to another. */
+export async function pinchTouch(page: Page, center: Point, from: number, to: number) {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= PINCH_STEP_COUNT; step++) {
+    const radius = (from + ((to - from) * step) / PINCH_STEP_COUNT) / 2;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [-1, 1].map((side, id) => ({ id, x: center.x + side * radius, y: center.y })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+}

@@ -1,0 +1,109 @@
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { PageList } from '../../../components/page-list/PageList';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { showErrorToast, showToast } from '../../../components/Toast';
+import { Toolbar } from '../../../components/Toolbar';
+import { formatCount } from '../../../core/format';
+import { joinWords } from '../../../core/pageWords';
+import { spacing } from '../../../theme';
+import type { ModeProps } from '../modeProps';
+import { ViewerBar } from '../ViewerBar';
+import { NoTextBanner } from '../words/NoTextBanner';
+import { usePageWords } from '../words/usePageWords';
+import { selectWordAt, useWordDrag } from '../words/useWordDrag';
+import { WordLayer } from '../words/WordLayer';
+import { getSelectedWords, type WordSelection } from '../words/wordSelection';
+import { findHandleGrab } from './selectionHandles';
+import { SelectionOverlay } from './SelectionOverlay';
+
+async function copySelection(selection: WordSelection): Promise<void> {
+  await setStringAsync(joinWords(getSelectedWords(selection)));
+  showToast('Copied');
+}
+
+export function SelectTextMode({
+  renderedDocument,
+  pageIndex,
+  onPageChange,
+  onRunOcr,
+  onClose,
+}: ModeProps) {
+  const [selection, setSelection] = useState<WordSelection>();
+  const words = usePageWords(renderedDocument, pageIndex) ?? [];
+  const dragHandler = useWordDrag(renderedDocument, {
+    findGrab: (position, scale) => selection && findHandleGrab(selection, position, scale),
+    onChange: setSelection,
+  });
+
+  const header = (
+    <ViewerBar style={styles.bar}>
+      <View style={styles.fill}>
+        <Text role="heading" variant="header">
+          Select text
+        </Text>
+        <Text variant="metadata" color="textSecondary" numberOfLines={1} aria-live="polite">
+          {selection
+            ? `${formatCount(getSelectedWords(selection).length, 'word')} selected`
+            : 'Tap a word or drag across the text'}
+        </Text>
+      </View>
+      <Button label="Done" variant="plain" size="small" onPress={onClose} />
+    </ViewerBar>
+  );
+  const toolbar = (
+    <Toolbar style={styles.toolbar}>
+      <Button
+        label="Select page"
+        variant="secondary"
+        disabled={words.length === 0}
+        onPress={() =>
+          setSelection({ pageIndex, words, anchorIndex: 0, focusIndex: words.length - 1 })
+        }
+        style={styles.button}
+      />
+      <Button
+        label="Copy"
+        icon={Copy}
+        disabled={!selection}
+        onPress={() => selection && copySelection(selection).catch(showErrorToast)}
+        style={styles.button}
+      />
+    </Toolbar>
+  );
+
+  return (
+    <Screen layout="fill" header={header} toolbar={toolbar}>
+      <PageList
+        renderedDocument={renderedDocument}
+        initialPageIndex={pageIndex}
+        dragHandler={dragHandler}
+        onPageChange={onPageChange}
+        onTap={(position, scale) =>
+          setSelection(position ? selectWordAt(renderedDocument, position, scale) : undefined)
+        }
+        renderOverlay={(page) => (
+          <>
+            <WordLayer renderedDocument={renderedDocument} pageIndex={page.pageIndex} />
+            {selection?.pageIndex === page.pageIndex && (
+              <SelectionOverlay selection={selection} scale={page.scale} />
+            )}
+          </>
+        )}
+      />
+      <NoTextBanner renderedDocument={renderedDocument} pageIndex={pageIndex} onRunOcr={onRunOcr} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  bar: { paddingLeft: spacing.lg },
+  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  button: { flexGrow: 1, flexBasis: 120, marginVertical: spacing.sm },
+});

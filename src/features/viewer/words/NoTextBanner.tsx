@@ -1,0 +1,37 @@
+import ScanText from 'lucide-react-native/icons/scan-text';
+
+import { Banner } from '../../../components/Banner';
+import type { RenderedDocument } from '../../../services/renderer';
+import { createThemedStyles, floatingShadow, spacing } from '../../../theme';
+import { usePageWords } from './usePageWords';
+
+interface NoTextBannerProps {
+  renderedDocument: RenderedDocument;
+  pageIndex: number;
+  onRunOcr: () => void;
+}
+
+/** Offers recognition on a page without words. It floats, so that the pages do not shift. */
+export function NoTextBanner({ renderedDocument, pageIndex, onRunOcr }: NoTextBannerProps) {
+  const styles = useStyles();
+  if (usePageWords(renderedDocument, pageIndex)?.length !== 0) return null;
+  return (
+    <Banner
+      chip={{ icon: ScanText, color: 'violet' }}
+      title="No text on this page"
+      message="Recognise its words first"
+      action={{ label: 'Run OCR', onPress: onRunOcr }}
+      style={styles.banner}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(() => ({
+  banner: {
+    ...floatingShadow,
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    bottom: spacing.gutter,
+  },
+}));

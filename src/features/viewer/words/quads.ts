@@ -1,0 +1,79 @@
+import {
+  convertRectToQuad,
+  getBoundingRect,
+  getDistance,
+  interpolatePoint,
+  mapQuad,
+  type Point,
+  type Quad,
+  rotatePoint,
+} from '../../../core/geometry';
+
+/** The direction of the text in `quads`, in radians. Longer quads count for more. */
+export function getTextAngle(quads: readonly Quad[]): number {
+  let [x, y] = [0, 0];
+  for (const [topLeft, topRight] of quads) {
+    x += topRight.x - topLeft.x;
+    y += topRight.y - topLeft.y;
+  }
+  return Math.atan2(y, x);
+}
+
+export function getQuadCenter([topLeft, , bottomRight]: Quad): Point {
+  return interpolatePoint(topLeft, bottomRight, 0.5);
+}
+
+export function getQuadHeight([topLeft, , , bottomLeft]: Quad): number {
+  return getDistance(topLeft, bottomLeft);
+}
+
+/** Returns the smallest rectangle in the text's direction that contains `quads`. */
+export function mergeQuads(quads: readonly Quad[]): Quad {
+  const angle = getTextAngle(quads);
+  const rect = getBoundingRect(quads.flat().map((corner) => rotatePoint(corner, -angle)));
+  return mapQuad(convertRectToQuad(rect), (corner) => rotatePoint(corner, angle));
+}
+
+/** Returns the part of `quad` between two fractions of its width, given in either order. */
+export function sliceQuad(quad: Quad, fraction: number, otherFraction: number): Quad {
+  const [topLeft, topRight, bottomRight, bottomLeft] = quad;
+  const [start, end] = [Math.min(fraction, otherFraction), Math.max(fraction, otherFraction)];
+  return [
+    interpolatePoint(topLeft, topRight, start),
+    interpolatePoint(topLeft, topRight, end),
+    interpolatePoint(bottomLeft, bottomRight, end),
+    interpolatePoint(bottomLeft, bottomRight, start),
+  ];
+}
+
+/** How far `point` is outside `quad`, along the text's direction and across it. */
+export function getQuadGap(quad: Quad, point: Point): { along: number; across: number } {
+  const center = getQuadCenter(quad);
+  const offset = rotatePoint(
+    { x: point.x - center.x, y: point.y - center.y },
+    -getTextAngle([quad]),
+  );
+  return {
+    along: Math.max(0, Math.abs(offset.x) - getDistance(quad[0], quad[1]) / 2),
+    across: Math.max(0, Math.abs(offset.y) - getQuadHeight(quad) / 2),
+  };
+}
+
+export function getQuadDistance(quad: Quad, point: Point): number {
+  const { along, across } = getQuadGap(quad, point);
+  return Math.hypot(along, across);
+}
+
+/** Returns the last of the items with the lowest cost, if that cost is at most `maxCost`. */
+export function findLowestCost<Item>(
+  items: readonly Item[],
+  getCost: (item: Item, index: number) => number,
+  maxCost = Infinity,
+): Item | undefined {
+  let best: { item?: Item; cost: number } = { cost: maxCost };
+  items.forEach((item, index) => {
+    const cost = getCost(item, index);
+    if (cost <= best.cost) best = { item, cost };
+  });
+  return best.item;
+}
