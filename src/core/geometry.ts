@@ -70,3 +70,16 @@ export function fitInside(content: Size, container: Size): Rect {
   const height = content.height * scale;
   return { x: (container.width - width) / 2, y: (container.height - height) / 2, width, height };
 }
+
+/** Turns `point` about the origin by `angle` radians, from the x axis towards the y axis. */
+export function rotatePoint({ x, y }: Point, angle: number): Point {
+  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
+}
+
+/** The area of a triangle: positive if its corners run clockwise, and otherwise negative. */
+export function getSignedArea(first: Point, second: Point, third: Point): number {
+  return (
+    ((second.x - first.x) * (third.y - first.y) - (second.y - first.y) * (third.x - first.x)) / 2
+  );
+}

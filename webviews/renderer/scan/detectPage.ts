@@ -1,9 +1,15 @@
 import { getDistance, mapQuad, type Point, type Quad } from '../../../src/core/geometry';
 import type { Imaging, Mat } from '../imaging/imaging';
 import { applyMorphology, shrinkToFit } from '../imaging/operations';
-import { type ColorField, createColorField, isPaperColor } from './colorField';
+import {
+  type ColorField,
+  createColorField,
+  getBrightness,
+  isPaperColor,
+  sampleField,
+} from './colorField';
 import { findEdges } from './findEdges';
-import { findOutlines, type Outline } from './findOutlines';
+import { findOutlines, isClosed, type Outline } from './findOutlines';
 import { findPrint, type Print } from './findPrint';
 import { getCrossing, getLinePoint, getOffset, type Line } from './lines';
 
@@ -16,12 +22,12 @@ const MAX_CANDIDATE_COUNT = 20;
 /** The score per pixel of the perimeter: 1 if every side is a visible edge throughout. */
 const MIN_CONFIDENCE = 0.35;
 const MIN_AREA_SHARE = 0.06;
+/** A page that fills more of the image is a flat scan with a dark rim. */
+const MAX_AREA_SHARE = 0.94;
 const MIN_PAPER_SHARE = 0.5;
-const SAMPLE_STEP_PX = 6;
 /** Marks this near a side are the texture of the edge itself. */
 const EDGE_MARGIN_PX = 3;
-const MAX_STRAY_MARK_COUNT = 4;
-const MAX_STRAY_MARK_SHARE = 0.03;
+const MIN_DESK_DARKNESS = Math.log(1.4);
 
 function createBackgroundField(imaging: Imaging, image: Mat): ColorField {
   const { cv } = imaging;
@@ -55,21 +61,24 @@ function isConfident(outline: Outline): boolean {
   return outline.score >= MIN_CONFIDENCE * perimeter;
 }
 
-/** Writing outside the outline makes it a box on a page, or one page of several. */
-function keepsAllPrint(outline: Outline, { marks }: Print): boolean {
-  const strayCount = marks.filter((mark) => !isInside(outline, mark, EDGE_MARGIN_PX)).length;
-  return strayCount <= Math.max(MAX_STRAY_MARK_COUNT, MAX_STRAY_MARK_SHARE * marks.length);
+/**
+ * Writing outside the outline makes it a box on a page, a lit part of a page or one page of
+ * several. Around a closed outline, marks on a dark ground are the texture of the desk.
+ */
+function keepsAllPrint(outline: Outline, field: ColorField, { marks, paperColor }: Print): boolean {
+  const strayMarks = marks.filter((mark) => !isInside(outline, mark, EDGE_MARGIN_PX));
+  const isOnDarkGround = (mark: Point) =>
+    getBrightness(paperColor) - getBrightness(field.getColor(mark)) > MIN_DESK_DARKNESS;
+  return strayMarks.length === 0 || (isClosed(outline) && strayMarks.every(isOnDarkGround));
 }
 
 function enclosesPaper(outline: Outline, field: ColorField, { paperColor }: Print): boolean {
-  const samples: Point[] = [];
-  for (let y = 0; y < field.height; y += SAMPLE_STEP_PX) {
-    for (let x = 0; x < field.width; x += SAMPLE_STEP_PX) samples.push({ x, y });
-  }
+  const samples = sampleField(field);
   const inside = samples.filter((point) => isInside(outline, point));
   const paper = inside.filter((point) => isPaperColor(field.getColor(point), paperColor));
   return (
     inside.length >= MIN_AREA_SHARE * samples.length &&
+    inside.length <= MAX_AREA_SHARE * samples.length &&
     paper.length >= MIN_PAPER_SHARE * inside.length
   );
 }
@@ -89,7 +98,7 @@ export function detectPage(imaging: Imaging, photo: Mat): Quad | null {
     .find(
       (outline) =>
         isConfident(outline) &&
-        keepsAllPrint(outline, print) &&
+        keepsAllPrint(outline, field, print) &&
         enclosesPaper(outline, field, print),
     );
   if (!page) return null;

@@ -1,11 +1,5 @@
 import type { Point } from '../../../src/core/geometry';
-import {
-  type ColorField,
-  getBrightness,
-  getContrast,
-  isPaperColor,
-  subtractColors,
-} from './colorField';
+import { type ColorField, getBrightness, getContrast, isPaperColor } from './colorField';
 import type { Print } from './findPrint';
 import { fitLine, getLinePoint, getOffset, type Line } from './lines';
 
@@ -37,23 +31,8 @@ const MAX_EDGE_COUNT = 60;
 const MAX_DEVIATION_PX = 2.5;
 const MIN_ALIGNMENT = Math.cos((18 * Math.PI) / 180);
 
-function getGradient(field: ColorField, { x, y }: Point): Point {
-  const getDifference = (dx: number, dy: number) =>
-    subtractColors(
-      field.getColor({ x: x + dx, y: y + dy }),
-      field.getColor({ x: x - dx, y: y - dy }),
-    );
-  const [horizontal, vertical] = [getDifference(1, 0), getDifference(0, 1)];
-  let strongest = { x: 0, y: 0 };
-  for (const channel of [0, 1, 2] as const) {
-    const [dx, dy] = [horizontal[channel], vertical[channel]];
-    if (dx * dx + dy * dy > strongest.x ** 2 + strongest.y ** 2) strongest = { x: dx, y: dy };
-  }
-  return strongest;
-}
-
 function findEdgePoint(field: ColorField, print: Print, origin: Point): EdgePoint | null {
-  const gradient = getGradient(field, origin);
+  const gradient = field.getGradient(origin);
   const magnitude = Math.sqrt(gradient.x ** 2 + gradient.y ** 2);
   if (magnitude < MIN_CONTRAST / 2) return null;
   const sign = getOffset({ origin, normal: gradient }, print.center) > 0 ? -1 : 1;

@@ -12,26 +12,48 @@ const MIN_CORNER_SINE = 0.76;
 const MIN_SIDE_PX = 30;
 const MIN_SIDE_SUPPORT = 0.35;
 const MIN_VISIBLE_SHARE = 0.3;
-const GAP_PENALTY = 1;
-/** The side of a page stops at its corners, whereas a stripe of the desk runs on. */
+const APPROACH_PX = 16;
+const MIN_APPROACH_SUPPORT = 0.6;
 const OVERRUN_RANGE_PX = [4, 24] as const;
-const OVERRUN_PENALTY = 1;
+const MAX_CLOSED_OVERRUN_PX = 10;
+
+/** The side of a page stops at its corners, whereas a stripe of the desk runs on. */
+function measureOverrun(edge: Edge, start: number, end: number): number {
+  const [near, far] = OVERRUN_RANGE_PX;
+  return (
+    edge.measure(start - far, start - near).supportedLength +
+    edge.measure(end + near, end + far).supportedLength
+  );
+}
+
+/** False if a side runs on past a corner, as it does where a shadow or a fold cuts the page. */
+export function isClosed({ edges }: Outline): boolean {
+  return edges.every((edge, index) => {
+    const start = getCrossing(edge, edges[(index + 3) % 4]!);
+    const end = getCrossing(edge, edges[(index + 1) % 4]!);
+    return measureOverrun(edge, start, end) <= MAX_CLOSED_OVERRUN_PX;
+  });
+}
+
+/** True if the sides before and after `border` are visible right up to it. */
+function runsOffFrame(previous: Edge, border: Edge, next: Edge): boolean {
+  const [end, start] = [getCrossing(previous, border), getCrossing(next, border)];
+  return [previous.measure(end - APPROACH_PX, end), next.measure(start, start + APPROACH_PX)].every(
+    ({ visibleLength, supportedLength }) => supportedLength >= MIN_APPROACH_SUPPORT * visibleLength,
+  );
+}
 
 /** Null if too little of `edge` between its neighbors is a visible edge of paper. */
 function scoreSide(previous: Edge, edge: Edge, next: Edge): number | null {
   const start = getCrossing(edge, previous);
   const end = getCrossing(edge, next);
   if (end - start < MIN_SIDE_PX) return null;
-  if (edge.isFrameBorder) return 0;
+  if (edge.isFrameBorder) return runsOffFrame(previous, edge, next) ? 0 : null;
   const { visibleLength, supportedLength } = edge.measure(start, end);
   if (visibleLength < MIN_VISIBLE_SHARE * (end - start)) return null;
   if (supportedLength < MIN_SIDE_SUPPORT * visibleLength) return null;
-  const [near, far] = OVERRUN_RANGE_PX;
-  const overrunLength =
-    edge.measure(start - far, start - near).supportedLength +
-    edge.measure(end + near, end + far).supportedLength;
   const gapLength = visibleLength - supportedLength;
-  return supportedLength - GAP_PENALTY * gapLength - OVERRUN_PENALTY * overrunLength;
+  return supportedLength - gapLength - measureOverrun(edge, start, end);
 }
 
 /** Returns every outline that `edges` can form with at most one frame border, best first. */

@@ -1,16 +1,20 @@
-import { getDistance, type Point, type Quad, type Size } from '../../../src/core/geometry';
+import {
+  getDistance,
+  getSignedArea,
+  type Point,
+  type Quad,
+  type Size,
+} from '../../../src/core/geometry';
 
 type Vector = readonly [number, number, number];
 
 /** A phone's main camera, 26 mm in 35 mm terms, as a share of the image's diagonal. */
 const TYPICAL_FOCAL_LENGTH = 0.6;
-const FOCAL_LENGTH_FACTORS = Array.from({ length: 81 }, (_, index) => 2 ** ((index - 20) / 30));
+const FOCAL_LENGTH_FACTORS = Array.from({ length: 61 }, (_, index) => 2 ** ((index - 15) / 30));
 /** The cost of an unusual lens, against the squared cosine of the page's corner angle. */
-const FOCAL_LENGTH_PRIOR_WEIGHT = 0.0004;
-
-function getArea(first: Point, second: Point, third: Point): number {
-  return (second.x - first.x) * (third.y - first.y) - (second.y - first.y) * (third.x - first.x);
-}
+const FOCAL_LENGTH_PRIOR_WEIGHT = 0.002;
+/** No lens squares the outline of a bent page or misplaced corners; the typical one is used then. */
+const MAX_SKEW_COST = 0.003;
 
 /**
  * Returns the width of a photographed rectangle divided by its height, after Zhang and He,
@@ -19,10 +23,10 @@ function getArea(first: Point, second: Point, third: Point): number {
  */
 export function estimateAspectRatio(corners: Quad, imageSize: Size): number {
   const [topLeft, topRight, bottomRight, bottomLeft] = corners;
-  const opposite = getArea(topRight, bottomRight, bottomLeft);
+  const opposite = getSignedArea(topRight, bottomRight, bottomLeft);
   // The distances of two corners from the camera, relative to that of the top left corner.
-  const rightDepth = getArea(topLeft, bottomRight, bottomLeft) / opposite;
-  const bottomDepth = getArea(topLeft, topRight, bottomRight) / opposite;
+  const rightDepth = getSignedArea(topLeft, bottomRight, bottomLeft) / opposite;
+  const bottomDepth = getSignedArea(topLeft, topRight, bottomRight) / opposite;
   const diagonal = Math.hypot(imageSize.width, imageSize.height);
 
   const getSide = (corner: Point, depth: number, focalLength: number): Vector => [
@@ -36,7 +40,8 @@ export function estimateAspectRatio(corners: Quad, imageSize: Size): number {
     const left = getSide(bottomLeft, bottomDepth, focalLength);
     const [width, height] = [Math.hypot(...top), Math.hypot(...left)];
     const cosine = (top[0] * left[0] + top[1] * left[1] + top[2] * left[2]) / (width * height);
-    const cost = cosine ** 2 + FOCAL_LENGTH_PRIOR_WEIGHT * Math.log(factor) ** 2;
+    const cost =
+      Math.min(cosine ** 2, MAX_SKEW_COST) + FOCAL_LENGTH_PRIOR_WEIGHT * Math.log(factor) ** 2;
     return { cost, aspectRatio: width / height };
   });
   return estimates.reduce((best, next) => (next.cost < best.cost ? next : best)).aspectRatio;

@@ -1,4 +1,4 @@
-import { convertRectToQuad, type Quad, type Size } from '../../../src/core/geometry';
+import { convertRectToQuad, mapQuad, type Quad, type Size } from '../../../src/core/geometry';
 import type { Imaging, Mat } from '../imaging/imaging';
 
 /** Returns the 3x3 matrix of the perspective transform that maps `from` onto `to`. */
@@ -14,14 +14,16 @@ export function getHomography({ cv, own }: Imaging, from: Quad, to: Quad): Mat {
 export function warpPage(imaging: Imaging, photo: Mat, corners: Quad, size: Size): Mat {
   const { cv, createMat } = imaging;
   const page = createMat();
+  // OpenCV puts whole coordinates at the centers of pixels, not at their corners.
+  const shift = (quad: Quad) => mapQuad(quad, ({ x, y }) => ({ x: x - 0.5, y: y - 0.5 }));
   cv.warpPerspective(
     photo,
     page,
-    getHomography(imaging, corners, convertRectToQuad({ x: 0, y: 0, ...size })),
+    getHomography(imaging, shift(corners), shift(convertRectToQuad({ x: 0, y: 0, ...size }))),
     new cv.Size(size.width, size.height),
     cv.INTER_LINEAR,
     cv.BORDER_CONSTANT,
-    cv.Scalar.all(255),
+    new cv.Scalar(255, 255, 255, 255),
   );
   return page;
 }

@@ -1,0 +1,58 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import { useStore } from 'zustand';
+
+import { Banner } from '../../components/Banner';
+import { formatCount, formatFileSize } from '../../core/format';
+import { MAX_EDITABLE_BYTES } from '../../core/limits';
+import { updateSettings } from '../../documents/settings';
+import { exceedsSizeLimit } from '../../pdf/images/sizeLimit';
+import { isReadable } from './batchImage';
+import { useImageBatch } from './useImageBatch';
+
+export function BatchNotices() {
+  const batch = useImageBatch();
+  const images = useStore(batch.store, (state) => state.images);
+  const unreadableIds = images.filter((image) => !isReadable(image)).map(({ id }) => id);
+  return (
+    <>
+      {unreadableIds.length > 0 && (
+        <Banner
+          chip={{ icon: ImageOff, color: 'red' }}
+          title={`${formatCount(unreadableIds.length, 'image')} cannot be read`}
+          message="The PDF will have only the others."
+          action={{
+            label: 'Remove',
+            accessibilityLabel: 'Remove unreadable images',
+            onPress: () => void batch.remove(unreadableIds),
+          }}
+        />
+      )}
+      {exceedsSizeLimit(images.flatMap(({ file }) => file ?? [])) && (
+        <Banner
+          chip={{ icon: Minimize2, color: 'orange' }}
+          title="Large photos will be reduced"
+          message={`This keeps the PDF under ${formatFileSize(MAX_EDITABLE_BYTES)}, so that you can still edit it.`}
+        />
+      )}
+    </>
+  );
+}
+
+export function CleanupOffer() {
+  const isOffered = useStore(
+    useImageBatch().store,
+    ({ images, isCleanupEnabled }) =>
+      !isCleanupEnabled && images.some((image) => image.detectedCorners),
+  );
+  if (!isOffered) return null;
+  return (
+    <Banner
+      chip={{ icon: WandSparkles, color: 'blue' }}
+      title="This looks like a page"
+      message="Crop it and remove shadows"
+      action={{ label: 'Clean up', onPress: () => updateSettings({ isScanCleanupEnabled: true }) }}
+    />
+  );
+}

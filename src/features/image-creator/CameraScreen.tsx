@@ -1,0 +1,63 @@
+import { useCameraPermissions } from 'expo-camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Images from 'lucide-react-native/icons/images';
+import { useEffect, useState } from 'react';
+import { AppState, Linking } from 'react-native';
+
+import { EmptyState, LoadingState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import type { ScreenProps } from '../routes';
+import { usePhotoPicker } from './usePhotoPicker';
+import { Viewfinder } from './Viewfinder';
+
+export function CameraScreen({ navigation }: ScreenProps<'Camera'>) {
+  const [permission, , refreshPermission] = useCameraPermissions({ request: true });
+  const [isUnavailable, setIsUnavailable] = useState(false);
+  const { pickPhotos } = usePhotoPicker();
+
+  // The user may come back from the system's settings with the permission granted.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void refreshPermission();
+    });
+    return () => subscription.remove();
+  }, [refreshPermission]);
+
+  if (permission?.granted && !isUnavailable) {
+    return <Viewfinder onClose={navigation.goBack} onUnavailable={() => setIsUnavailable(true)} />;
+  }
+
+  const choosePhotos = {
+    label: 'Choose photos instead',
+    icon: Images,
+    onPress: () => {
+      pickPhotos();
+      navigation.goBack();
+    },
+  };
+  return (
+    <Screen header={<ScreenHeader title="Camera" />}>
+      {!permission && <LoadingState label="Starting the camera" />}
+      {permission && !permission.granted && (
+        <EmptyState
+          icon={CameraOff}
+          title="Camera access is off"
+          message="Allow the camera in Settings to photograph pages. Photos you take stay on this phone."
+          action={{ label: 'Open Settings', onPress: () => void Linking.openSettings() }}
+          secondaryAction={choosePhotos}
+        />
+      )}
+      {permission?.granted && (
+        <EmptyState
+          isError
+          icon={CameraOff}
+          title="The camera could not start"
+          message="Another app may be using it."
+          action={{ label: 'Try again', onPress: () => setIsUnavailable(false) }}
+          secondaryAction={choosePhotos}
+        />
+      )}
+    </Screen>
+  );
+}

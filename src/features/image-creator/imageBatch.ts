@@ -1,0 +1,120 @@
+import { v4 as createUuid } from 'uuid';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { hasErrorCode } from '../../core/errors';
+import { MAX_BATCH_IMAGE_COUNT } from '../../core/limits';
+import type { ImageServices } from '../../pdf/images/imageConverter';
+import type { ScanFilter, ScanSettings } from '../../services/scanImageCalls';
+import { type BatchImage, getScanSettings, isPending } from './batchImage';
+import { createPhoto } from './photo';
+
+const THUMBNAIL_SIDE_PX = 420;
+
+export interface BatchState {
+  images: BatchImage[];
+  isCleanupEnabled: boolean;
+  /** Holds back thumbnails, so that creating the PDF has the renderer to itself. */
+  isPaused: boolean;
+}
+
+/** The images of one PDF. It owns their files, and makes their thumbnails one at a time. */
+export interface ImageBatch {
+  store: StoreApi<BatchState>;
+  /** Returns how many of `uris` were refused, and deleted, because the batch is full. */
+  add(uris: readonly string[]): number;
+  remove(ids: readonly string[]): Promise<void>;
+  move(id: string, toIndex: number): void;
+  edit(id: string, edits: Partial<ScanSettings>): void;
+  setFilterOfAll(filter: ScanFilter): void;
+  setCleanupEnabled(isCleanupEnabled: boolean): void;
+  setPaused(isPaused: boolean): void;
+  /** Removes every image. */
+  clear(): Promise<void>;
+}
+
+function findNextImage({ images, isCleanupEnabled, isPaused }: BatchState): BatchImage | undefined {
+  if (isPaused) return undefined;
+  const pendingImage = images.find((image) => isPending(image, isCleanupEnabled));
+  // One detected page is enough for the screen to offer the cleanup.
+  if (pendingImage || images.some((image) => image.detectedCorners)) return pendingImage;
+  return images.find((image) => !image.failure && image.detectedCorners === undefined);
+}
+
+/** Does the image's next piece of background work, and returns the fields that change. */
+async function advanceImage(
+  image: BatchImage,
+  isCleanupEnabled: boolean,
+): Promise<Partial<BatchImage>> {
+  const { photo, detectedCorners } = image;
+  try {
+    if (detectedCorners === undefined && (isCleanupEnabled || !isPending(image, false))) {
+      return { detectedCorners: await photo.detectPage() };
+    }
+    const settings = getScanSettings(image, isCleanupEnabled);
+    const uri = await photo.renderPreview(settings, THUMBNAIL_SIDE_PX);
+    return { file: await photo.load(), thumbnail: { uri, settings } };
+  } catch (error) {
+    const isUnreadable = hasErrorCode(error, 'unreadableImage', 'fileMissing');
+    return { failure: isUnreadable ? 'unreadable' : 'previewFailed' };
+  }
+}
+
+export function createImageBatch(services: ImageServices): ImageBatch {
+  const store = createStore<BatchState>(() => ({
+    images: [],
+    isCleanupEnabled: false,
+    isPaused: false,
+  }));
+  const getImages = () => store.getState().images;
+
+  function updateImages(update: (image: BatchImage) => BatchImage) {
+    store.setState({ images: getImages().map(update) });
+  }
+
+  let isProcessing = false;
+  async function processNextImage() {
+    const state = store.getState();
+    const next = isProcessing ? undefined : findNextImage(state);
+    if (!next) return;
+    isProcessing = true;
+    const changes = await advanceImage(next, state.isCleanupEnabled);
+    isProcessing = false;
+    updateImages((image) => (image.id === next.id ? { ...image, ...changes } : image));
+  }
+  store.subscribe(() => void processNextImage());
+
+  function applyEdits(image: BatchImage, edits: Partial<ScanSettings>): BatchImage {
+    const failure = image.failure === 'unreadable' ? image.failure : undefined;
+    return { ...image, failure, edits: { ...image.edits, ...edits } };
+  }
+
+  async function remove(ids: readonly string[]) {
+    const removedImages = getImages().filter(({ id }) => ids.includes(id));
+    store.setState({ images: getImages().filter(({ id }) => !ids.includes(id)) });
+    await Promise.all(removedImages.map(({ photo }) => photo.dispose()));
+  }
+
+  return {
+    store,
+    remove,
+    add(uris) {
+      const photos = uris.map((uri) => createPhoto(uri, services));
+      const refusedPhotos = photos.splice(MAX_BATCH_IMAGE_COUNT - getImages().length);
+      const addedImages = photos.map((photo) => ({ id: createUuid(), photo, edits: {} }));
+      store.setState({ images: [...getImages(), ...addedImages] });
+      for (const photo of refusedPhotos) void photo.dispose();
+      return refusedPhotos.length;
+    },
+    move(id, toIndex) {
+      const images = getImages().filter((image) => image.id !== id);
+      images.splice(toIndex, 0, ...getImages().filter((image) => image.id === id));
+      store.setState({ images });
+    },
+    edit: (id, edits) =>
+      updateImages((image) => (image.id === id ? applyEdits(image, edits) : image)),
+    setFilterOfAll: (filter) => updateImages((image) => applyEdits(image, { filter })),
+    setCleanupEnabled: (isCleanupEnabled) => store.setState({ isCleanupEnabled }),
+    setPaused: (isPaused) => store.setState({ isPaused }),
+    clear: () => remove(getImages().map(({ id }) => id)),
+  };
+}
