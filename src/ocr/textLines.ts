@@ -1,0 +1,195 @@
+import { minBy, sortBy } from 'es-toolkit/array';
+import { median, medianBy } from 'es-toolkit/math';
+
+import type { Quad } from '../core/geometry';
+import { CJK_CHARACTER, RIGHT_TO_LEFT_CHARACTER } from '../core/scripts';
+import { getQuadCenter, getQuadHeight, getQuadWidth } from '../core/quads';
+
+/** Multiples of the height of the text. */
+const MAX_ROW_OFFSET = 0.5;
+const MIN_WIDE_GAP = 0.75;
+const GUTTER_SEARCH_DISTANCE = 14;
+const MIN_PROSE_WIDTH = 6;
+const MIN_LONG_PROSE_WIDTH = 18;
+
+const MAX_HEIGHT_RATIO = 2;
+/** A wide gap is also this many times the page's usual space, which is large in monospaced text. */
+const MIN_WIDE_GAP_SPACES = 1.7;
+const MIN_PROSE_PHRASE_COUNT = 2;
+const MIN_LOWERCASE_START_SHARE = 0.25;
+
+export interface PositionedWord {
+  text: string;
+  /** The text is upright, and its lines are close to horizontal. */
+  quad: Quad;
+}
+
+export interface TextLine<Word extends PositionedWord = PositionedWord> {
+  words: Word[];
+  left: number;
+  right: number;
+  centerY: number;
+  height: number;
+  /** It has wide gaps, like a table's row. */
+  isRow: boolean;
+}
+
+interface Channel {
+  left: number;
+  right: number;
+}
+
+function createLine<Word extends PositionedWord>(words: Word[], isRow = false): TextLine<Word> {
+  const getEdge = ({ quad }: Word, side: number) =>
+    getQuadCenter(quad).x + (side * getQuadWidth(quad)) / 2;
+  return {
+    words,
+    left: getEdge(words[0]!, -1),
+    right: getEdge(words.at(-1)!, 1),
+    centerY: medianBy(words, ({ quad }) => getQuadCenter(quad).y),
+    height: medianBy(words, ({ quad }) => getQuadHeight(quad)),
+    isRow,
+  };
+}
+
+/** Chains words from left to right, however far apart, so a row can cross several columns. */
+function chainRows<Word extends PositionedWord>(words: readonly Word[]): TextLine<Word>[][] {
+  const rows: TextLine<Word>[][] = [];
+  for (const cell of sortBy(
+    words.map((word) => createLine([word])),
+    [({ left }) => left],
+  )) {
+    const candidates = rows.filter((row) => {
+      const { centerY, height } = row[row.length - 1]!;
+      const smaller = Math.min(height, cell.height);
+      return (
+        Math.abs(centerY - cell.centerY) <= MAX_ROW_OFFSET * smaller &&
+        Math.max(height, cell.height) <= MAX_HEIGHT_RATIO * smaller
+      );
+    });
+    const row = minBy(candidates, (candidate) => cell.left - candidate.at(-1)!.right);
+    if (row) row.push(cell);
+    else rows.push([cell]);
+  }
+  return rows;
+}
+
+/** Splits `items` between each pair for which `isBreak` is true. */
+export function splitBetween<Item>(
+  items: readonly Item[],
+  isBreak: (previous: Item, next: Item) => boolean,
+): Item[][] {
+  const groups: Item[][] = [];
+  items.forEach((item, index) => {
+    if (index > 0 && !isBreak(items[index - 1]!, item)) groups.at(-1)!.push(item);
+    else groups.push([item]);
+  });
+  return groups;
+}
+
+function mergeLines<Word extends PositionedWord>(
+  parts: TextLine<Word>[],
+  isRow = false,
+): TextLine<Word> {
+  return createLine(
+    parts.flatMap(({ words }) => words),
+    isRow,
+  );
+}
+
+/** Follows the white space of `gap` past `phrases`, nearest first, and returns those beside it. */
+function followChannel(gap: Channel, phrases: readonly TextLine[], minWidth: number): TextLine[] {
+  let { left, right } = gap;
+  const passed: TextLine[] = [];
+  for (const phrase of phrases) {
+    if (phrase.right > left && phrase.left < right) {
+      if (phrase.left - left > right - phrase.right) right = phrase.left;
+      else left = phrase.right;
+      if (right - left < minWidth)
+        return passed.filter(
+          ({ centerY, height }) => Math.abs(centerY - phrase.centerY) > height / 2,
+        );
+    }
+    passed.push(phrase);
+  }
+  return passed;
+}
+
+/** Returns the phrase nearest to `x` of each row, among `phrases`, which all lie on one side. */
+function selectBordering(phrases: readonly TextLine[], x: number): TextLine[] {
+  const rows = splitBetween(
+    sortBy(phrases, [({ centerY }) => centerY]),
+    (previous, next) => next.centerY - previous.centerY > MAX_ROW_OFFSET * next.height,
+  );
+  return rows.map((row) => minBy(row, ({ left, right }) => Math.abs((left + right) / 2 - x))!);
+}
+
+/** Running text has long lines, many of which start in the middle of a sentence. Cells do not. */
+function isRunningText(phrases: readonly TextLine[]): boolean {
+  const getWidth = ({ left, right, height }: TextLine) => (right - left) / height;
+  const prose = phrases.filter((phrase) => getWidth(phrase) >= MIN_PROSE_WIDTH);
+  const continuations = prose.filter(({ words }) => {
+    const { text } = words[0]!;
+    return /^\p{Ll}/u.test(text) || CJK_CHARACTER.test(text) || RIGHT_TO_LEFT_CHARACTER.test(text);
+  });
+  return (
+    prose.length >= Math.max(MIN_PROSE_PHRASE_COUNT, phrases.length / 3) &&
+    (continuations.length >= MIN_LOWERCASE_START_SHARE * prose.length ||
+      medianBy(prose, getWidth) >= MIN_LONG_PROSE_WIDTH)
+  );
+}
+
+/** True if the gap between two phrases of a row separates columns of text, not cells of a table. */
+function isGutter(
+  first: TextLine,
+  second: TextLine,
+  sortedPhrases: readonly TextLine[],
+  wideGap: number,
+): boolean {
+  const gap = { left: first.right, right: second.left };
+  const near = sortedPhrases.filter(
+    ({ centerY }) => Math.abs(centerY - first.centerY) <= GUTTER_SEARCH_DISTANCE * first.height,
+  );
+  const index = near.indexOf(first);
+  const minWidth = wideGap * first.height;
+  const passed = [
+    ...followChannel(gap, near.slice(0, index).reverse(), minWidth),
+    ...followChannel(gap, near.slice(index), minWidth),
+  ];
+  const x = (gap.left + gap.right) / 2;
+  const isOnLeft = ({ left, right }: TextLine) => left + right < 2 * x;
+  const leftSide = selectBordering(passed.filter(isOnLeft), x);
+  const rightSide = selectBordering(
+    passed.filter((phrase) => !isOnLeft(phrase)),
+    x,
+  );
+  return (
+    leftSide.length + rightSide.length > 5 && isRunningText(leftSide) && isRunningText(rightSide)
+  );
+}
+
+/** Groups words into lines. A table's row is one line; the columns of an article are not. */
+export function findTextLines<Word extends PositionedWord>(
+  words: readonly Word[],
+): TextLine<Word>[] {
+  const getGap = (first: TextLine, second: TextLine) => (second.left - first.right) / first.height;
+  const wordRows = chainRows(words);
+  const spaces = wordRows
+    .flatMap((row) => row.slice(1).map((cell, index) => getGap(row[index]!, cell)))
+    .filter((gap) => gap < 1);
+  const wideGap = Math.max(MIN_WIDE_GAP, MIN_WIDE_GAP_SPACES * (median(spaces) || 0));
+  const phraseRows = wordRows.map((row) =>
+    splitBetween(row, (first, second) => getGap(first, second) >= wideGap).map((cells) =>
+      mergeLines(cells),
+    ),
+  );
+  const phrases = sortBy(phraseRows.flat(), [({ centerY }) => centerY]);
+  return phraseRows.flatMap((row) =>
+    splitBetween(row, (first, second) => isGutter(first, second, phrases, wideGap)).map((parts) =>
+      mergeLines(
+        parts,
+        parts.some((part, index) => index > 0 && getGap(parts[index - 1]!, part) > 3 * wideGap),
+      ),
+    ),
+  );
+}

@@ -1,0 +1,59 @@
+import type { EncodedImage } from '../core/encodedImage';
+import type { Quad, Rect, Size } from '../core/geometry';
+
+/** What a page is made of. Watermarks and annotations are left out. */
+export interface PageContent {
+  /** The share of the page that images cover, from 0 to 1. */
+  imageCoverage: number;
+  pathCount: number;
+  /** Different words of digital text, whether visible or not. */
+  distinctWordCount: number;
+  hasInvisibleText: boolean;
+}
+
+export interface ScanReference {
+  pageIndex: number;
+  /** Prepares the scan a quarter turn from the direction in which its lines appear to run. */
+  isCrosswise: boolean;
+}
+
+/** A line of print, or the part of one between wide gaps. It may be upside down. */
+export interface ScanLine {
+  quad: Quad;
+  /** The height of its capital letters. */
+  letterHeight: number;
+  /** The distances from the quad's top to where most letters start and end. */
+  bodyTop: number;
+  bodyBottom: number;
+}
+
+/**
+ * The prepared scan is a flat, evenly lit copy of the page's image in which lines are horizontal.
+ * Sizes and quads are in its pixels.
+ */
+export interface ScanLayout {
+  size: Size;
+  /** The 3x3 homography, row by row, from the prepared scan to displayed coordinates. */
+  toDisplayed: number[];
+  lines: ScanLine[];
+}
+
+export type TileFilter = 'none' | 'smooth' | 'sharpen';
+
+/** A part of the prepared scan, and its position on the image that the engine reads. */
+export interface Tile {
+  source: Quad;
+  target: Rect;
+  filter: TileFilter;
+}
+
+export interface Mosaic {
+  size: Size;
+  tiles: Tile[];
+}
+
+export interface OcrDocumentCalls {
+  inspectPageContent(params: { pageIndex: number }): PageContent;
+  analyzeScan(params: ScanReference): ScanLayout;
+  renderMosaic(params: ScanReference & Mosaic): EncodedImage;
+}

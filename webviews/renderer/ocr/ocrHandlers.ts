@@ -1,0 +1,45 @@
+import type { OcrDocumentCalls, ScanReference } from '../../../src/services/ocrImageCalls';
+import type { DocumentHandlers } from '../handlerTypes';
+import { runImaging } from '../imaging/imaging';
+import { convertMatToPixels } from '../imaging/operations';
+import type { PdfiumDocument } from '../pdfium/document';
+import { inspectPageContent } from './pageObjects';
+import { type PreparedScan, prepareScan } from './prepareScan';
+import { renderMosaic } from './renderMosaic';
+import { renderScan } from './renderScan';
+
+/** The page being read and the one being prepared. */
+const CACHED_SCAN_COUNT = 2;
+
+/** The most recently used scan is last. */
+const scansByDocument = new WeakMap<PdfiumDocument, { key: string; scan: PreparedScan }[]>();
+
+async function getPreparedScan(
+  document: PdfiumDocument,
+  { pageIndex, isCrosswise }: ScanReference,
+): Promise<PreparedScan> {
+  const key = `${pageIndex} ${isCrosswise}`;
+  const entries = scansByDocument.get(document) ?? [];
+  const scan =
+    entries.find((entry) => entry.key === key)?.scan ??
+    (await runImaging((imaging) => {
+      const rendered = document.withPage(pageIndex, (page) => renderScan(imaging, page));
+      return prepareScan(imaging, rendered, isCrosswise);
+    }));
+  const others = entries.filter((entry) => entry.key !== key);
+  scansByDocument.set(document, [...others, { key, scan }].slice(-CACHED_SCAN_COUNT));
+  return scan;
+}
+
+export const ocrHandlers: DocumentHandlers<OcrDocumentCalls> = {
+  inspectPageContent: ({ pageIndex }, { document }) =>
+    document.withPage(pageIndex, inspectPageContent),
+  analyzeScan: async (params, { document }) => (await getPreparedScan(document, params)).layout,
+  async renderMosaic(params, { document, encodeImage }) {
+    const scan = await getPreparedScan(document, params);
+    const pixels = await runImaging((imaging) =>
+      convertMatToPixels(imaging, renderMosaic(imaging, scan, params)),
+    );
+    return encodeImage(pixels, 'png');
+  },
+};

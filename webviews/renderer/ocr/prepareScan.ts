@@ -1,0 +1,132 @@
+import {
+  convertRectToQuad,
+  getBoundingRect,
+  mapQuad,
+  type Quad,
+  rotatePoint,
+  type Size,
+} from '../../../src/core/geometry';
+import { applyHomography } from '../../../src/core/quads';
+import type { ScanLayout } from '../../../src/services/ocrImageCalls';
+import { flattenShadows } from '../imaging/flattenShadows';
+import type { Imaging, Mat } from '../imaging/imaging';
+import { findPercentileLevel, shrinkToFit } from '../imaging/operations';
+import { detectPage } from '../scan/detectPage';
+import { getFlatPageSize } from '../scan/pageProportions';
+import { getHomography, warpPage } from '../scan/warpPage';
+import { eraseRules } from './eraseRules';
+import { findLines } from './findLines';
+import { findBlobs, findInkThreshold, maskInk } from './ink';
+import { invertDarkPanels } from './invertDarkPanels';
+import { measurePrint } from './measurePrint';
+import type { RenderedScan } from './renderScan';
+
+const SURVEY_SIDE_PX = 1800;
+const THUMBNAIL_SIDE_PX = 48;
+/** A scan whose darkest parts are at least this share of its lightest shows no desk. */
+const MIN_FLAT_SCAN_LEVEL = 0.75;
+const TARGET_GLYPH_SIZE_PX = 16;
+const MAX_SCALE = 4;
+const MAX_PIXEL_COUNT = 9_000_000;
+/** Each line is straightened as it is cut out, so less skew is not worth resampling the page. */
+const MIN_SKEW_DEGREES = 0.6;
+
+export interface PreparedScan {
+  /** Gray levels, row by row. */
+  pixels: Uint8Array;
+  layout: ScanLayout;
+}
+
+/** An image, and the displayed coordinates of its corners. */
+interface PlacedImage {
+  image: Mat;
+  corners: Quad;
+}
+
+const getOutline = ({ width, height }: Size) => convertRectToQuad({ x: 0, y: 0, width, height });
+
+function getDisplayHomography(imaging: Imaging, { image, corners }: PlacedImage): number[] {
+  return [...getHomography(imaging, getOutline(image.size()), corners).data64F];
+}
+
+function cropToQuad(imaging: Imaging, source: PlacedImage, quad: Quad, size: Size): PlacedImage {
+  const homography = getDisplayHomography(imaging, source);
+  return {
+    image: warpPage(imaging, source.image, quad, size),
+    corners: mapQuad(quad, (point) => applyHomography(homography, point)),
+  };
+}
+
+function correctPerspective(imaging: Imaging, photo: PlacedImage): PlacedImage {
+  const levels = shrinkToFit(imaging, photo.image, THUMBNAIL_SIDE_PX).data;
+  const isFlatScan =
+    findPercentileLevel(levels, 0.05) >= MIN_FLAT_SCAN_LEVEL * findPercentileLevel(levels, 0.95);
+  const page = isFlatScan ? null : detectPage(imaging, photo.image);
+  return page ? cropToQuad(imaging, photo, page, getFlatPageSize(page, photo.image.size())) : photo;
+}
+
+function resize({ cv, createMat }: Imaging, image: Mat, scale: number): Mat {
+  const output = createMat();
+  const scaleSide = (side: number) => Math.max(1, Math.round(side * scale));
+  const size = new cv.Size(scaleSide(image.cols), scaleSide(image.rows));
+  cv.resize(image, output, size, 0, 0, scale < 1 ? cv.INTER_AREA : cv.INTER_CUBIC);
+  return output;
+}
+
+/** Turns the image so that the direction `angleDegrees` becomes horizontal. */
+function straighten(imaging: Imaging, source: PlacedImage, angleDegrees: number): PlacedImage {
+  const quarterTurns = 90 * Math.round(angleDegrees / 90);
+  const degrees =
+    Math.abs(angleDegrees - quarterTurns) < MIN_SKEW_DEGREES ? quarterTurns : angleDegrees;
+  if (degrees === 0) return source;
+  const angle = (degrees * Math.PI) / 180;
+  const bounds = getBoundingRect(
+    getOutline(source.image.size()).map((point) => rotatePoint(point, -angle)),
+  );
+  const quad = mapQuad(convertRectToQuad(bounds), (point) => rotatePoint(point, angle));
+  return cropToQuad(imaging, source, quad, {
+    width: Math.round(bounds.width),
+    height: Math.round(bounds.height),
+  });
+}
+
+/** Makes the copy of a scan that the engine reads from, and finds its lines. */
+export function prepareScan(
+  imaging: Imaging,
+  scan: RenderedScan,
+  isCrosswise: boolean,
+): PreparedScan {
+  const page = correctPerspective(imaging, {
+    image: scan.image,
+    corners: convertRectToQuad(scan.region),
+  });
+  invertDarkPanels(imaging, page.image);
+  const flattened = flattenShadows(imaging, page.image);
+
+  const survey = shrinkToFit(imaging, flattened, SURVEY_SIDE_PX);
+  const inkThreshold = findInkThreshold(imaging, survey);
+  const print = measurePrint(imaging, maskInk(imaging, survey, inkThreshold));
+  const sourceGlyphSize = print
+    ? (print.glyphSize * flattened.cols) / survey.cols
+    : TARGET_GLYPH_SIZE_PX;
+  const maxScale = Math.min(
+    MAX_SCALE,
+    Math.sqrt(MAX_PIXEL_COUNT / (flattened.cols * flattened.rows)),
+  );
+  const scale = Math.min(TARGET_GLYPH_SIZE_PX / sourceGlyphSize, maxScale);
+  const glyphSize = sourceGlyphSize * scale;
+
+  const scaled = { ...page, image: resize(imaging, flattened, scale) };
+  const prepared = straighten(imaging, scaled, (print?.angleDegrees ?? 0) + (isCrosswise ? 90 : 0));
+  const inkMask = maskInk(imaging, prepared.image, inkThreshold);
+  eraseRules(imaging, prepared.image, inkMask, glyphSize);
+  const lines = print ? findLines(findBlobs(imaging, inkMask).blobs, glyphSize) : [];
+  return {
+    pixels: new Uint8Array(prepared.image.data),
+    layout: {
+      size: { width: prepared.image.cols, height: prepared.image.rows },
+      toDisplayed: getDisplayHomography(imaging, prepared),
+      lines,
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import type { Mosaic, Tile } from '../../../src/services/ocrImageCalls';
+import type { Imaging, Mat } from '../imaging/imaging';
+import { findPercentileLevel } from '../imaging/operations';
+import { warpPage } from '../scan/warpPage';
+import type { PreparedScan } from './prepareScan';
+
+const INK_FRACTION = 0.02;
+const PAPER_FRACTION = 0.6;
+/** Limits the gain, so that the grain of an empty tile is not made into ink. */
+const MIN_LEVEL_RANGE = 70;
+const SMOOTHING_SIGMA_PX = 1.2;
+const SHARPENING_SIGMA_PX = 2;
+const SHARPENING_AMOUNT = 1.2;
+
+/** Gives faint and bold lines the same contrast. */
+function stretchContrast(tile: Mat): void {
+  const paperLevel = findPercentileLevel(tile.data, PAPER_FRACTION);
+  const range = Math.max(
+    paperLevel - findPercentileLevel(tile.data, INK_FRACTION),
+    MIN_LEVEL_RANGE,
+  );
+  tile.convertTo(tile, -1, 255 / range, 255 - (255 * paperLevel) / range);
+}
+
+function renderTile(imaging: Imaging, scan: Mat, { source, target, filter }: Tile): Mat {
+  const { cv, createMat } = imaging;
+  const tile = warpPage(imaging, scan, source, { width: target.width, height: target.height });
+  if (filter === 'smooth') cv.GaussianBlur(tile, tile, new cv.Size(0, 0), SMOOTHING_SIGMA_PX);
+  if (filter === 'sharpen') {
+    const blurred = createMat();
+    cv.GaussianBlur(tile, blurred, new cv.Size(0, 0), SHARPENING_SIGMA_PX);
+    cv.addWeighted(tile, 1 + SHARPENING_AMOUNT, blurred, -SHARPENING_AMOUNT, 0, tile);
+  }
+  stretchContrast(tile);
+  return tile;
+}
+
+/** Draws the tiles on white. Their targets must be whole pixels inside the mosaic. */
+export function renderMosaic(
+  imaging: Imaging,
+  { pixels, layout }: PreparedScan,
+  { size, tiles }: Mosaic,
+): Mat {
+  const { cv, own } = imaging;
+  const scan = own(cv.matFromArray(layout.size.height, layout.size.width, cv.CV_8UC1, pixels));
+  const mosaic = own(new cv.Mat(size.height, size.width, cv.CV_8UC1, new cv.Scalar(255)));
+  for (const tile of tiles) {
+    const { x, y, width, height } = tile.target;
+    renderTile(imaging, scan, tile).copyTo(own(mosaic.roi(new cv.Rect(x, y, width, height))));
+  }
+  return mosaic;
+}
