@@ -20,6 +20,8 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 function createExpoProject(platform, testMatch) {
+  const [transformer, options] = expoTransform['\\.[jt]sx?$'];
+  const babel = [transformer, { ...options, caller: { ...options.caller, platform } }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -28,8 +30,8 @@ function createExpoProject(platform, testMatch) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['<rootDir>/test/jest/setupScreens.js'],
     transform: {
-      '\\.mjs$': expoTransform['\\.[jt]sx?$'],
-      '\\.html$': require.resolve('jest-expo/src/preset/assetFileTransformer.js'),
+      '\\.[jt]sx?$': babel,
+      '\\.mjs$': babel,
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,

@@ -1,3 +1,4 @@
+import { showToast } from '../../src/components/Toast';
 import { createWebViewRenderer } from '../../src/renderer/webViewRenderer';
 import type { Services } from '../../src/services';
 import { createFakeAdProvider } from '../fakes/adProvider';
@@ -10,21 +11,25 @@ import { createPreviewIncomingFiles } from './incomingFiles';
 import { createPreviewOcr } from './ocr';
 import { PreviewPdfView } from './PreviewPdfView';
 import { PreviewWebViewHost } from './PreviewWebViewHost';
+import { addSampleDocuments } from './samples';
 import { createPreviewSharing } from './sharing';
 
 export async function createPreviewServices(): Promise<Services> {
   const parameters = new URLSearchParams(location.search);
   const fileSystem = await createPreviewFileSystem();
+  if (parameters.has('samples')) await addSampleDocuments(fileSystem);
+  const assetLoader = createPreviewAssetLoader();
   return {
-    ...createWebViewRenderer(PreviewWebViewHost, fileSystem),
+    ...createWebViewRenderer(PreviewWebViewHost, fileSystem, assetLoader),
     adProvider: createFakeAdProvider(parameters.get('ads')),
-    assetLoader: createPreviewAssetLoader(),
+    assetLoader,
     dictation: createFakeDictation(parameters.get('dictation')),
     fileSystem,
     imageCodec: createPreviewImageCodec(),
     incomingFiles: createPreviewIncomingFiles(),
     ocr: createPreviewOcr(parameters.get('ocr')),
     openDatabase: openPreviewDatabase,
+    openSystemSettings: () => showToast('On a phone, this opens Settings'),
     sharing: createPreviewSharing(),
     PdfView: PreviewPdfView,
     WebViewHost: PreviewWebViewHost,

@@ -2,7 +2,6 @@ import type { Locator, Page } from '@playwright/test';
 
 import { interpolatePoint, type Point, type Rect } from '../../src/core/geometry';
 
-const STEPS_PER_SEGMENT = 10;
 const FRAME_MS = 16;
 
 export async function getBox(locator: Locator): Promise<Rect> {
@@ -19,6 +18,8 @@ export async function getCenter(locator: Locator): Promise<Point> {
 interface DragOptions {
   /** How long the finger rests on the first point. */
   holdMs?: number;
+  /** Touch moves between two points of the path. */
+  stepCount?: number;
   /** Runs before the finger lifts. */
   beforeRelease?: () => Promise<unknown>;
 }
@@ -27,7 +28,7 @@ interface DragOptions {
 export async function dragTouch(
   page: Page,
   path: [Point, ...Point[]],
-  { holdMs = 0, beforeRelease }: DragOptions = {},
+  { holdMs = 0, stepCount = 10, beforeRelease }: DragOptions = {},
 ): Promise<void> {
   const session = await page.context().newCDPSession(page);
   const dispatch = (type: 'touchStart' | 'touchMove' | 'touchEnd', touchPoints: Point[]) =>
@@ -36,10 +37,8 @@ export async function dragTouch(
   await dispatch('touchStart', [previousPoint]);
   await page.waitForTimeout(holdMs);
   for (const point of path.slice(1)) {
-    for (let step = 1; step <= STEPS_PER_SEGMENT; step++) {
-      await dispatch('touchMove', [
-        interpolatePoint(previousPoint, point, step / STEPS_PER_SEGMENT),
-      ]);
+    for (let step = 1; step <= stepCount; step++) {
+      await dispatch('touchMove', [interpolatePoint(previousPoint, point, step / stepCount)]);
       await page.waitForTimeout(FRAME_MS);
     }
     previousPoint = point;

@@ -21,7 +21,10 @@ export function LibraryProvider({ children }: { children: ReactNode }) {
     if (failure) return;
     Promise.all([createDocumentLibrary(services), loadSettings()])
       .then(([openedLibrary]) => setLibrary(openedLibrary))
-      .catch((error: unknown) => setFailure({ error }))
+      .catch((error: unknown) => {
+        console.error(error);
+        setFailure({ error });
+      })
       .finally(hideSplashScreen);
   }, [services, failure]);
 

@@ -18,10 +18,17 @@ interface OperationSheetProps {
   details?: ReactNode;
   /** Further next steps after a failure. */
   failureActions?: ReactNode;
+  failureCloseLabel?: string;
 }
 
 /** Blocks input while `operation` works, shows its progress after 1 s, and shows its failure. */
-export function OperationSheet({ operation, chip, details, failureActions }: OperationSheetProps) {
+export function OperationSheet({
+  operation,
+  chip,
+  details,
+  failureActions,
+  failureCloseLabel = 'Close',
+}: OperationSheetProps) {
   const { state, title, progress, isProgressVisible, errorMessage, errorAdvice } = useStore(
     operation.store,
   );
@@ -52,7 +59,7 @@ export function OperationSheet({ operation, chip, details, failureActions }: Ope
       >
         <Text color="textSecondary">{errorAdvice}</Text>
         {failureActions}
-        <Button label="Close" variant="secondary" onPress={operation.reset} />
+        <Button label={failureCloseLabel} variant="secondary" onPress={operation.reset} />
       </Sheet>
     </>
   );

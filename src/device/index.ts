@@ -1,3 +1,5 @@
+import { Linking } from 'react-native';
+
 import { createWebViewRenderer } from '../renderer/webViewRenderer';
 import type { Services } from '../services';
 import { createDeviceAdProvider } from './adProvider';
@@ -14,16 +16,18 @@ import { createDeviceSharing } from './sharing';
 
 export function createDeviceServices(): Services {
   const fileSystem = createDeviceFileSystem();
+  const assetLoader = createDeviceAssetLoader();
   return {
-    ...createWebViewRenderer(DeviceWebViewHost, fileSystem),
+    ...createWebViewRenderer(DeviceWebViewHost, fileSystem, assetLoader),
     adProvider: createDeviceAdProvider(),
-    assetLoader: createDeviceAssetLoader(),
+    assetLoader,
     dictation: createDeviceDictation(),
     fileSystem,
     imageCodec: createDeviceImageCodec(),
     incomingFiles: createDeviceIncomingFiles(),
     ocr: createDeviceOcr(),
     openDatabase: openDeviceDatabase,
+    openSystemSettings: () => void Linking.openSettings(),
     sharing: createDeviceSharing(),
     PdfView: DevicePdfView,
     WebViewHost: DeviceWebViewHost,

@@ -23,6 +23,8 @@ export interface Services {
   incomingFiles: IncomingFiles;
   ocr: Ocr;
   openDatabase: OpenDatabase;
+  /** Opens the app's page in the system's Settings. */
+  openSystemSettings: () => void;
   renderer: Renderer;
   sharing: Sharing;
   PdfView: PdfView;

@@ -1,3 +1,4 @@
+const { pathToFileURL } = require('node:url');
 const { transformSync } = require('esbuild');
 
 const MODULE_SYNTAX = /^(import|export)[\s{*]/m;
@@ -16,6 +17,7 @@ exports.process = (source, sourcefile) => {
     target: 'node20',
     sourcemap: isTypeScript,
     supported: { 'dynamic-import': false },
+    define: { 'import.meta.url': JSON.stringify(pathToFileURL(sourcefile).href) },
     logLevel: 'error',
   });
 };

@@ -17,6 +17,8 @@ import { PAGE_SIZE_NAMES } from '../../core/pageSizes';
 import { useSignatures } from '../../documents/hooks';
 import { updateSettings, useSettings } from '../../documents/settings';
 import { spacing } from '../../theme';
+import { OCR_CHIP } from '../ocr/chip';
+import { ScanLanguageRow } from '../ocr/ScanLanguageRow';
 import { useAppNavigation } from '../routes';
 import { DictationLanguageSheet } from '../voice-creator/DictationLanguageSheet';
 import { getLocaleName } from '../voice-creator/locales';
@@ -70,6 +72,7 @@ export function SettingsScreen() {
       </Section>
       <Section title="Tools">
         <DictationLanguageRow />
+        <ScanLanguageRow title="Scan language" chip={OCR_CHIP} />
         <ListRow
           chip={{ icon: Signature, color: 'blue' }}
           title="Saved signatures"

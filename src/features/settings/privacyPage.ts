@@ -36,7 +36,7 @@ export function buildPrivacyPage(colors: Colors, fontScale: number): string {
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>About privacy</title>
 <style>
-  body { margin: 12px; background: ${colors.background}; font: ${15 * fontScale}px/1.45 system-ui, Roboto, sans-serif; }
+  body { margin: 12px; background: ${colors.background}; font: ${15 * fontScale}px/1.45 -apple-system, Roboto, sans-serif; }
   section { margin-bottom: 10px; padding: 16px; border: 1px solid ${colors.border}; border-radius: 18px; background: ${colors.surface}; }
   h2 { margin: 0 0 4px; color: ${colors.text}; font-size: 1.13em; }
   p { margin: 0; color: ${colors.textSecondary}; }

@@ -2,7 +2,6 @@ import Download from 'lucide-react-native/icons/download';
 import Languages from 'lucide-react-native/icons/languages';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import { useEffect, useState } from 'react';
-import { Linking } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
@@ -79,13 +78,14 @@ function LanguageRemedies({ locales, onStart, onClose }: DictationFailureSheetPr
 }
 
 function PermissionRemedies() {
+  const { openSystemSettings } = useServices();
   return (
     <>
       <Text color="textSecondary">
         To dictate, allow Sheaf to use the microphone in Settings. Your speech is turned into text
         on this phone and is never uploaded.
       </Text>
-      <Button label="Open Settings" onPress={() => void Linking.openSettings()} />
+      <Button label="Open Settings" onPress={openSystemSettings} />
     </>
   );
 }

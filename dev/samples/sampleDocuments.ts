@@ -1,0 +1,50 @@
+import type { Sharp } from 'sharp';
+
+import { createTask } from '../../src/core/task';
+import { createTextPdf } from '../../src/pdf/text/createTextPdf';
+import { buildApplicationForm } from '../../test/forms/fixtures';
+import { scanPdf } from '../../test/ocr/scanPdf';
+import { protectBytes, writeBytes } from '../../test/pdf/memoryFiles';
+import { createNodeAssetLoader } from '../node/assetLoader';
+
+const SAMPLE_PASSWORD = 'abcd';
+
+const LEASE_HTML = `<p>The tenant agrees to pay a deposit of 1,200 before moving in. The deposit is held for the length of the tenancy and returned within fourteen days of its end.</p>
+<p>Rent is due on the first day of each month. Repairs to the roof, heating and plumbing are carried out by the owner at no cost to the tenant.</p>
+<h2>Ending the tenancy</h2>
+<p>Either party may end this agreement with two months of written notice, sent to the address given above. The keys are handed back on the last day, when both parties read the meters together.</p>`;
+
+const LETTER_HTML = `<p>I am writing to tell you that my address changes on <strong>1 February</strong>.</p>
+<h2>What I need</h2>
+<ul><li>Statements sent to the new address</li><li>A <em>new</em> card for the joint account</li></ul>
+<p>Thank you for your help.</p>`;
+
+const NOTES_HTML = `<h2>Decisions</h2>
+<ol><li>The roof needs two new tiles, and the gutter is blocked.</li><li>We ask for three quotes before Friday.</li><li>The garden gate is painted in spring.</li></ol>`;
+
+async function buildTextSample(title: string, bodyHtml: string): Promise<Uint8Array> {
+  const textDocument = { title, bodyHtml, pageSize: 'A4', margin: 'wide' } as const;
+  return writeBytes(await createTextPdf(textDocument, createNodeAssetLoader(), createTask()));
+}
+
+/** A two-page scan without a text layer. */
+export async function buildLeaseScan(): Promise<Uint8Array> {
+  const transformImage = (image: Sharp) => image.removeAlpha().blur(0.6).linear(0.88, 16);
+  return scanPdf(await buildTextSample('Lease agreement', LEASE_HTML.repeat(4)), {
+    transformImage,
+  });
+}
+
+/** Sample PDFs by file name, oldest first. */
+export async function buildSampleDocuments(): Promise<Record<string, Uint8Array>> {
+  return {
+    'Tax return.pdf': await protectBytes(
+      await buildTextSample('Tax return', LETTER_HTML),
+      SAMPLE_PASSWORD,
+    ),
+    'Application form.pdf': buildApplicationForm(),
+    'Meeting notes.pdf': await buildTextSample('Meeting notes', NOTES_HTML.repeat(12)),
+    'Letter to the bank.pdf': await buildTextSample('Letter to the bank', LETTER_HTML),
+    'Lease agreement.pdf': await buildLeaseScan(),
+  };
+}

@@ -1,0 +1,78 @@
+import { medianBy } from 'es-toolkit/math';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { PageImage } from '../../components/page-list/PageImage';
+import { clamp, getBoundingRect, type Size } from '../../core/geometry';
+import { getQuadHeight } from '../../core/quads';
+import type { LayerWord } from '../../pdf/text-layer/model';
+import type { RenderedDocument } from '../../services/renderer';
+import { fixedColors } from '../../theme';
+
+/** Height on screen of a typical line of the scan. */
+const LINE_HEIGHT = 17;
+const MAX_PAGE_WIDTH = 1000;
+const OUTLINE_MARGIN = 3;
+
+interface ScanExcerptProps {
+  renderedDocument: RenderedDocument;
+  pageIndex: number;
+  words: readonly LayerWord[];
+  selectedWord: LayerWord | undefined;
+}
+
+/** The scan at reading size, scrolled to the selected word. */
+export function ScanExcerpt({
+  renderedDocument,
+  pageIndex,
+  words,
+  selectedWord,
+}: ScanExcerptProps) {
+  const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
+  const verticalRef = useRef<ScrollView>(null);
+  const horizontalRef = useRef<ScrollView>(null);
+  const lineHeight = useMemo(() => medianBy(words, ({ quad }) => getQuadHeight(quad)), [words]);
+  const pageWidth = renderedDocument.pageSizes[pageIndex]?.width ?? 1;
+  const width = Math.round(
+    clamp((pageWidth * LINE_HEIGHT) / lineHeight, viewport.width, MAX_PAGE_WIDTH),
+  );
+  const scale = width / pageWidth;
+  const bounds = getBoundingRect((selectedWord ?? words[0])?.quad ?? [{ x: 0, y: 0 }]);
+  const scrollX = Math.max(0, (bounds.x + bounds.width / 2) * scale - viewport.width / 2);
+  const scrollY = Math.max(0, (bounds.y + bounds.height / 2) * scale - viewport.height / 2);
+
+  useEffect(() => {
+    horizontalRef.current?.scrollTo({ x: scrollX });
+    verticalRef.current?.scrollTo({ y: scrollY });
+  }, [scrollX, scrollY]);
+
+  const outline = {
+    left: bounds.x * scale - OUTLINE_MARGIN,
+    top: bounds.y * scale - OUTLINE_MARGIN,
+    width: bounds.width * scale + 2 * OUTLINE_MARGIN,
+    height: bounds.height * scale + 2 * OUTLINE_MARGIN,
+  };
+  return (
+    <Card style={styles.card} onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}>
+      <ScrollView ref={verticalRef} nestedScrollEnabled keyboardShouldPersistTaps="always">
+        <ScrollView ref={horizontalRef} horizontal keyboardShouldPersistTaps="always">
+          <View accessible role="img" accessibilityLabel={`Scan of page ${pageIndex + 1}`}>
+            <PageImage renderedDocument={renderedDocument} pageIndex={pageIndex} width={width} />
+            {selectedWord && <View style={[styles.outline, outline]} />}
+          </View>
+        </ScrollView>
+      </ScrollView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 2, minHeight: 56, backgroundColor: fixedColors.paper },
+  outline: {
+    position: 'absolute',
+    borderWidth: 2,
+    borderRadius: 5,
+    borderColor: fixedColors.pageAccent,
+  },
+});
