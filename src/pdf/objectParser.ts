@@ -16,6 +16,7 @@ import { AppError } from '../core/errors';
 import { MAX_OBJECT_NUMBER } from './lazyContext';
 
 const MAX_NESTING_DEPTH = 100;
+const MAX_CONTAINER_COUNT = 100_000;
 
 export const SPACE = String.raw`[\0\t\n\f\r ]`;
 export const REGULAR_CHARACTER = String.raw`[^\0\t\n\f\r ()<>[\]{}/%]`;
@@ -60,6 +61,8 @@ function parseReference(token: string): PDFObject {
 export class ObjectParser {
   text = '';
   position = 0;
+  /** The number of arrays and dictionaries in the object that was parsed last. */
+  containerCount = 0;
 
   private readonly context: PDFContext;
   /** Names, numbers and references are immutable and repeat often. */
@@ -89,13 +92,10 @@ export class ObjectParser {
 
   /** Parses the object that starts with `token`. Returns undefined if `token` is a keyword. */
   parseObject(token: string, depth = 0): PDFObject | undefined {
+    if (depth === 0) this.containerCount = 0;
     const knownObject = this.objectsByToken.get(token);
     if (knownObject) return knownObject;
-    if (depth > MAX_NESTING_DEPTH) {
-      throw new AppError('tooComplex', `objects are nested deeper than ${MAX_NESTING_DEPTH}`);
-    }
-    if (token === '<<') return this.parseDict(depth + 1);
-    if (token === '[') return this.parseArray(depth + 1);
+    if (token === '<<' || token === '[') return this.parseContainer(token, depth + 1);
     if (token === '(') return this.parseString();
     if (token[0] === '<') return PDFHexString.of(token.replace(/[^\da-f]+/gi, ''));
 
@@ -105,6 +105,17 @@ export class ObjectParser {
     else object = token.endsWith('R') ? parseReference(token) : parseNumber(token);
     this.objectsByToken.set(token, object);
     return object;
+  }
+
+  private parseContainer(token: string, depth: number): PDFObject {
+    this.containerCount += 1;
+    if (depth > MAX_NESTING_DEPTH || this.containerCount > MAX_CONTAINER_COUNT) {
+      throw new AppError(
+        'tooComplex',
+        `object has depth ${depth} and containerCount ${this.containerCount}`,
+      );
+    }
+    return token === '[' ? this.parseArray(depth) : this.parseDict(depth);
   }
 
   private isContainerEnd(token: string, closingToken: string): boolean {

@@ -80,9 +80,15 @@ export function decodeName(name: PDFName): string {
   return token.includes('#') ? name.decodeText() : token.slice(1);
 }
 
+/** pdf-lib decodes UTF-16 and PDFDocEncoding. PDF 2.0 added UTF-8, with a byte order mark. */
+function decodeTextString(string: PDFString | PDFHexString): string {
+  const text = string.decodeText();
+  return text.startsWith('\xef\xbb\xbf') ? new TextDecoder().decode(string.asBytes()) : text;
+}
+
 export function getText(dict: PDFDict | undefined, key: string): string | undefined {
   const value = getValue(dict, key);
-  return isString(value) ? value.decodeText() : undefined;
+  return isString(value) ? decodeTextString(value) : undefined;
 }
 
 export function getBytes(dict: PDFDict | undefined, key: string): Uint8Array | undefined {

@@ -42,3 +42,11 @@ export function buildTextPdf(pageTexts: string[], pageEntries = ''): Uint8Array 
   );
   return buildContentPdf(contents, pageEntries);
 }
+
+/** Replaces text in a file without updating its offsets. */
+export function replaceText(bytes: Uint8Array, pattern: string | RegExp, replacement: string) {
+  const text = Buffer.from(bytes).toString('latin1');
+  const newText = text.replace(pattern, replacement);
+  if (newText === text) throw new Error(`pattern ${pattern} changed nothing`);
+  return new Uint8Array(Buffer.from(newText, 'latin1'));
+}

@@ -2,6 +2,7 @@ import { createMemorySink, createMemorySource } from '../../dev/node/memoryIo';
 import { createTask, type Task } from '../../src/core/task';
 import type { PdfFile } from '../../src/pdf/pdfFile';
 import { openPdf } from '../../src/pdf/reader/openPdf';
+import { createSecurity } from '../../src/pdf/security/security';
 import { writePdf } from '../../src/pdf/writer/writePdf';
 
 export function openBytes(bytes: Uint8Array, password?: string): Promise<PdfFile> {
@@ -22,4 +23,16 @@ export async function editBytes(
   const pdf = await openBytes(bytes, password);
   await edit(pdf, createTask());
   return writeBytes(pdf);
+}
+
+/** Opens a file and writes it unchanged. */
+export async function rewriteBytes(bytes: Uint8Array, password?: string): Promise<Uint8Array> {
+  return writeBytes(await openBytes(bytes, password));
+}
+
+export function protectBytes(bytes: Uint8Array, newPassword: string, password?: string) {
+  const protect = async (pdf: PdfFile, task: Task) => {
+    pdf.security = await createSecurity(newPassword, task);
+  };
+  return editBytes(bytes, protect, password);
 }

@@ -116,3 +116,19 @@ export function renderPage(
   };
   return { width, height, data, getPixel };
 }
+
+interface EncryptOptions {
+  ownerPassword?: string;
+  /** The key length and restrictions. */
+  encryption?: string[];
+  otherArguments?: string[];
+}
+
+export function encryptWithQpdf(
+  bytes: Uint8Array,
+  userPassword: string,
+  { ownerPassword = 'owner', encryption = ['256'], otherArguments = [] }: EncryptOptions = {},
+): Uint8Array {
+  const encryptArguments = ['--encrypt', userPassword, ownerPassword, ...encryption, '--'];
+  return transformWithQpdf(bytes, ['--allow-weak-crypto', ...otherArguments, ...encryptArguments]);
+}

@@ -17,10 +17,27 @@ import { checkObjectCount, readXref, type Xref } from './xref';
 /** A stream's /Length can be in an object stream, whose own /Length can be indirect. */
 const MAX_LOAD_DEPTH = 8;
 
-/** Object streams of real files expand by 5 to 30 times. */
-const MAX_EXPANSION_RATIO = 50;
+/** Counts for each array or dictionary, which takes far more memory than its text. */
+const CONTAINER_BYTES = 32;
+
+/** Object streams of real files expand by 5 to 30 times, and are counted again when parsed. */
+const MAX_EXPANSION_RATIO = 100;
 const MIN_EXPANSION_BYTES = 4_000_000;
 const MAX_EXPANSION_BYTES = 128_000_000;
+
+/** A repair can load each object twice. */
+const MAX_READ_RATIO = 3;
+
+interface Budget {
+  remainingBytes: number;
+}
+
+function spendBytes(budget: Budget, byteCount: number): void {
+  budget.remainingBytes -= byteCount;
+  if (budget.remainingBytes < 0) {
+    throw new AppError('tooComplex', 'objects expand to many times the size of the file');
+  }
+}
 
 /** Finds, parses and decrypts the objects of one file. */
 export class FileObjects implements ObjectLoader {
@@ -28,6 +45,7 @@ export class FileObjects implements ObjectLoader {
   trailer = PDFDict.withContext(this.context);
   /** Objects that are loaded before this is set are not decrypted. */
   security: Security | null = null;
+  isRebuilt = false;
 
   private readonly reader: IndirectObjectReader;
   private readonly parser = new ObjectParser(this.context);
@@ -35,13 +53,16 @@ export class FileObjects implements ObjectLoader {
   private entries: Xref['entries'] = new Map();
   private scannedObjectStreams: ScannedXref['objectStreams'] = [];
   private loadDepth = 0;
-  /** What may still be parsed or decoded. Bombs and overlapping objects exhaust it. */
-  private remainingBytes: number;
+  /** Limits the reading of objects that overlap, each of which could span the whole file. */
+  private readonly fileBudget: Budget;
+  /** Limits what object streams expand to. */
+  private readonly expansionBudget: Budget;
 
   constructor(source: SourceReader) {
     this.reader = new IndirectObjectReader(source, this.context);
     const expansionBytes = MIN_EXPANSION_BYTES + source.size * MAX_EXPANSION_RATIO;
-    this.remainingBytes = source.size + Math.min(expansionBytes, MAX_EXPANSION_BYTES);
+    this.expansionBudget = { remainingBytes: Math.min(expansionBytes, MAX_EXPANSION_BYTES) };
+    this.fileBudget = { remainingBytes: source.size * MAX_READ_RATIO };
   }
 
   get usesObjectStreams(): boolean {
@@ -55,6 +76,7 @@ export class FileObjects implements ObjectLoader {
 
   async rebuildIndex(task: Task): Promise<void> {
     const xref = await scanObjects(this.reader, task);
+    this.isRebuilt = true;
     this.scannedObjectStreams = xref.objectStreams;
     this.setXref(xref);
   }
@@ -100,7 +122,10 @@ export class FileObjects implements ObjectLoader {
       if ('offset' in entry) return this.readObject(this.readHeader(objectNumber, entry.offset));
       const objectStream = this.getObjectStream(entry.objectStreamNumber);
       const object = parseCompressedObject(objectStream, objectNumber, this.parser);
-      this.spendBytes(this.parser.position);
+      spendBytes(
+        this.expansionBudget,
+        this.parser.position + this.parser.containerCount * CONTAINER_BYTES,
+      );
       return object;
     } finally {
       this.loadDepth -= 1;
@@ -112,13 +137,6 @@ export class FileObjects implements ObjectLoader {
     this.trailer = trailer;
   }
 
-  private spendBytes(byteCount: number): void {
-    this.remainingBytes -= byteCount;
-    if (this.remainingBytes < 0) {
-      throw new AppError('tooComplex', 'objects expand to many times the size of the file');
-    }
-  }
-
   private readHeader(objectNumber: number, offset: number): ObjectHeader {
     const header = this.reader.readHeader(offset);
     if (header?.objectNumber === objectNumber) return header;
@@ -128,13 +146,13 @@ export class FileObjects implements ObjectLoader {
   private readObject(header: ObjectHeader): PDFObject {
     const { security } = this;
     const body = this.reader.readBody(header.bodyOffset);
-    this.spendBytes(body.endOffset - header.bodyOffset);
+    spendBytes(this.fileBudget, body.endOffset - header.bodyOffset);
     const stringCipher = security?.getStringCipher(header);
     const object = stringCipher ? decryptStrings(body.object, stringCipher) : body.object;
     if (!body.isStream || !(object instanceof PDFDict)) return object;
 
     const data = this.reader.findStreamData(body.endOffset, getNumber(object, 'Length'));
-    this.spendBytes(data.length);
+    spendBytes(this.fileBudget, data.length);
     object.delete(toName('Length'));
     const cipher = security?.getStreamCipher(header, object, takeCryptFilterName(object));
     return new SourceStream(object, data, cipher ?? null);
@@ -147,8 +165,8 @@ export class FileObjects implements ObjectLoader {
       if (!(stream instanceof PDFStream)) {
         throw new AppError('damagedPdf', `object ${objectNumber} is not an object stream`);
       }
-      objectStream = decodeObjectStream(stream, this.remainingBytes);
-      this.spendBytes(objectStream.text.length);
+      objectStream = decodeObjectStream(stream, this.expansionBudget.remainingBytes);
+      spendBytes(this.expansionBudget, objectStream.text.length);
       this.objectStreams.set(objectNumber, objectStream);
     }
     return objectStream;

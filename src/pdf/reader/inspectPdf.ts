@@ -8,11 +8,12 @@ import { readPageTree } from './pageTree';
 import { readWithRepair } from './readWithRepair';
 import { SourceReader } from './sourceReader';
 
-/** A page takes at least one byte, so a larger /Count than the file's size is wrong. */
-async function countPages({ trailer }: FileObjects, fileSize: number, task: Task): Promise<number> {
-  const count = getNumber(getDict(getDict(trailer, 'Root'), 'Pages'), 'Count') ?? 0;
-  if (Number.isInteger(count) && count > 0 && count < fileSize) return count;
-  return (await readPageTree(trailer, Infinity, task)).length;
+/** Trusts /Count unless it is impossible or the file is damaged and may have lost pages. */
+async function countPages(objects: FileObjects, fileSize: number, task: Task): Promise<number> {
+  const count = getNumber(getDict(getDict(objects.trailer, 'Root'), 'Pages'), 'Count') ?? 0;
+  const isPlausible = Number.isInteger(count) && count > 0 && count < fileSize;
+  if (isPlausible && !objects.isRebuilt) return count;
+  return (await readPageTree(objects.trailer, Infinity, task)).length;
 }
 
 export interface PdfSummary {

@@ -1,4 +1,4 @@
-import type { PDFDict } from '@cantoo/pdf-lib';
+import { PDFArray, PDFDict, PDFStream } from '@cantoo/pdf-lib';
 
 import { AppError } from '../../core/errors';
 import {
@@ -8,8 +8,10 @@ import {
   getItems,
   getName,
   getNumber,
+  getOrCreateDict,
   getValue,
   isString,
+  toName,
 } from '../objects';
 import { getStringBytes } from './objectEncryption';
 
@@ -40,6 +42,9 @@ const VERSIONS: Record<number, { revisions: number[]; methods: CryptMethod[] }> 
   4: { revisions: [4], methods: ['None', 'V2', 'AESV2'] },
   5: { revisions: [5, 6], methods: ['None', 'AESV3'] },
 };
+
+const HANDLER_KEYS = 'Filter V R Length P U O UE OE Perms EncryptMetadata StmF StrF EFF'.split(' ');
+const CRYPT_FILTER_KEYS = ['CFM', 'AuthEvent', 'Length'];
 
 function createUnsupportedError(reason: string): AppError {
   return new AppError('unsupportedEncryption', `unsupported encryption: ${reason}`);
@@ -84,6 +89,28 @@ function readCryptFilters(dict: PDFDict, allowedMethods: CryptMethod[]) {
     streamFilter,
     embeddedFileFilter: readFilterName('EFF', streamFilter),
   };
+}
+
+function copyScalars(dict: PDFDict, keys: string[]): PDFDict {
+  const copy = PDFDict.withContext(dict.context);
+  for (const key of keys) {
+    const value = getValue(dict, key);
+    const isContainer = [PDFArray, PDFDict, PDFStream].some((type) => value instanceof type);
+    if (value && !isContainer) copy.set(toName(key), value);
+  }
+  return copy;
+}
+
+/** Returns the handler's entries with no references, so that any file can be written with them. */
+export function copyEncryptionDict(dict: PDFDict): PDFDict {
+  const copy = copyScalars(dict, HANDLER_KEYS);
+  for (const [name, value] of getDict(dict, 'CF')?.entries() ?? []) {
+    const filter = dict.context.lookup(value);
+    if (filter instanceof PDFDict) {
+      getOrCreateDict(copy, 'CF').set(name, copyScalars(filter, CRYPT_FILTER_KEYS));
+    }
+  }
+  return copy;
 }
 
 /** Returns the permanent part of the trailer's /ID, which is empty if there is none. */

@@ -1,4 +1,4 @@
-import { PDFContext, PDFDict, PDFHexString, type PDFObject } from '@cantoo/pdf-lib';
+import { PDFContext, PDFHexString, type PDFDict } from '@cantoo/pdf-lib';
 import { randomBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
 
 import { AppError } from '../../core/errors';
@@ -6,14 +6,16 @@ import type { Task } from '../../core/task';
 import { getDict, getName, toName } from '../objects';
 import { authenticateAes256, createPasswordEntries } from './aes256Keys';
 import type { Cipher } from './cipher';
-import { readEncryptionSettings, readFileId, type EncryptionSettings } from './encryptionSettings';
+import {
+  copyEncryptionDict,
+  readEncryptionSettings,
+  readFileId,
+  type EncryptionSettings,
+} from './encryptionSettings';
 import { authenticateLegacy, deriveObjectKey } from './legacyKeys';
 import { listPasswordEncodings, MAX_PASSWORD_BYTES, preparePassword } from './passwordEncoding';
 
 const ALL_PERMISSIONS = -4;
-
-/** The encryption dictionary, /CF and a crypt filter. */
-const ENCRYPTION_DICT_DEPTH = 3;
 
 export interface ObjectId {
   objectNumber: number;
@@ -27,7 +29,7 @@ export interface Security {
   /** The spelling of the password that the file accepts. */
   readonly acceptedPassword: string;
   readonly revision: number;
-  /** The encryption dictionary. It is self-contained, so that any file can be written with it. */
+  /** The encryption dictionary, without references. */
   readonly dict: PDFDict;
   /** The first part of /ID, on which the keys of revisions 2 to 4 depend. */
   readonly fileId: Uint8Array;
@@ -69,16 +71,6 @@ function buildSecurity(
   };
 }
 
-/** Copies `dict` with its references replaced by their targets. */
-function resolveDict(dict: PDFDict, depth: number): PDFDict {
-  const copy = PDFDict.withContext(dict.context);
-  for (const key of depth > 0 ? dict.keys() : []) {
-    const value: PDFObject | undefined = dict.lookup(key);
-    if (value) copy.set(key, value instanceof PDFDict ? resolveDict(value, depth - 1) : value);
-  }
-  return copy;
-}
-
 /** Returns null for an unencrypted file. `password` may be the user's or the owner's. */
 export async function unlockSecurity(
   trailer: PDFDict,
@@ -88,7 +80,7 @@ export async function unlockSecurity(
   if (!trailer.has(toName('Encrypt'))) return null;
   const storedDict = getDict(trailer, 'Encrypt');
   if (!storedDict) throw new AppError('damagedPdf', 'the encryption dictionary is missing');
-  const dict = resolveDict(storedDict, ENCRYPTION_DICT_DEPTH);
+  const dict = copyEncryptionDict(storedDict);
   const settings = readEncryptionSettings(dict, readFileId(trailer));
   const authenticate = settings.revision >= 5 ? authenticateAes256 : authenticateLegacy;
 

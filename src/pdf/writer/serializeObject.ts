@@ -15,6 +15,12 @@ import { encryptString, isSignatureValue } from '../security/objectEncryption';
 /** Returns the text of a reference in the output file, or "null" if its target is not written. */
 export type ReferenceFormatter = (ref: PDFRef) => string;
 
+/** Readers refuse an integer that overflows, so a larger whole number is written as a real. */
+function serializeNumber(number: PDFNumber): string {
+  const text = number.toString();
+  return Math.abs(number.asNumber()) < 2 ** 32 || text.includes('.') ? text : `${text}.0`;
+}
+
 function serializeEntries(
   dict: PDFDict,
   formatReference: ReferenceFormatter,
@@ -35,7 +41,8 @@ export function serializeObject(
   formatReference: ReferenceFormatter,
   cipher: Cipher | null,
 ): string {
-  if (object instanceof PDFName || object instanceof PDFNumber) return object.toString();
+  if (object instanceof PDFName) return object.asString();
+  if (object instanceof PDFNumber) return serializeNumber(object);
   if (object instanceof PDFRef) return formatReference(object);
   if (object instanceof PDFDict) return `<<${serializeEntries(object, formatReference, cipher)}>>`;
   if (object instanceof PDFArray) {

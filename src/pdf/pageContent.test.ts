@@ -1,0 +1,66 @@
+import { buildContentPdf, buildRawPdf } from '../../test/pdf/fixtures';
+import { editBytes, openBytes } from '../../test/pdf/memoryFiles';
+import { checkPdf, renderPage } from '../../test/pdf/readers';
+import { formatMatrix } from './matrix';
+import { getDict } from './objects';
+import { addPageResource, appendPageContent } from './pageContent';
+import { getPageTransform } from './pageTransform';
+
+const RED = [255, 0, 0];
+const BLACK = [0, 0, 0];
+const WHITE = [255, 255, 255];
+
+/** Fills the displayed rectangle from (10, 20) to (40, 30) and returns the rendered page. */
+async function drawRectangle(input, fillColor = '1 0 0 rg') {
+  const output = await editBytes(input, (pdf) => {
+    const page = pdf.getPage(0);
+    const matrix = formatMatrix(getPageTransform(page).displayedToUser);
+    appendPageContent(page, `${matrix} cm ${fillColor} 10 20 30 10 re f`);
+  });
+  checkPdf(output);
+  return renderPage(output, 0);
+}
+
+function expectRectangle({ getPixel }, color) {
+  expect([getPixel(12, 22), getPixel(38, 28)]).toEqual([color, color]);
+  expect([getPixel(8, 18), getPixel(42, 32)]).toEqual([WHITE, WHITE]);
+}
+
+describe.each([0, 90, 180, 270, -90])('on a page with /Rotate %i', (rotation) => {
+  test.each(['/MediaBox [100 200 300 500]', '/MediaBox [200 300 0 0] /CropBox [30 50 180 320]'])(
+    'and %s, displayed coordinates match the rendering',
+    async (boxes) => {
+      const input = buildContentPdf([''], `/Rotate ${rotation} ${boxes}`);
+      const rendering = await drawRectangle(input);
+      const transform = getPageTransform((await openBytes(input)).getPage(0));
+      expectRectangle(rendering, RED);
+      expect(transform.size).toEqual({ width: rendering.width, height: rendering.height });
+      expect(transform.toDisplayed(transform.toUserSpace({ x: 3, y: 7 }))).toEqual({ x: 3, y: 7 });
+    },
+  );
+});
+
+test.each([
+  ['a flipped matrix and a fill colour', '1 0 0 -1 0 842 cm 0 1 0 rg'],
+  ['an extra q', '2 0 0 2 0 0 cm q 0 0 1 1 re W n q'],
+  ['an extra Q', 'Q 2 0 0 2 0 0 cm'],
+  ['Q in strings, names and comments', '2 0 0 2 0 0 cm q BT /F1 1 Tf (Q(Q\\))Q) Tj ET /Q MP % Q\n'],
+  ['Q in an inline image', '2 0 0 2 0 0 cm q BI /W 3 /H 1 /BPC 8 /CS /G ID  Q \nEI'],
+])('appended content starts from the default state after %s', async (_, content) => {
+  expectRectangle(await drawRectangle(buildContentPdf([content]), ''), BLACK);
+});
+
+test('an added resource gets an unused name and reaches only its own page', async () => {
+  const pdf = await openBytes(
+    buildRawPdf([
+      '<< /Type /Catalog /Pages 2 0 R >>',
+      '<< /Kids [3 0 R 4 0 R] /Count 2 /Resources << /Font << /Sheaf1 5 0 R >> >> >>',
+      '<< /Type /Page >>',
+      '<< /Type /Page >>',
+      '<< /Type /Font >>',
+    ]),
+  );
+  const name = addPageResource(pdf.getPage(0), 'Font', pdf.context.register(pdf.context.obj({})));
+  const listFonts = ({ dict }) => getDict(getDict(dict, 'Resources'), 'Font').keys().map(String);
+  expect(pdf.getPages().map(listFonts)).toEqual([['/Sheaf1', name], ['/Sheaf1']]);
+});
