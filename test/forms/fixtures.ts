@@ -119,3 +119,17 @@ export function buildApplicationForm(): Uint8Array {
     { contents: [firstPage.join(''), secondPage.join('')] },
   );
 }
+
+/** Text fields labelled "Item 1", "Item 2" and so on by the text beside them. */
+export function buildLongForm(fieldCount: number): Uint8Array {
+  const rowCount = 40;
+  const contents = Array.from({ length: Math.ceil(fieldCount / rowCount) }, () => '');
+  const fields = Array.from({ length: fieldCount }, (_, index) => {
+    const pageIndex = Math.floor(index / rowCount);
+    const y = 780 - (index % rowCount) * 18;
+    contents[pageIndex] += formatText(`Item ${index + 1}`, 72, y + 4);
+    const entries = `/T (f${index}) /FT /Tx /Rect [130 ${y} 400 ${y + 16}] /MK << /BC [0.6] >>`;
+    return { entries, pageIndex };
+  });
+  return buildFormPdf(fields, { contents });
+}

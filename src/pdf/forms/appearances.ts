@@ -1,7 +1,7 @@
 import { type PDFDict, type PDFRef, PDFStream } from '@cantoo/pdf-lib';
 
 import type { Rotation } from '../../core/geometry';
-import { getDict, setEntries } from '../objects';
+import { getOrCreateDict, setEntries } from '../objects';
 import { getOnState, OFF_STATE } from './buttonStates';
 import { drawValue, type TextTools } from './drawValue';
 import type { ChoiceField, TextField } from './model';
@@ -48,15 +48,18 @@ export function setValueAppearance(
   setEntries(widget.dict, { AP: { N: appearance }, AS: undefined });
 }
 
-/** Gives a checkbox or radio button both of its appearances, unless the file drew its on-state. */
+/** Draws whichever states of a checkbox or radio button the file left undrawn. */
 export function addButtonAppearances(widget: Widget, widgetIndex: number, acroForm: PDFDict): void {
-  const onState = getOnState(widget, widgetIndex);
-  if (getDict(getDict(widget.dict, 'AP'), 'N')?.lookup(onState) instanceof PDFStream) return;
   const style = readWidgetStyle(widget, acroForm);
   const frame = drawFrame(style);
   const mark = drawButtonMark(style, hasFieldFlag(widget, FieldFlag.radio) ? 'dot' : 'tick');
-  const states = widget.dict.context.obj({});
-  states.set(onState, createAppearance(widget, style, `${frame}\n${mark}`));
-  states.set(OFF_STATE, createAppearance(widget, style, frame));
-  setEntries(widget.dict, { AP: { N: states } });
+  const contents = new Map([
+    [getOnState(widget, widgetIndex), `${frame}\n${mark}`],
+    [OFF_STATE, frame],
+  ]);
+  const states = getOrCreateDict(getOrCreateDict(widget.dict, 'AP'), 'N');
+  for (const [state, content] of contents) {
+    const isDrawn = states.lookup(state) instanceof PDFStream;
+    if (!isDrawn) states.set(state, createAppearance(widget, style, content));
+  }
 }

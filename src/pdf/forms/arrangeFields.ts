@@ -7,16 +7,16 @@ import {
   type Rotation,
 } from '../../core/geometry';
 import type { PageWord } from '../../services/renderer';
-import { hasWord, isDescriptive, isIdentifier, tidyFieldName, tidyLabel } from './labelText';
+import { isDescriptive, isIdentifier, tidyFieldName, tidyLabel } from './labelText';
 import type { ChoiceField, FormField } from './model';
-import { findBoxLabel, findButtonLabel, findGroupLabel, type PageLayout } from './nearbyText';
+import { createLabelFinder } from './nearbyText';
 import { groupPhrases, type Phrase } from './phrases';
 import { sortVisually } from './visualOrder';
 
 export type LabeledField<Field = FormField> = Field & { label: string };
 
-/** Nearby text this short, such as "to" or "de", says less than a descriptive name. */
-const MAX_CONNECTIVE_LENGTH = 3;
+/** Text such as "to" or "de", which says too little without the field's name. */
+const CONNECTIVE_PATTERN = /^\p{Lu}\p{Ll}$/u;
 
 const UNDO_ROTATION: Record<Rotation, (point: Point) => Point> = {
   0: (point) => point,
@@ -38,13 +38,13 @@ function isRadioGroup(field: FormField): field is ChoiceField {
   return field.type === 'choice' && field.control === 'radio';
 }
 
-function chooseLabel(field: FormField, findPhrase: () => Phrase | undefined): string {
+function chooseLabel(field: FormField, phrase: Phrase | undefined): string {
   const tooltip = tidyLabel(field.tooltip);
-  if (isDescriptive(tooltip) && !isIdentifier(tooltip)) return tooltip;
-  const nearbyText = tidyLabel(findPhrase()?.text ?? '');
-  const name = tidyFieldName(isDescriptive(tooltip) ? tooltip : field.fieldName);
-  const isNameBetter = nearbyText.length <= MAX_CONNECTIVE_LENGTH && isDescriptive(name);
-  return (isNameBetter ? name : nearbyText) || name || 'Field';
+  if (isDescriptive(tooltip) && !isIdentifier(field.tooltip)) return tooltip;
+  const nearbyText = tidyLabel(phrase?.text ?? '');
+  const name = tidyFieldName(isDescriptive(tooltip) ? field.tooltip : field.fieldName);
+  const needsName = CONNECTIVE_PATTERN.test(nearbyText) && name.length > 2 && isDescriptive(name);
+  return needsName ? `${nearbyText} (${name})` : nearbyText || name || 'Field';
 }
 
 /** Tells equal labels apart, as in "Address" and "Address (2)". */
@@ -66,42 +66,38 @@ export function arrangeFields(
   words: readonly PageWord[],
 ): LabeledField[] {
   const undoRotation = UNDO_ROTATION[getTextRotation(words)];
-  const getUprightRect = (...rects: Rect[]) =>
-    getBoundingRect(rects.flatMap(convertRectToQuad).map(undoRotation));
-  const getWidgetRects = (field: FormField) =>
-    (isRadioGroup(field) ? field.options : [field]).flatMap(({ location }) =>
-      location?.pageIndex === field.location.pageIndex ? [location.rect] : [],
+  const getUprightRect = (rect: Rect) => getBoundingRect(convertRectToQuad(rect).map(undoRotation));
+  // A radio group that continues on another page is placed by its buttons on this one.
+  const getPageItems = (field: FormField) =>
+    (isRadioGroup(field) ? field.options : [field]).flatMap((item) =>
+      item.location?.pageIndex === field.location.pageIndex
+        ? { item, rect: getUprightRect(item.location.rect) }
+        : [],
     );
-  const layout: PageLayout = {
+  const entries = fields.map((field) => {
+    const widgets = getPageItems(field);
+    const corners = widgets.flatMap((widget) => convertRectToQuad(widget.rect));
+    return { field, widgets, rect: getBoundingRect(corners) };
+  });
+  const { findBoxLabel, findCheckboxLabel, findButtonLabels, findGroupLabel } = createLabelFinder({
     phrases: groupPhrases(
       words.map((word) => ({ ...word, rect: getBoundingRect(word.quad.map(undoRotation)) })),
-    ).filter(({ text }) => hasWord(text)),
-    fieldRects: fields.flatMap(getWidgetRects).map((rect) => getUprightRect(rect)),
-  };
+    ),
+    widgets: entries.flatMap(({ widgets }) => widgets),
+  });
 
-  function labelRadioGroup(field: ChoiceField, rect: Rect): LabeledField {
-    const optionTexts = new Set<string | undefined>();
+  function labelField({ field, widgets, rect }: (typeof entries)[number]): LabeledField {
+    if (!isRadioGroup(field)) {
+      const findLabel = field.type === 'checkbox' ? findCheckboxLabel : findBoxLabel;
+      return { ...field, label: chooseLabel(field, findLabel(rect)) };
+    }
+    const phrases = findButtonLabels(widgets.map((widget) => widget.rect));
     const options = field.options.map((option) => {
-      if (option.location?.pageIndex !== field.location.pageIndex) return option;
-      const text = findButtonLabel(layout, getUprightRect(option.location.rect))?.text;
-      if (!text || optionTexts.has(text)) return option;
-      optionTexts.add(text);
-      return { ...option, label: tidyLabel(text) };
+      const phrase = phrases[widgets.findIndex(({ item }) => item === option)];
+      return { ...option, label: tidyLabel(phrase?.text ?? option.label) };
     });
-    const phrases = layout.phrases.filter(({ text }) => !optionTexts.has(text));
-    const label = chooseLabel(field, () => findGroupLabel({ ...layout, phrases }, rect));
-    return { ...field, options, label };
+    return { ...field, options, label: chooseLabel(field, findGroupLabel(rect, phrases)) };
   }
 
-  const entries = fields.map((field) => ({
-    field,
-    rect: getUprightRect(...getWidgetRects(field)),
-  }));
-  return numberRepeatedLabels(
-    sortVisually(entries, ({ rect }) => rect).map(({ field, rect }) => {
-      if (isRadioGroup(field)) return labelRadioGroup(field, rect);
-      const findLabel = field.type === 'checkbox' ? findButtonLabel : findBoxLabel;
-      return { ...field, label: chooseLabel(field, () => findLabel(layout, rect)) };
-    }),
-  );
+  return numberRepeatedLabels(sortVisually(entries, ({ rect }) => rect).map(labelField));
 }

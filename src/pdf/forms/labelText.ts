@@ -3,16 +3,20 @@ const MAX_LABEL_LENGTH = 160;
 const GENERATED_PATTERN =
   /^(undefined|untitled|fill|text( ?(field|box))?|field|check ?box|radio ?(button|group)?|group|combo ?box|drop ?down|list ?box|choice)?[\s\d_.-]*$/i;
 
+/** Punctuation at either end, and a list letter as in "b Taxable amount". */
+const EDGE_PATTERN = /^[ ,;:.)}•]+|^[a-h] (?=[A-Z][a-z])|[ ,;:：({]+$/g;
+
 export function hasWord(text: string): boolean {
   return /\p{L}{2}|\p{Lo}/u.test(text);
 }
 
-/** Removes the punctuation that ties printed text to its blank. */
+/** Removes the punctuation that ties printed text to its blank, and starts with a capital. */
 export function tidyLabel(text: string): string {
-  const label = text.replace(/\s+/g, ' ').replace(/^[\s,;:.)]+|[\s,;:：(]+$/g, '');
-  const characters = Array.from(label);
-  if (characters.length <= MAX_LABEL_LENGTH) return label;
-  return `${characters.slice(0, MAX_LABEL_LENGTH - 1).join('')}…`;
+  const label = text.replace(/\s+/g, ' ').replace(EDGE_PATTERN, '');
+  const [initial = '', ...rest] = label;
+  const ending =
+    rest.length < MAX_LABEL_LENGTH ? rest : [...rest.slice(0, MAX_LABEL_LENGTH - 2), '…'];
+  return initial.toUpperCase() + ending.join('');
 }
 
 /** Turns "form1[0].applicant_firstName[0]" into "Applicant first name". */
@@ -27,8 +31,7 @@ export function tidyFieldName(fieldName: string): string {
     .replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')
     .replace(/(\p{L}{2})(\d)/gu, '$1 $2')
     .replace(/[_#-]+/g, ' ');
-  const label = tidyLabel(words).toLowerCase();
-  return label.charAt(0).toUpperCase() + label.slice(1);
+  return tidyLabel(words.toLowerCase());
 }
 
 /** False for text that a form editor generated and for codes such as "f1_07". */

@@ -1,110 +1,139 @@
 import type { Rect } from '../../core/geometry';
-import { getHorizontalOverlap, getVerticalOverlap, isOnSameLine, type Phrase } from './phrases';
+import { hasWord } from './labelText';
+import {
+  findNearest,
+  findNeighbor,
+  getGap,
+  getSurroundings,
+  MAX_VERTICAL_GAP,
+  type PageLayout,
+} from './neighbors';
+import { getHorizontalOverlap, getVerticalOverlap, type Phrase } from './phrases';
 
-// Distances are in points, on a page turned so that its text is upright.
-
-/** Text this close belongs to the field, even if there is other text on its line. */
+/** Text this close beside a field belongs to it, whatever else is around. In points. */
 const MAX_ADJACENT_GAP = 16;
 const MAX_CAPTION_GAP = 8;
-const MAX_HEADING_GAP = 40;
-/** Word boxes and field boxes often overlap by this much. */
-const OVERLAP_TOLERANCE = 5;
+/** Edges this close count as aligned. */
+const ALIGNMENT_TOLERANCE = 6;
+/** Text is inside a field if the field covers this share of its width and of its height. */
+const MIN_INSIDE_FRACTION = 0.7;
 
-type Side = 'left' | 'right' | 'above' | 'below';
+const LINE_NUMBER_PATTERN = /^\d{0,2}[a-z]? ?$/;
 
-export interface PageLayout {
-  phrases: readonly Phrase[];
-  fieldRects: readonly Rect[];
+type CaptionSide = 'above' | 'below';
+
+interface LabeledBox {
+  rect: Rect;
+  label: Phrase | undefined;
+  /** A label printed above or below, which the rest of a table column shares. */
+  heading?: Phrase;
 }
 
-interface Neighbor extends Phrase {
-  gap: number;
+function isAligned(first: number, second: number): boolean {
+  return Math.abs(first - second) <= ALIGNMENT_TOLERANCE;
 }
 
-/** Returns the distance from `origin` to `target`, or undefined if it is not on that `side`. */
-function getGap(origin: Rect, target: Rect, side: Side): number | undefined {
-  const isHorizontal = side === 'left' || side === 'right';
-  const isAligned = isHorizontal
-    ? isOnSameLine(origin, target)
-    : getHorizontalOverlap(origin, target) > Math.min(origin.width, target.width) / 3;
-  if (!isAligned) return undefined;
-  const [first, second] = side === 'left' || side === 'above' ? [target, origin] : [origin, target];
-  const gap = isHorizontal ? second.x - first.x - first.width : second.y - first.y - first.height;
-  const isInOrder = isHorizontal ? first.x < second.x : first.y < second.y;
-  const tolerance = isHorizontal ? 2 * OVERLAP_TOLERANCE : OVERLAP_TOLERANCE;
-  return isInOrder && gap > -tolerance ? Math.max(gap, 0) : undefined;
+function isInside(inner: Rect, outer: Rect): boolean {
+  return (
+    getVerticalOverlap(inner, outer) > MIN_INSIDE_FRACTION * inner.height &&
+    getHorizontalOverlap(inner, outer) > MIN_INSIDE_FRACTION * inner.width
+  );
 }
 
-/** Returns the nearest phrase on `side` within `maxGap`, with no field in between. */
-function findNeighbor(layout: PageLayout, rect: Rect, side: Side, maxGap: number) {
-  let limit = maxGap;
-  for (const fieldRect of layout.fieldRects) {
-    limit = Math.min(limit, getGap(rect, fieldRect, side) ?? limit);
-  }
-  return findNearestPhrase(layout, rect, side, limit);
-}
-
-function findNearestPhrase({ phrases }: PageLayout, rect: Rect, side: Side, maxGap: number) {
-  let nearest: Neighbor | undefined;
-  for (const phrase of phrases) {
-    const gap = getGap(rect, phrase.rect, side);
-    if (gap !== undefined && gap <= maxGap && (!nearest || gap < nearest.gap)) {
-      nearest = { ...phrase, gap };
-    }
-  }
-  return nearest;
-}
-
-/** Returns a caption above or below the field, unless it has a field beside it to label. */
-function findCaption(layout: PageLayout, rect: Rect, side: 'above' | 'below') {
+/** Ignores text that has a field of its own beside it. */
+function findCaption(layout: PageLayout, rect: Rect, side: CaptionSide): Phrase | undefined {
   const caption = findNeighbor(layout, rect, side, MAX_CAPTION_GAP);
-  const labelsAnotherField = (phrase: Phrase) =>
-    layout.fieldRects.some(
-      (fieldRect) => (getGap(phrase.rect, fieldRect, 'right') ?? Infinity) <= MAX_ADJACENT_GAP,
+  const isTaken = caption && findNearest(layout.widgets, caption.rect, 'right', MAX_ADJACENT_GAP);
+  return isTaken ? undefined : caption;
+}
+
+function findAlignedCaption(layout: PageLayout, rect: Rect, side: CaptionSide) {
+  const caption = findCaption(layout, rect, side);
+  return caption && isAligned(caption.rect.x, rect.x) ? caption : undefined;
+}
+
+/** A caption between two fields could belong to either, so the page's other captions decide. */
+function findCaptionSide(layout: PageLayout): CaptionSide {
+  let balance = 0;
+  for (const { rect } of layout.widgets) {
+    const surroundings = getSurroundings(layout, rect);
+    if (findAlignedCaption(surroundings, rect, 'above')) balance += 1;
+    if (findAlignedCaption(surroundings, rect, 'below')) balance -= 1;
+  }
+  return balance < 0 ? 'below' : 'above';
+}
+
+/** Finds the printed text that labels the widgets of one page. Ask from top to bottom. */
+export function createLabelFinder(page: PageLayout) {
+  // Numbers and single letters can name an option, but beside a box they only number its line.
+  const wordLayout = { ...page, phrases: page.phrases.filter(({ text }) => hasWord(text)) };
+  const captionSide = findCaptionSide(wordLayout);
+  const labeledBoxes: LabeledBox[] = [];
+
+  function findBoxAbove(rect: Rect): LabeledBox | undefined {
+    const box = findNearest(labeledBoxes, rect, 'above', MAX_CAPTION_GAP);
+    const isSameColumn =
+      box && isAligned(box.rect.x, rect.x) && isAligned(box.rect.width, rect.width);
+    return isSameColumn ? box : undefined;
+  }
+
+  function labelBox(rect: Rect): LabeledBox {
+    const layout = getSurroundings(wordLayout, rect);
+    const adjacentText =
+      findNeighbor(layout, rect, 'left', MAX_ADJACENT_GAP) ??
+      layout.phrases.find((phrase) => isInside(phrase.rect, rect));
+    if (adjacentText) return { rect, label: adjacentText };
+
+    const boxAbove = findBoxAbove(rect);
+    const rowText = findNeighbor(layout, rect, 'left');
+    const caption =
+      findAlignedCaption(layout, rect, captionSide) ??
+      boxAbove?.heading ??
+      (rowText ? undefined : findCaption(layout, rect, 'above'));
+    const label =
+      caption ??
+      rowText ??
+      findNearest(layout.phrases, rect, 'left') ??
+      boxAbove?.label ??
+      findCaption(layout, rect, 'below') ??
+      findNeighbor(layout, rect, 'above', MAX_VERTICAL_GAP);
+    return { rect, label, heading: caption };
+  }
+
+  function findBoxLabel(rect: Rect): Phrase | undefined {
+    const box = labelBox(rect);
+    labeledBoxes.push(box);
+    return box.label;
+  }
+
+  function findCheckboxLabel(rect: Rect): Phrase | undefined {
+    const [phrase] = findButtonLabels([rect]);
+    return phrase && !LINE_NUMBER_PATTERN.test(phrase.text) ? phrase : findBoxLabel(rect);
+  }
+
+  /** Returns a label for each button. Those of one group are all on the same side. */
+  function findButtonLabels(rects: Rect[]): (Phrase | undefined)[] {
+    const findLabels = (side: 'left' | 'right') => {
+      const phrases = rects.map((rect) => findNeighbor(page, rect, side, MAX_ADJACENT_GAP));
+      const gaps = phrases.flatMap((phrase, index) =>
+        phrase ? getGap(rects[index]!, phrase.rect, side) : [],
+      );
+      return { phrases, count: gaps.length, maxGap: Math.max(...gaps) };
+    };
+    const [left, right] = [findLabels('left'), findLabels('right')];
+    const isLeftNearer =
+      left.count === right.count && left.maxGap + ALIGNMENT_TOLERANCE < right.maxGap;
+    return left.count > right.count || isLeftNearer ? left.phrases : right.phrases;
+  }
+
+  /** Returns the question that the radio buttons in `rect` answer. */
+  function findGroupLabel(rect: Rect, optionLabels: (Phrase | undefined)[]): Phrase | undefined {
+    const phrases = wordLayout.phrases.filter((phrase) => !optionLabels.includes(phrase));
+    const layout = { ...page, phrases };
+    return (
+      findNeighbor(layout, rect, 'left') ?? findNeighbor(layout, rect, 'above', MAX_VERTICAL_GAP)
     );
-  return caption && !labelsAnotherField(caption) ? caption : undefined;
-}
+  }
 
-function findTextInside({ phrases }: PageLayout, rect: Rect): Phrase | undefined {
-  return phrases.find(
-    (phrase) =>
-      getVerticalOverlap(rect, phrase.rect) > 0.7 * phrase.rect.height &&
-      getHorizontalOverlap(rect, phrase.rect) > 0.7 * phrase.rect.width,
-  );
-}
-
-function findNearest(...neighbors: (Neighbor | undefined)[]): Neighbor | undefined {
-  return neighbors
-    .filter((neighbor) => neighbor !== undefined)
-    .sort((first, second) => first.gap - second.gap)[0];
-}
-
-/** Returns the text that labels a text box, a dropdown or a list. */
-export function findBoxLabel(layout: PageLayout, rect: Rect): Phrase | undefined {
-  return (
-    findNeighbor(layout, rect, 'left', MAX_ADJACENT_GAP) ??
-    findTextInside(layout, rect) ??
-    findNeighbor(layout, rect, 'left', Infinity) ??
-    findNearest(findCaption(layout, rect, 'above'), findCaption(layout, rect, 'below')) ??
-    findNearestPhrase(layout, rect, 'left', Infinity) ??
-    findNeighbor(layout, rect, 'above', MAX_HEADING_GAP)
-  );
-}
-
-/** Returns the text that labels one checkbox or radio button. */
-export function findButtonLabel(layout: PageLayout, rect: Rect): Phrase | undefined {
-  return (
-    findNearest(
-      findNeighbor(layout, rect, 'right', MAX_ADJACENT_GAP),
-      findNeighbor(layout, rect, 'left', MAX_ADJACENT_GAP),
-    ) ?? findBoxLabel(layout, rect)
-  );
-}
-
-/** Returns the question that the radio buttons inside `rect` answer. */
-export function findGroupLabel(layout: PageLayout, rect: Rect): Phrase | undefined {
-  return (
-    findNeighbor(layout, rect, 'left', Infinity) ??
-    findNeighbor(layout, rect, 'above', MAX_HEADING_GAP)
-  );
+  return { findBoxLabel, findCheckboxLabel, findButtonLabels, findGroupLabel };
 }

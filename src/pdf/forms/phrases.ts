@@ -14,8 +14,11 @@ export interface Phrase {
 
 /** A wider gap, as a share of the line height, separates two phrases. */
 const MAX_WORD_GAP = 0.7;
+/** A line continues the one above if the gap between them is less than this share of a line. */
+const MAX_LEADING = 0.3;
+const MAX_WRAPPED_LINE_COUNT = 3;
 /** The printed dots or underscores that mark a blank, and symbols that point at one. */
-const BLANK_PATTERN = /[._…]{3,}|[_…]+|^\.+$|[\u2190-\u21ff\u25a0-\u27bf\ue000-\uf8ff]+/g;
+const BLANK_PATTERN = /[._…]{3,}|_{2}|…+|^\.+$|[\u2190-\u21ff\u25a0-\u27bf\ue000-\uf8ff]+/g;
 
 export function getVerticalOverlap(first: Rect, second: Rect): number {
   return Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
@@ -62,6 +65,32 @@ function joinWords(words: Word[]): Phrase {
   };
 }
 
+function continuesPhrase(previous: Phrase, next: Phrase): boolean {
+  const lineHeight = next.rect.height;
+  return (
+    /^\p{Ll}/u.test(next.text) &&
+    !/[:.?]\s*$/.test(previous.text) &&
+    next.rect.y > previous.rect.y + lineHeight / 2 &&
+    -getVerticalOverlap(previous.rect, next.rect) < MAX_LEADING * lineHeight &&
+    Math.abs(next.rect.x - previous.rect.x) < 2 * lineHeight
+  );
+}
+
+/** Gives each line of a wrapped label the whole text, since any of them can be nearest. */
+function joinWrappedLines(lines: Phrase[]): Phrase[] {
+  const blocks: Phrase[][] = [];
+  lines.forEach((line, index) => {
+    const previousLine = lines[index - 1];
+    if (previousLine && continuesPhrase(previousLine, line)) blocks.at(-1)?.push(line);
+    else blocks.push([line]);
+  });
+  return blocks.flatMap((block) => {
+    if (block.length > MAX_WRAPPED_LINE_COUNT) return block;
+    const text = block.map((line) => line.text.trim()).join(' ');
+    return block.map(({ rect }) => ({ text, rect }));
+  });
+}
+
 /** Groups `words`, which are in reading order, into phrases. */
 export function groupPhrases(words: readonly Word[]): Phrase[] {
   const groups: Word[][] = [];
@@ -71,5 +100,5 @@ export function groupPhrases(words: readonly Word[]): Phrase[] {
     else if (word) groups.push([word]);
     previousWord = word;
   }
-  return groups.map(joinWords);
+  return joinWrappedLines(groups.map(joinWords));
 }

@@ -42,15 +42,11 @@ function readCommonProperties(fieldName: string, widget: Widget) {
   };
 }
 
-function getAction(widget: Widget, trigger: 'F' | 'C') {
-  return getDict(getDict(widget.fieldDict, 'AA'), trigger);
-}
-
 function readTextField(fieldName: string, [widget]: FieldWidgets): TextField {
   const maxLength = Math.floor(getInherited(widget, 'MaxLen', getNumber) ?? 0);
   const isPassword = hasFieldFlag(widget, FieldFlag.password);
   const isMultiline = hasFieldFlag(widget, FieldFlag.multiline) && !isPassword;
-  const formatScript = decodeText(getValue(getAction(widget, 'F'), 'JS'));
+  const formatScript = decodeText(getValue(getDict(getDict(widget.fieldDict, 'AA'), 'F'), 'JS'));
   return {
     ...readCommonProperties(fieldName, widget),
     type: 'text',
@@ -142,17 +138,15 @@ function hasPossibleValues(field: FormField): boolean {
 
 /** Reads the visible fields that take a value, in page order. */
 export async function readForm(pdf: PdfFile, task: Task): Promise<Form> {
-  const visibleFields = [...(await collectFields(pdf, task))].filter(
-    ([, [widget]]) => widget.isVisible,
-  );
-  const fields = visibleFields
+  const fields = [...(await collectFields(pdf, task))]
+    .filter(([, [widget]]) => widget.isVisible)
     .flatMap(([fieldName, widgets]) => readField(fieldName, widgets) ?? [])
     .filter(hasPossibleValues)
     .sort((first, second) => first.location.pageIndex - second.location.pageIndex);
-  const hasXfa = getValue(getDict(pdf.catalog, 'AcroForm'), 'XFA') !== undefined;
+  const acroForm = getDict(pdf.catalog, 'AcroForm');
   return {
     fields,
-    hasCalculations: visibleFields.some(([, [widget]]) => getAction(widget, 'C')),
-    isXfaOnly: hasXfa && fields.length === 0,
+    hasCalculations: getItems(acroForm, 'CO').length > 0,
+    isXfaOnly: fields.length === 0 && getValue(acroForm, 'XFA') !== undefined,
   };
 }
