@@ -11,7 +11,7 @@ import { fitInside, type Size } from '../../core/geometry';
 import type { RenderedDocument } from '../../services/renderer';
 import { createThemedStyles, floatingShadow, radii, sizes, spacing } from '../../theme';
 
-const WINDOW_HEIGHT_SHARE = 0.33;
+const WINDOW_HEIGHT_SHARE = 0.3;
 const SIDE_WIDTH = spacing.gutter + sizes.touchTarget + 2 * spacing.xs;
 
 interface PagePreviewProps {

@@ -124,7 +124,7 @@ export function WatermarkScreen({ route }: ScreenProps<'Watermark'>) {
               )
             }
           />
-          <Card isPadded style={{ gap: spacing.md }}>
+          <Card isPadded style={{ gap: spacing.sm }}>
             <TextField
               label="Text"
               value={text}

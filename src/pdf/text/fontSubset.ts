@@ -83,8 +83,9 @@ export class FontSubset {
       ({ isComposite, index }) => index + (isComposite ? firstGlyphId : 0),
     );
 
-    const { bbox, capHeight, italicAngle } = typeface.font;
-    const corners = [bbox.minX, bbox.minY, bbox.maxX, bbox.maxY];
+    const { capHeight, italicAngle } = typeface.font;
+    // PDFium sizes selections by this box, and a whole CJK font's is three lines high.
+    const [left, bottom, right, top] = this.getBounds(cells.flatMap((cell) => cell.glyphs));
     return embedCidFont(context, {
       name: `${createSubsetTag(cells)}+${typeface.name}`,
       program,
@@ -94,7 +95,7 @@ export class FontSubset {
         glyphId: glyphIds[index] ?? 0,
       })),
       metrics: {
-        FontBBox: corners.map((value) => typeface.toGlyphSpace(value)),
+        FontBBox: [left, Math.min(bottom, -DESCENT), right, Math.max(top, ASCENT)],
         ItalicAngle: italicAngle,
         Ascent: ASCENT,
         Descent: -DESCENT,
@@ -115,23 +116,33 @@ export class FontSubset {
     return code;
   }
 
-  private createComposite({ glyphs, width }: Cell, subset: Subset): CompositeGlyph {
-    const { font } = this.typeface;
-    const toFontUnits = (value: number) => Math.round((value * font.unitsPerEm) / UNITS_PER_EM);
-    const parts = glyphs.map(({ id, x, y }) => ({ id, x: toFontUnits(x), y: toFontUnits(y) }));
-    const corners = parts.flatMap(({ id, x, y }) => {
-      const { minX, minY, maxX, maxY } = font.getGlyph(id).cbox;
-      const glyphCorners = [
-        { x: x + minX, y: y + minY },
-        { x: x + maxX, y: y + maxY },
+  /** Returns the box around `glyphs` in glyph space. */
+  private getBounds(glyphs: PositionedGlyph[]): CompositeGlyph['bounds'] {
+    const { typeface } = this;
+    const corners = glyphs.flatMap(({ id, x, y }) => {
+      const { minX, minY, maxX, maxY } = typeface.font.getGlyph(id).cbox;
+      if (!Number.isFinite(minX)) return [{ x, y }];
+      return [
+        { x: x + typeface.toGlyphSpace(minX), y: y + typeface.toGlyphSpace(minY) },
+        { x: x + typeface.toGlyphSpace(maxX), y: y + typeface.toGlyphSpace(maxY) },
       ];
-      return Number.isFinite(minX) ? glyphCorners : [{ x, y }];
     });
-    const bounds = getBoundingRect(corners);
+    const { x, y, width, height } = getBoundingRect(corners);
+    return [x, y, x + width, y + height];
+  }
+
+  private createComposite({ glyphs, width }: Cell, subset: Subset): CompositeGlyph {
+    const { unitsPerEm } = this.typeface.font;
+    const toFontUnits = (value: number) => Math.round((value * unitsPerEm) / UNITS_PER_EM);
+    const [left, bottom, right, top] = this.getBounds(glyphs);
     return {
       advance: toFontUnits(width),
-      bounds: [bounds.x, bounds.y, bounds.x + bounds.width, bounds.y + bounds.height],
-      components: parts.map(({ id, x, y }) => ({ glyphId: subset.includeGlyph(id), x, y })),
+      bounds: [toFontUnits(left), toFontUnits(bottom), toFontUnits(right), toFontUnits(top)],
+      components: glyphs.map(({ id, x, y }) => ({
+        glyphId: subset.includeGlyph(id),
+        x: toFontUnits(x),
+        y: toFontUnits(y),
+      })),
     };
   }
 }

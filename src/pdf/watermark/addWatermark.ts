@@ -23,9 +23,12 @@ export interface Watermark extends PageRange {
   rotationDeg: number;
 }
 
-/** The standard marking, by which search, selection, recognition and screen readers skip it. */
+/**
+ * The standard marking, which screen readers skip. PDFium cannot read name values of a mark, so
+ * search, selection and recognition look for the added key.
+ */
 function markAsWatermark(content: string): string {
-  return `/Artifact <</Type /Pagination /Subtype /Watermark>> BDC\n${content}\nEMC`;
+  return `/Artifact <</Type /Pagination /Subtype /Watermark /SheafWatermark 1>> BDC\n${content}\nEMC`;
 }
 
 function embedWatermarkForm(context: PDFContext, { line, outline }: ShapedWatermark): PDFRef {

@@ -1,0 +1,50 @@
+import { openApp, tapButton } from '../support/app';
+import { capture } from '../support/capture';
+import { getEditorBody, pasteInEditor, selectInEditor, typeInEditor } from '../support/editor';
+import { test } from '../support/test';
+
+const LETTER_HTML =
+  '<p>I am writing to tell you that my address changes on <b>1 February</b>.</p><h2>What I need</h2>' +
+  '<ul><li>Statements sent to the new address</li><li>A <i>new</i> card for the joint account</li></ul>' +
+  '<p>Thank you for your help.</p>';
+
+const MIXED_HTML =
+  '<h1>خطة الرحلة</h1><p>نصل إلى Tokyo يوم 12 مارس.</p><ol><li>حجز الفندق</li><li>شراء التذاكر</li></ol>' +
+  '<ol><li>Packing<ol><li>Passports</li><li>Chargers</li></ol></li></ol>';
+
+async function openTextCreator(page) {
+  await openApp(page);
+  await tapButton(page, 'Text');
+  await getEditorBody(page).waitFor();
+}
+
+test('writing @main', async ({ page }) => {
+  await openTextCreator(page);
+  await capture(page, 'text-empty');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Letter to the bank');
+  await pasteInEditor(page, LETTER_HTML);
+  await selectInEditor(page, 'February');
+  await page.getByText('Draft saved').waitFor();
+  await capture(page, 'text-editing');
+  await tapButton(page, 'Normal margin');
+  await capture(page, 'text-margin');
+});
+
+test('lists and right-to-left text', async ({ page }) => {
+  await openTextCreator(page);
+  await pasteInEditor(page, MIXED_HTML);
+  await capture(page, 'text-right-to-left');
+  await tapButton(page, 'Discard draft');
+  await capture(page, 'text-discard');
+});
+
+test('refused exports', async ({ page }) => {
+  await openTextCreator(page);
+  await tapButton(page, 'Export PDF');
+  await capture(page, 'text-empty-export');
+  await typeInEditor(page, 'Hello ሰላም');
+  await page.getByText('2 words').waitFor();
+  await tapButton(page, 'Export PDF');
+  await page.getByText('Sheaf has no font').waitFor();
+  await capture(page, 'text-unsupported-characters');
+});
