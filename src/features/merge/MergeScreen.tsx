@@ -1,6 +1,7 @@
 import * as Haptics from 'expo-haptics';
 import Combine from 'lucide-react-native/icons/combine';
 import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,14 +13,15 @@ import { Card } from '../../components/Card';
 import { OperationSheet } from '../../components/OperationSheet';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
+import { UnlockForm } from '../../components/UnlockForm';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
 import { formatCount } from '../../core/format';
-import { MAX_NAME_LENGTH } from '../../core/limits';
-import { findNameProblem } from '../../documents/fileNames';
+import { describeNameProblem } from '../../documents/fileNames';
 import { useDocuments, useLibrary } from '../../documents/hooks';
 import { type Document, isDamaged } from '../../documents/model';
 import { useOperation } from '../../documents/useOperation';
@@ -29,14 +31,9 @@ import { AddSourceSheet, listCandidates } from './AddSourceSheet';
 import { mergeDocuments, sumDocuments } from './mergeDocuments';
 import { SourceOptionsSheet } from './SourceOptionsSheet';
 import { describeSize, SourceRow } from './SourceRow';
-import { UnlockSheet } from './UnlockSheet';
 import { useMergeSources } from './useMergeSources';
 
 const DEFAULT_NAME = 'Merged PDF';
-const NAME_ERRORS = {
-  empty: 'Enter a name',
-  tooLong: `Use at most ${MAX_NAME_LENGTH} characters`,
-};
 
 type OpenSheet = { type: 'add' } | { type: 'options' | 'unlock'; document: Document };
 
@@ -45,19 +42,20 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>) {
   const library = useLibrary();
   const operation = useOperation();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const { documents, setDocuments, isLocked, unlock } = useMergeSources(documentIds);
+  const { documents, setDocuments, isLocked, markUnlocked } = useMergeSources(documentIds);
   const candidates = listCandidates(useDocuments(), documents);
   const [name, setName] = useState(DEFAULT_NAME);
   const [keepsProtection, setKeepsProtection] = useState(true);
   const [openSheet, setOpenSheet] = useState<OpenSheet>();
   const closeSheet = () => setOpenSheet(undefined);
+  const unlockingDocument = openSheet?.type === 'unlock' ? openSheet.document : undefined;
 
   const isRearranged = documents.map(({ id }) => id).join() !== documentIds.join();
   const guard = useLeaveGuard(name !== DEFAULT_NAME || isRearranged, {
     title: 'Leave without merging?',
     message: 'The name and order that you chose will be lost.',
   });
-  const nameProblem = findNameProblem(name);
+  const nameProblem = describeNameProblem(name);
   const firstProtected = documents.find((document) => document.isProtected);
   const canMerge = documents.length >= 2 && !nameProblem && !documents.some(isDamaged);
 
@@ -90,7 +88,7 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>) {
         <TextField
           label="Name of the new PDF"
           value={name}
-          error={nameProblem ? NAME_ERRORS[nameProblem] : undefined}
+          error={nameProblem}
           selectTextOnFocus
           returnKeyType="done"
           onChangeText={setName}
@@ -158,11 +156,24 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>) {
         onChange={setDocuments}
         onClose={closeSheet}
       />
-      <UnlockSheet
-        document={openSheet?.type === 'unlock' ? openSheet.document : undefined}
-        unlock={unlock}
+      <Sheet
+        isOpen={unlockingDocument !== undefined}
         onClose={closeSheet}
-      />
+        title="Unlock to merge"
+        subtitle={unlockingDocument?.name}
+        chip={{ icon: LockOpen, color: 'indigo' }}
+      >
+        {unlockingDocument && (
+          <UnlockForm
+            documentId={unlockingDocument.id}
+            submitLabel="Unlock"
+            onUnlocked={() => {
+              markUnlocked(unlockingDocument);
+              closeSheet();
+            }}
+          />
+        )}
+      </Sheet>
       <OperationSheet operation={operation} chip={{ icon: Combine, color: 'blue' }} />
       {guard.sheet}
     </Screen>

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useDocuments, useLibrary } from '../../documents/hooks';
 import type { Document } from '../../documents/model';
 
-/** The ordered documents of a merge. Passwords that `unlock` accepts are forgotten on unmount. */
+/** The ordered documents of a merge. Those unlocked for it are locked again on unmount. */
 export function useMergeSources(initialIds: readonly string[]) {
   const library = useLibrary();
   const allDocuments = useDocuments();
@@ -25,9 +25,7 @@ export function useMergeSources(initialIds: readonly string[]) {
     documents,
     setDocuments: (nextDocuments: readonly Document[]) => setIds(nextDocuments.map(({ id }) => id)),
     isLocked: ({ id, isProtected }: Document) => isProtected && !unlockedIds.includes(id),
-    /** Fails with `incorrectPassword`. */
-    async unlock({ id }: Document, password: string) {
-      await library.unlockDocument(id, password);
+    markUnlocked({ id }: Document) {
       enteredIds.current.add(id);
       setUnlockedIds([...enteredIds.current]);
     },

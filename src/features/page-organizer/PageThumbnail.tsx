@@ -1,8 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
 import { PageImage } from '../../components/page-list/PageImage';
+import { SelectionMark } from '../../components/SelectionMark';
 import { fitInside, type Size } from '../../core/geometry';
 import type { PagePlacement } from '../../pdf/organize/organizePages';
 import type { RenderedDocument } from '../../services/renderer';
@@ -32,11 +31,7 @@ export function PageThumbnail({ renderedDocument, page, size, isSelected }: Page
         style={{ transform: [{ rotate: `${page.rotation}deg` }, { scale }] }}
       />
       <View style={[styles.outline, isSelected && styles.selectedOutline]} />
-      {isSelected && (
-        <View style={styles.badge}>
-          <Icon icon={Check} color="onPrimary" size={16} />
-        </View>
-      )}
+      {isSelected && <SelectionMark isSelected style={styles.mark} />}
     </View>
   );
 }
@@ -57,12 +52,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
   },
   selectedOutline: { borderWidth: 3, borderColor: colors.primary },
-  badge: {
-    position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
-    padding: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.primary,
-  },
+  mark: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 }));

@@ -131,6 +131,15 @@ function includeFields(context: PDFContext, part: Part, fonts: FormFonts, usedNa
   return roots.map(includeNode);
 }
 
+function listCalculatedFields({ source, copier }: Part): PDFRef[] {
+  const { calculationOrder } = source;
+  return copier
+    .listDicts()
+    .filter((dict) => calculationOrder.has(dict))
+    .sort((first, second) => calculationOrder.get(first)! - calculationOrder.get(second)!)
+    .map((field) => copier.include(field));
+}
+
 /**
  * Joins the form fields of the selected pages. An XFA copy of the form is dropped, since it holds
  * every page and value. Undefined if there are no fields.
@@ -142,9 +151,7 @@ export function copyForm(context: PDFContext, parts: readonly Part[]): PDFRef | 
   if (fields.length === 0) return undefined;
 
   const forms = parts.map(getForm);
-  const calculationOrder = parts.flatMap((part) =>
-    listDicts(getForm(part), 'CO').flatMap((field) => part.copier.findRef(field) ?? []),
-  );
+  const calculationOrder = parts.flatMap(listCalculatedFields);
   return context.register(
     context.obj({
       Fields: fields,

@@ -62,6 +62,11 @@ export class ObjectCopier {
     return this.refs.get(dict);
   }
 
+  /** Returns the indirect dictionaries of the source that have been included or reached so far. */
+  listDicts(): PDFDict[] {
+    return [...this.refs.keys()].filter((object) => object instanceof PDFDict);
+  }
+
   overrideEntries(dict: PDFDict, entries: EntryOverrides): void {
     this.overrides.set(dict, { ...this.overrides.get(dict), ...entries });
   }

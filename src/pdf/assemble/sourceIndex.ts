@@ -23,6 +23,8 @@ export interface SourceIndex {
   destinations: DestinationIndex;
   outline: PageLinkedTree<PDFDict>;
   fields: PageLinkedTree<PDFDict>;
+  /** The position of each calculated field in the order of calculation. */
+  calculationOrder: Map<PDFDict, number>;
   structure: StructureIndex;
   pageLabels: PageLabel[];
   resourcePruner: ResourcePruner;
@@ -52,7 +54,8 @@ const PAGE_DATA_TYPES = new Set<string | undefined>([
 
 export async function indexSource(pdf: PdfFile, task: Task): Promise<SourceIndex> {
   const { catalog } = pdf;
-  if (getBoolean(catalog, 'NeedsRendering') && getValue(getDict(catalog, 'AcroForm'), 'XFA')) {
+  const form = getDict(catalog, 'AcroForm');
+  if (getBoolean(catalog, 'NeedsRendering') && getValue(form, 'XFA')) {
     throw new AppError('xfaOnlyForm', 'the pages of a dynamic XFA form are placeholders');
   }
 
@@ -77,6 +80,7 @@ export async function indexSource(pdf: PdfFile, task: Task): Promise<SourceIndex
     destinations,
     outline,
     fields,
+    calculationOrder: new Map(listDicts(form, 'CO').map((field, index) => [field, index])),
     structure,
     pageLabels: readPageLabels(pdf),
     resourcePruner: new ResourcePruner(),
