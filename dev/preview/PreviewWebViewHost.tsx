@@ -35,6 +35,7 @@ export function PreviewWebViewHost({
     ref,
     () => ({
       postMessage: (message) => frameRef.current?.contentWindow?.postMessage(message, '*'),
+      requestFocus: () => frameRef.current?.focus(),
     }),
     [],
   );

@@ -1,8 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
+import sharp from 'sharp';
 
 import type { Point, Rect } from '../../src/core/geometry';
 import { readWordBoxes, type WordBox } from '../../test/pdf/readers';
-import { getBox } from './touch';
+import { dragTouch, getBox } from './touch';
 
 const A4_WIDTH = 595;
 const PINCH_STEP_COUNT = 10;
@@ -57,4 +58,17 @@ export async function pinchTouch(page: Page, center: Point, from: number, to: nu
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
+}
+
+export async function dragAcrossWords(page: Page, bytes: Uint8Array, first: string, last: string) {
+  await dragTouch(page, [
+    await getWordCenter(page, bytes, first),
+    await getWordCenter(page, bytes, last),
+  ]);
+}
+
+/** Returns the colour of the screen at `point`. */
+export async function getScreenColor(page: Page, point: Point): Promise<number[]> {
+  const screenshot = await page.screenshot({ clip: { ...point, width: 1, height: 1 } });
+  return [...(await sharp(screenshot).removeAlpha().raw().toBuffer()).subarray(0, 3)];
 }

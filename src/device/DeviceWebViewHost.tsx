@@ -39,7 +39,10 @@ export function DeviceWebViewHost({
 
   useImperativeHandle(
     ref,
-    () => ({ postMessage: (message) => webViewRef.current?.postMessage(message) }),
+    () => ({
+      postMessage: (message) => webViewRef.current?.postMessage(message),
+      requestFocus: () => webViewRef.current?.requestFocus(),
+    }),
     [],
   );
 

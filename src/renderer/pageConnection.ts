@@ -51,7 +51,9 @@ export function createPageConnection(
     },
     {
       post: (message: string) => postMessage?.(message),
-      on: (listener) => (onMessage = listener),
+      on(listener) {
+        onMessage = listener;
+      },
       serialize: JSON.stringify,
       deserialize: JSON.parse,
       timeout: -1,
@@ -72,7 +74,9 @@ export function createPageConnection(
         clearTimeout(timeoutId);
       }
     },
-    attach: (post) => (postMessage = post),
+    attach(post) {
+      postMessage = post;
+    },
     receiveMessage(message) {
       restartTimeout();
       onMessage?.(message);

@@ -3,6 +3,8 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 export interface WebViewHandle {
   postMessage(message: string): void;
+  /** On Android, a page cannot take the keyboard from a native input without this. */
+  requestFocus(): void;
 }
 
 /**

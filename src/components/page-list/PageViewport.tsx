@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { clamp } from '../../core/geometry';
 import { ListedPage } from './ListedPage';
 import {
   clampViewport,
@@ -27,6 +28,11 @@ const SETTLE_DELAY_MS = 120;
 const OVERSCAN_PAGE_COUNT = 1;
 /** Below this zoom, the whole page's image is sharp enough. */
 const MIN_DETAIL_ZOOM = 1.1;
+
+const PAGING_ACTIONS = [
+  { name: 'nextPage', label: 'Next page' },
+  { name: 'previousPage', label: 'Previous page' },
+];
 
 interface PageViewportProps extends Omit<PageListProps, 'initialPageIndex' | 'onPageChange'> {
   layout: PageLayout;
@@ -100,31 +106,34 @@ export function PageViewport({
   const events = useMemo(() => ({ ...pageEvents, onScrollStart }), [pageEvents, onScrollStart]);
   const gesture = useViewportGesture(layout, viewport, events, dragHandler !== undefined);
 
-  useImperativeHandle(ref, () => {
-    function scrollTo(target: Viewport, pageIndex: number) {
-      isUserScroll.current = false;
-      const isNear = Math.abs(target.y - getViewport().y) < viewportSize.height * 2;
-      (isNear ? animateViewport : setViewport)(target);
-      onPageChange(pageIndex);
-    }
-    return {
-      scrollToPage: (pageIndex) =>
-        scrollTo(getViewportForPage(layout, getViewport(), pageIndex), pageIndex),
-      scrollToRect: (pageIndex, rect) =>
-        scrollTo(getViewportForRect(layout, getViewport(), pageIndex, rect), pageIndex),
-      scrollBy(distance) {
-        isUserScroll.current = true;
-        const current = getViewport();
-        const moved = { ...current, x: current.x + distance.x, y: current.y + distance.y };
-        setViewport(clampViewport(contentHeight, viewportSize, moved));
-      },
-      getVisibleCenter() {
-        const region = getVisibleRegion(layout, getViewport(), currentPageIndex);
-        const point = { x: region.x + region.width / 2, y: region.y + region.height / 2 };
-        return { pageIndex: currentPageIndex, point };
-      },
-    };
-  });
+  function scrollTo(target: Viewport, pageIndex: number) {
+    isUserScroll.current = false;
+    const isNear = Math.abs(target.y - getViewport().y) < viewportSize.height * 2;
+    (isNear ? animateViewport : setViewport)(target);
+    onPageChange(pageIndex);
+  }
+
+  function scrollToPage(requestedIndex: number) {
+    const pageIndex = clamp(requestedIndex, 0, layout.frames.length - 1);
+    scrollTo(getViewportForPage(layout, getViewport(), pageIndex), pageIndex);
+  }
+
+  useImperativeHandle(ref, () => ({
+    scrollToPage,
+    scrollToRect: (pageIndex, rect) =>
+      scrollTo(getViewportForRect(layout, getViewport(), pageIndex, rect), pageIndex),
+    scrollBy(distance) {
+      isUserScroll.current = true;
+      const current = getViewport();
+      const moved = { ...current, x: current.x + distance.x, y: current.y + distance.y };
+      setViewport(clampViewport(contentHeight, viewportSize, moved));
+    },
+    getVisibleCenter() {
+      const region = getVisibleRegion(layout, getViewport(), currentPageIndex);
+      const point = { x: region.x + region.width / 2, y: region.y + region.height / 2 };
+      return { pageIndex: currentPageIndex, point };
+    },
+  }));
 
   function renderPage(pageIndex: number) {
     const frame = getPageFrame(layout, pageIndex);
@@ -154,6 +163,17 @@ export function PageViewport({
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.viewport}>
+        {/* Screen readers cannot use the gestures. */}
+        <View
+          accessible
+          role="group"
+          aria-label="PDF content"
+          accessibilityActions={PAGING_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            scrollToPage(currentPageIndex + (nativeEvent.actionName === 'nextPage' ? 1 : -1))
+          }
+          style={StyleSheet.absoluteFill}
+        />
         {Array.from({ length: endIndex - startIndex }, (_, index) =>
           renderPage(startIndex + index),
         )}

@@ -77,13 +77,13 @@ export function zoomViewport(viewport: Viewport, zoom: number, focalPoint: Point
   };
 }
 
-/** Returns the last page that starts above `viewportY`, or else the first page. */
+/** Returns the page at `viewportY`. The margin above a page belongs to it. */
 export function findPageIndex(layout: PageLayout, viewport: Viewport, viewportY: number): number {
   const contentY = (viewport.y + viewportY) / viewport.zoom;
   let [low, high] = [0, layout.frames.length - 1];
   while (low < high) {
     const middle = Math.ceil((low + high) / 2);
-    if (getPageFrame(layout, middle).y <= contentY) low = middle;
+    if (getPageFrame(layout, middle).y - PAGE_MARGIN <= contentY) low = middle;
     else high = middle - 1;
   }
   return low;
@@ -107,7 +107,7 @@ export function convertToPagePoint(frame: PageFrame, viewport: Viewport, point: 
   };
 }
 
-/** Returns the position on the nearest page above; its point may be outside that page. */
+/** The position's point is outside its page if `viewportPoint` is in a margin. */
 export function findPagePosition(
   layout: PageLayout,
   viewport: Viewport,

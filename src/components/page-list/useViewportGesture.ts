@@ -1,6 +1,11 @@
 import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { ReduceMotion, useSharedValue, withDecay } from 'react-native-reanimated';
+import {
+  ReduceMotion,
+  useAnimatedReaction,
+  useSharedValue,
+  withDecay,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Point } from '../../core/geometry';
@@ -14,6 +19,9 @@ const HOLD_DURATION_MS = 350;
 /** A long press without movement counts as a tap. */
 const MAX_TAP_DURATION_MS = 5000;
 const DRAG_THRESHOLD = 8;
+/** A touch this soon after the content moved more than the step in one frame only stops it. */
+const FAST_SCROLL_END_MS = 50;
+const FAST_SCROLL_STEP = 2;
 
 /** Stable functions that run on the JavaScript thread. Points are relative to the viewport. */
 export interface ViewportGestureEvents {
@@ -33,12 +41,22 @@ export function useViewportGesture(
   events: ViewportGestureEvents,
   offersDrags: boolean,
 ) {
-  const touchDown = useSharedValue({ x: 0, y: 0, time: 0 });
+  const touchDown = useSharedValue({ point: { x: 0, y: 0 }, time: 0 });
+  const lastFastScrollTime = useSharedValue(0);
   // False from the moment a drag is offered until `events` declines it.
   const isScrolling = useSharedValue(true);
 
+  const { x, y } = viewport;
+  useAnimatedReaction(
+    () => y.get(),
+    (offset, previousOffset) => {
+      if (Math.abs(offset - (previousOffset ?? offset)) > FAST_SCROLL_STEP)
+        lastFastScrollTime.set(Date.now());
+    },
+  );
+
   return useMemo(() => {
-    const { x, y, getViewport, setViewport, animateViewport, stopViewport } = viewport;
+    const { getViewport, setViewport, animateViewport, stopViewport } = viewport;
     const { onTap, onScrollStart, onDragStart, onDragMove, onDragEnd } = events;
 
     function offerDrag(point: Point, start: DragStart) {
@@ -53,10 +71,10 @@ export function useViewportGesture(
       .averageTouches(true)
       .onBegin((event) => {
         stopViewport();
-        touchDown.set({ x: event.x, y: event.y, time: Date.now() });
+        touchDown.set({ point: { x: event.x, y: event.y }, time: Date.now() });
       })
       .onStart((event) => {
-        const { time, ...point } = touchDown.get();
+        const { point, time } = touchDown.get();
         const isOffered = offersDrags && event.numberOfPointers === 1;
         isScrolling.set(!isOffered);
         if (!isOffered) return scheduleOnRN(onScrollStart);
@@ -82,7 +100,6 @@ export function useViewportGesture(
       });
 
     const pinch = Gesture.Pinch()
-      .withTestId('page-list-pinch')
       .onStart(() => {
         isScrolling.set(true);
         scheduleOnRN(onDragEnd);
@@ -107,11 +124,25 @@ export function useViewportGesture(
       });
 
     const tap = Gesture.Tap()
-      .withTestId('page-list-tap')
       .maxDuration(MAX_TAP_DURATION_MS)
       .maxDistance(DRAG_THRESHOLD)
-      .onStart((event) => scheduleOnRN(onTap, { x: event.x, y: event.y }));
+      .onStart((event) => {
+        const hasStoppedScroll =
+          touchDown.get().time - lastFastScrollTime.get() < FAST_SCROLL_END_MS;
+        if (!hasStoppedScroll) scheduleOnRN(onTap, { x: event.x, y: event.y });
+      });
 
     return Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Exclusive(doubleTap, tap));
-  }, [contentHeight, viewportSize, viewport, events, offersDrags, touchDown, isScrolling]);
+  }, [
+    contentHeight,
+    viewportSize,
+    viewport,
+    events,
+    offersDrags,
+    x,
+    y,
+    touchDown,
+    lastFastScrollTime,
+    isScrolling,
+  ]);
 }

@@ -13,8 +13,8 @@ import { fitInside } from '../../core/geometry';
 import type { RenderedDocument } from '../../services/renderer';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
-const THUMBNAIL_SIZE = { width: 72, height: 100 };
-const CELL_WIDTH = THUMBNAIL_SIZE.width + spacing.lg;
+const THUMBNAIL_SIZE = { width: 66, height: 94 };
+const CELL_WIDTH = THUMBNAIL_SIZE.width + spacing.md;
 
 interface PageChoiceProps {
   pageCount: number;

@@ -1,13 +1,9 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { IconChip } from '../../components/IconChip';
-import { PasswordField } from '../../components/PasswordField';
 import { Text } from '../../components/Text';
-import { describeError } from '../../documents/errorMessages';
-import { useLibrary } from '../../documents/hooks';
+import { UnlockForm } from '../../components/UnlockForm';
 import { spacing } from '../../theme';
 
 interface PasswordPromptProps {
@@ -16,21 +12,6 @@ interface PasswordPromptProps {
 }
 
 export function PasswordPrompt({ documentId, onUnlocked }: PasswordPromptProps) {
-  const library = useLibrary();
-  const [password, setPassword] = useState('');
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const [isChecking, setIsChecking] = useState(false);
-  const canSubmit = password !== '' && !isChecking;
-
-  function submitPassword() {
-    if (!canSubmit) return;
-    setIsChecking(true);
-    library
-      .unlockDocument(documentId, password)
-      .then(onUnlocked, (error: unknown) => setErrorMessage(describeError(error).message))
-      .finally(() => setIsChecking(false));
-  }
-
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <View style={styles.introduction}>
@@ -39,27 +20,10 @@ export function PasswordPrompt({ documentId, onUnlocked }: PasswordPromptProps) 
           This PDF is protected
         </Text>
         <Text color="textSecondary" isCentered>
-          Enter its password to open it. Sheaf never stores it.
+          Enter its password to open it.
         </Text>
       </View>
-      <PasswordField
-        label="Password"
-        value={password}
-        error={errorMessage}
-        autoFocus
-        returnKeyType="go"
-        submitBehavior="submit"
-        onChangeText={(text) => {
-          setPassword(text);
-          setErrorMessage(undefined);
-        }}
-        onSubmitEditing={submitPassword}
-      />
-      <Button
-        label={isChecking ? 'Opening…' : 'Open'}
-        disabled={!canSubmit}
-        onPress={submitPassword}
-      />
+      <UnlockForm documentId={documentId} submitLabel="Open" autoFocus onUnlocked={onUnlocked} />
     </ScrollView>
   );
 }

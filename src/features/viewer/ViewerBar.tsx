@@ -1,10 +1,11 @@
-import { View, type ViewProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { createThemedStyles, spacing } from '../../theme';
 
 /** The row above the pages, which has the same height in every mode. */
-export function ViewerBar({ style, ...props }: ViewProps) {
-  return <View {...props} style={[useStyles().bar, style]} />;
+export function ViewerBar({ children }: { children: ReactNode }) {
+  return <View style={useStyles().bar}>{children}</View>;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -37,6 +37,7 @@ function DocumentViewer({ documentId, shouldRecognize, ...initial }: StackRoutes
     documentId,
     initial.pageIndex,
   );
+  const [initialName] = useState(document?.name ?? 'PDF');
   const [mode, setMode] = useState<ViewerMode>(initial.query ? 'search' : 'read');
   const [query, setQuery] = useState(initial.query ?? '');
   const [openSheet, setOpenSheet] = useState<ViewerSheet>();
@@ -63,7 +64,7 @@ function DocumentViewer({ documentId, shouldRecognize, ...initial }: StackRoutes
 
   function renderNotice(content: ReactNode) {
     return (
-      <Screen layout="fill" header={<ViewerHeader title={document?.name ?? 'PDF'} />}>
+      <Screen layout="fill" header={<ViewerHeader title={document?.name ?? initialName} />}>
         {content}
       </Screen>
     );

@@ -1,4 +1,4 @@
-import { mapQuad } from '../../../src/core/geometry';
+import { mapQuad, normalizeRotation } from '../../../src/core/geometry';
 import type { PageWord } from '../../../src/core/pageWords';
 import type { PdfiumPage } from './document';
 import { type Pdfium, readValue, withMemory } from './library';
@@ -48,24 +48,43 @@ function readCharacters(pdfium: Pdfium, textPage: number, output: number): PageC
   return characters;
 }
 
-/** Returns the words inside the page's CropBox, except watermarks, in displayed coordinates. */
-export function readPageWords({
-  pdfium,
-  handle,
-  size,
-  convertToDisplayed,
-}: PdfiumPage): PageWord[] {
+function loadCharacters({ pdfium, handle }: PdfiumPage): PageCharacter[] {
   const textPage = pdfium.FPDFText_LoadPage(handle);
   try {
-    const characters = withMemory(pdfium, OUTPUT_BYTE_COUNT, (output) =>
+    return withMemory(pdfium, OUTPUT_BYTE_COUNT, (output) =>
       readCharacters(pdfium, textPage, output),
     );
-    return groupWords(characters)
-      .map((word) => ({ ...word, quad: mapQuad(word.quad, convertToDisplayed) }))
-      .filter(({ quad }) =>
-        quad.some(({ x, y }) => x >= 0 && x <= size.width && y >= 0 && y <= size.height),
-      );
   } finally {
     pdfium.FPDFText_ClosePage(textPage);
   }
+}
+
+/** Returns the page rotation, in quarter turns, that makes most of the characters upright. */
+function findUprightRotation(characters: readonly PageCharacter[]): number {
+  const rotations = characters.map(({ angle }) => normalizeRotation((angle * 180) / Math.PI) / 90);
+  const counts = [0, 1, 2, 3].map((turns) => rotations.filter((other) => other === turns).length);
+  return counts.indexOf(Math.max(...counts));
+}
+
+/** PDFium orders text by its displayed position, which is right only for upright text. */
+function loadCharactersInReadingOrder(page: PdfiumPage): PageCharacter[] {
+  const { pdfium, handle } = page;
+  const characters = loadCharacters(page);
+  const rotation = pdfium.FPDFPage_GetRotation(handle);
+  const uprightRotation = findUprightRotation(characters);
+  if (characters.length === 0 || uprightRotation === rotation) return characters;
+  pdfium.FPDFPage_SetRotation(handle, uprightRotation);
+  try {
+    return loadCharacters(page);
+  } finally {
+    pdfium.FPDFPage_SetRotation(handle, rotation);
+  }
+}
+
+/** Returns the words inside the page's CropBox, except watermarks, in displayed coordinates. */
+export function readPageWords(page: PdfiumPage): PageWord[] {
+  const { width, height } = page.size;
+  return groupWords(loadCharactersInReadingOrder(page))
+    .map((word) => ({ ...word, quad: mapQuad(word.quad, page.convertToDisplayed) }))
+    .filter(({ quad }) => quad.some(({ x, y }) => x >= 0 && x <= width && y >= 0 && y <= height));
 }

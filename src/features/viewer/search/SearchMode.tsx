@@ -86,7 +86,7 @@ export function SearchMode({
   }, [renderedDocument, normalizedQuery, currentMatch]);
 
   const header = (
-    <ViewerBar style={styles.bar}>
+    <ViewerBar>
       <SearchField
         placeholder="Search this PDF"
         value={query}
@@ -124,7 +124,7 @@ export function SearchMode({
   );
 
   return (
-    <Screen layout="fill" header={header}>
+    <Screen layout="fill" header={header} toolbar={<View />}>
       <PageList
         ref={listRef}
         renderedDocument={renderedDocument}
@@ -154,8 +154,7 @@ export function SearchMode({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: { paddingLeft: spacing.gutter },
-  field: { flex: 1, backgroundColor: colors.surfaceMuted },
+  field: { flex: 1, marginLeft: spacing.sm, backgroundColor: colors.surfaceMuted },
   count: { paddingRight: spacing.sm, fontVariant: ['tabular-nums'] },
   done: { paddingHorizontal: spacing.sm },
   progress: {

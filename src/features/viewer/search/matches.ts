@@ -1,7 +1,7 @@
 import type { Quad } from '../../../core/geometry';
 import type { PageWord } from '../../../core/pageWords';
+import { sliceQuad } from '../../../core/quads';
 import { createSearchableText, normalizeSearchText } from '../../../core/searchText';
-import { sliceQuad } from '../words/quads';
 import { getLineQuads } from '../words/wordSelection';
 
 /** Identifies a match by its page and its rank on that page. */
@@ -33,7 +33,8 @@ function sliceWord({ text, quad, characterEdges }: PageWord, start: number, end:
   const getEdge = (index: number) => characterEdges?.[index] ?? index / text.length;
   const startIndex = prefixLengths.findIndex((length) => length > start) - 1;
   const endIndex = prefixLengths.findIndex((length) => length >= end);
-  return sliceQuad(quad, getEdge(startIndex), getEdge(endIndex));
+  const edges = [getEdge(startIndex), getEdge(endIndex)];
+  return sliceQuad(quad, Math.min(...edges), Math.max(...edges));
 }
 
 /** Returns the quads of each match on a page, one per line. */

@@ -42,8 +42,8 @@ export function SelectTextMode({
   });
 
   const header = (
-    <ViewerBar style={styles.bar}>
-      <View style={styles.fill}>
+    <ViewerBar>
+      <View style={styles.titles}>
         <Text role="heading" variant="header">
           Select text
         </Text>
@@ -57,7 +57,7 @@ export function SelectTextMode({
     </ViewerBar>
   );
   const toolbar = (
-    <Toolbar style={styles.toolbar}>
+    <Toolbar>
       <Button
         label="Select page"
         variant="secondary"
@@ -102,8 +102,6 @@ export function SelectTextMode({
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  bar: { paddingLeft: spacing.lg },
-  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  button: { flexGrow: 1, flexBasis: 120, marginVertical: spacing.sm },
+  titles: { flex: 1, marginLeft: spacing.md },
+  button: { flexGrow: 1, flexBasis: 120, marginVertical: spacing.sm, marginHorizontal: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import type { PagePosition } from '../../../components/page-list/PageList';
 import { getDistance, interpolatePoint, type Quad } from '../../../core/geometry';
-import { findLowestCost, getQuadCenter, getQuadHeight, sliceQuad } from '../words/quads';
+import { getQuadCenter, getQuadHeight, sliceQuad } from '../../../core/quads';
+import { findLowestCost } from '../words/quads';
 import type { SelectionGrab } from '../words/useWordDrag';
 import type { WordSelection } from '../words/wordSelection';
 

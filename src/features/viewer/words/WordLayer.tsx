@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getDistance, type Quad } from '../../../core/geometry';
+import type { Quad } from '../../../core/geometry';
 import type { PageWord } from '../../../core/pageWords';
+import { getQuadDegrees, getQuadHeight, getQuadWidth } from '../../../core/quads';
 import type { RenderedDocument } from '../../../services/renderer';
-import { getQuadHeight, getTextAngle } from './quads';
 import { usePageWords } from './usePageWords';
 
 /** Positions a view on `quad`. Views cost no bitmap when the page is zoomed, unlike an SVG. */
@@ -13,10 +13,10 @@ export function getQuadStyle(quad: Quad, scale: number) {
     position: 'absolute',
     left: quad[0].x * scale,
     top: quad[0].y * scale,
-    width: getDistance(quad[0], quad[1]) * scale,
+    width: getQuadWidth(quad) * scale,
     height: getQuadHeight(quad) * scale,
     transformOrigin: 'left top',
-    transform: [{ rotate: `${getTextAngle([quad]).toFixed(5)}rad` }],
+    transform: [{ rotate: `${getQuadDegrees(quad).toFixed(3)}deg` }],
     pointerEvents: 'none',
   } as const;
 }

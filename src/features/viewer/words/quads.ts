@@ -1,13 +1,12 @@
 import {
   convertRectToQuad,
   getBoundingRect,
-  getDistance,
-  interpolatePoint,
   mapQuad,
   type Point,
   type Quad,
   rotatePoint,
 } from '../../../core/geometry';
+import { getQuadCenter, getQuadHeight, getQuadWidth } from '../../../core/quads';
 
 /** The direction of the text in `quads`, in radians. Longer quads count for more. */
 export function getTextAngle(quads: readonly Quad[]): number {
@@ -19,31 +18,11 @@ export function getTextAngle(quads: readonly Quad[]): number {
   return Math.atan2(y, x);
 }
 
-export function getQuadCenter([topLeft, , bottomRight]: Quad): Point {
-  return interpolatePoint(topLeft, bottomRight, 0.5);
-}
-
-export function getQuadHeight([topLeft, , , bottomLeft]: Quad): number {
-  return getDistance(topLeft, bottomLeft);
-}
-
 /** Returns the smallest rectangle in the text's direction that contains `quads`. */
 export function mergeQuads(quads: readonly Quad[]): Quad {
   const angle = getTextAngle(quads);
   const rect = getBoundingRect(quads.flat().map((corner) => rotatePoint(corner, -angle)));
   return mapQuad(convertRectToQuad(rect), (corner) => rotatePoint(corner, angle));
-}
-
-/** Returns the part of `quad` between two fractions of its width, given in either order. */
-export function sliceQuad(quad: Quad, fraction: number, otherFraction: number): Quad {
-  const [topLeft, topRight, bottomRight, bottomLeft] = quad;
-  const [start, end] = [Math.min(fraction, otherFraction), Math.max(fraction, otherFraction)];
-  return [
-    interpolatePoint(topLeft, topRight, start),
-    interpolatePoint(topLeft, topRight, end),
-    interpolatePoint(bottomLeft, bottomRight, end),
-    interpolatePoint(bottomLeft, bottomRight, start),
-  ];
 }
 
 /** How far `point` is outside `quad`, along the text's direction and across it. */
@@ -54,7 +33,7 @@ export function getQuadGap(quad: Quad, point: Point): { along: number; across: n
     -getTextAngle([quad]),
   );
   return {
-    along: Math.max(0, Math.abs(offset.x) - getDistance(quad[0], quad[1]) / 2),
+    along: Math.max(0, Math.abs(offset.x) - getQuadWidth(quad) / 2),
     across: Math.max(0, Math.abs(offset.y) - getQuadHeight(quad) / 2),
   };
 }

@@ -1,6 +1,7 @@
 import type { Point, Quad } from '../../../core/geometry';
 import type { PageWord } from '../../../core/pageWords';
-import { findLowestCost, getQuadDistance, getQuadGap, getQuadHeight, mergeQuads } from './quads';
+import { getQuadHeight } from '../../../core/quads';
+import { findLowestCost, getQuadDistance, getQuadGap, mergeQuads } from './quads';
 
 /** Moving off a line counts for more than moving past its end. */
 const ACROSS_WEIGHT = 2;

@@ -1,0 +1,113 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { PageImage } from './PageImage';
+import { PageList } from './PageList';
+
+/** At this size a point is one pixel, and the first page starts at (12, 12). */
+const VIEWPORT_SIZE = { width: 624, height: 700 };
+
+function createRenderedDocument(pageCount) {
+  return {
+    pageSizes: Array(pageCount).fill({ width: 600, height: 800 }),
+    renderPage: jest.fn(async () => ({ base64: 'AAAA', format: 'jpeg' })),
+  };
+}
+
+const settle = () => act(() => jest.advanceTimersByTimeAsync(500));
+
+async function renderList(props = {}) {
+  const renderedDocument = createRenderedDocument(5000);
+  const ref = createRef();
+  render(<PageList ref={ref} renderedDocument={renderedDocument} {...props} />);
+  fireEvent(screen.getByTestId('page-list'), 'layout', { nativeEvent: { layout: VIEWPORT_SIZE } });
+  await settle();
+  return { renderedDocument, ref };
+}
+
+const getMountedPageIds = () =>
+  screen.getAllByTestId(/^page-\d+$/).map(({ props }) => props.testID);
+
+async function dragFinger(from, to) {
+  fireGestureHandler(getByGestureTestId('page-list-pan'), [
+    { state: State.BEGAN, ...from },
+    { state: State.ACTIVE, ...from },
+    { state: State.ACTIVE, ...to, translationX: to.x - from.x, translationY: to.y - from.y },
+    { state: State.END, ...to, velocityX: 0, velocityY: 0 },
+  ]);
+  await settle();
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('mounts only the visible page of 5,000 and its neighbours, the visible one first', async () => {
+  const { renderedDocument } = await renderList({ initialPageIndex: 2500 });
+  expect(getMountedPageIds()).toEqual(['page-2499', 'page-2500', 'page-2501']);
+  const priorities = renderedDocument.renderPage.mock.calls.map(([pageIndex, , { priority }]) => [
+    pageIndex,
+    priority,
+  ]);
+  expect(Object.fromEntries(priorities)).toEqual({ 2499: 'normal', 2500: 'high', 2501: 'normal' });
+});
+
+test('a jump reports the page and cancels the requests of the pages that it leaves', async () => {
+  const onPageChange = jest.fn();
+  const { renderedDocument, ref } = await renderList({ onPageChange });
+  const [, , { signal }] = renderedDocument.renderPage.mock.calls[0];
+  act(() => ref.current.scrollToPage(4999));
+  await settle();
+  expect(onPageChange.mock.calls).toEqual([[4999]]);
+  expect(getMountedPageIds()).toEqual(['page-4998', 'page-4999']);
+  expect(signal.aborted).toBe(true);
+});
+
+test('a screen reader moves to the next page', async () => {
+  const onPageChange = jest.fn();
+  await renderList({ onPageChange });
+  fireEvent(screen.getByLabelText('PDF content'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'nextPage' },
+  });
+  await settle();
+  expect(onPageChange.mock.calls).toEqual([[1]]);
+});
+
+test('a drag that the handler takes arrives in page coordinates and does not scroll', async () => {
+  const dragHandler = { onStart: jest.fn(() => true), onMove: jest.fn(), onEnd: jest.fn() };
+  const onPageChange = jest.fn();
+  await renderList({ dragHandler, onPageChange });
+  await dragFinger({ x: 112, y: 692 }, { x: 212, y: 12 });
+
+  expect(dragHandler.onStart.mock.calls[0][0]).toEqual({ pageIndex: 0, point: { x: 100, y: 680 } });
+  expect(dragHandler.onMove).toHaveBeenLastCalledWith({ pageIndex: 0, point: { x: 200, y: 0 } });
+  expect(dragHandler.onEnd).toHaveBeenCalledTimes(1);
+  expect(onPageChange).not.toHaveBeenCalled();
+});
+
+describe('PageImage', () => {
+  test('renders a page once for repeated mounts', async () => {
+    const renderedDocument = createRenderedDocument(1);
+    for (let mountCount = 0; mountCount < 2; mountCount++) {
+      render(<PageImage renderedDocument={renderedDocument} pageIndex={0} width={100} />);
+      await settle();
+      screen.unmount();
+    }
+    expect(renderedDocument.renderPage).toHaveBeenCalledTimes(1);
+  });
+
+  test("keeps its image out of the image library's caches", async () => {
+    render(<PageImage renderedDocument={createRenderedDocument(1)} pageIndex={0} width={100} />);
+    await settle();
+    expect(screen.UNSAFE_getByProps({ contentFit: 'fill' }).props.cachePolicy).toBe('none');
+  });
+
+  test('marks a page that cannot be rendered', async () => {
+    const renderedDocument = createRenderedDocument(1);
+    renderedDocument.renderPage.mockRejectedValue(new Error('broken page'));
+    render(<PageImage renderedDocument={renderedDocument} pageIndex={0} width={100} />);
+    await settle();
+    expect(screen.getByLabelText('This page could not be shown')).toBeOnTheScreen();
+  });
+});

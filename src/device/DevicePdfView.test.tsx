@@ -1,0 +1,84 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+
+import { DevicePdfView } from './DevicePdfView';
+
+jest.mock('react-native-blob-util', () => ({ fs: { dirs: {}, unlink: async () => {} } }));
+
+/** Renders the real library down to its native view. */
+function renderView(props = {}) {
+  const allProps = {
+    uri: 'file:///Documents/Lease.pdf',
+    pageIndex: 0,
+    onPageChange: jest.fn(),
+    onTap: jest.fn(),
+    onError: jest.fn(),
+    ...props,
+  };
+  render(<DevicePdfView {...allProps} />);
+  const setPageIndex = (pageIndex) =>
+    screen.rerender(<DevicePdfView {...allProps} pageIndex={pageIndex} />);
+  return { ...allProps, setPageIndex };
+}
+
+const getNativeView = () => screen.UNSAFE_root.findByType('RNPDFPdfView');
+const emitNativeMessage = (message) =>
+  act(() => getNativeView().props.onChange({ nativeEvent: { message } }));
+
+test('opens at the given page with the password', () => {
+  renderView({ pageIndex: 2, password: 'abcd' });
+  expect(getNativeView().props).toMatchObject({
+    path: '/Documents/Lease.pdf',
+    page: 3,
+    password: 'abcd',
+  });
+});
+
+test('the native view resolves a name with a percent sign', () => {
+  renderView({ uri: `file:///Documents/${encodeURIComponent('100% [final] #2.pdf')}` });
+  const { path } = getNativeView().props;
+  expect(Platform.OS === 'ios' ? decodeURIComponent(path) : path).toBe(
+    '/Documents/100% [final] #2.pdf',
+  );
+});
+
+test("the user's scrolling is reported and does not reload the native view", () => {
+  const { onPageChange, setPageIndex } = renderView();
+  emitNativeMessage('pageChanged|4|6');
+  setPageIndex(3);
+  expect(onPageChange).toHaveBeenCalledWith(3);
+  expect(getNativeView().props.page).toBe(1);
+});
+
+test('jumps back to the page on which it started', () => {
+  const { setPageIndex } = renderView();
+  const firstView = getNativeView();
+  emitNativeMessage('pageChanged|4|6');
+  setPageIndex(3);
+  setPageIndex(0);
+  expect(getNativeView() === firstView).toBe(false);
+  expect(getNativeView().props.page).toBe(1);
+});
+
+test('reports a tap', () => {
+  const { onTap } = renderView();
+  emitNativeMessage('pageSingleTap|1|10|10');
+  expect(onTap).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['Password required or incorrect password.', 'incorrectPassword'],
+  ['Load pdf failed. path=/Documents/Lease.pdf', 'damagedPdf'],
+])('reports "%s" as %s', (message, code) => {
+  const { onError } = renderView();
+  emitNativeMessage(`error|${message}`);
+  expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code }));
+});
+
+test('opens web links and ignores links with other schemes', () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  renderView();
+  emitNativeMessage('linkPressed|file:///private/index.db');
+  emitNativeMessage('linkPressed|https://example.com');
+  expect(openUrl.mock.calls).toEqual([['https://example.com']]);
+});
