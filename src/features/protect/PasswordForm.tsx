@@ -1,10 +1,12 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { PasswordField } from '../../components/PasswordField';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Text } from '../../components/Text';
 import { MIN_PASSWORD_LENGTH } from '../../core/limits';
 import { describeError } from '../../documents/errorMessages';
 import {
@@ -24,6 +26,18 @@ const SUBMIT_LABELS: Record<ProtectAction, string> = {
   change: 'Change password',
   remove: 'Remove password',
 };
+
+const RECOVERY_NOTICE = {
+  chip: { icon: KeyRound, color: 'slate' },
+  title: 'Keep the password safe',
+  message: 'Sheaf cannot recover it.',
+} as const;
+
+const REMOVAL_NOTICE = {
+  chip: { icon: LockOpen, color: 'orange' },
+  title: 'Anyone can then open it',
+  message: 'You can protect it again later.',
+} as const;
 
 interface PasswordFormProps {
   isProtected: boolean;
@@ -103,7 +117,7 @@ export function PasswordForm({ isProtected, verifyPassword, onSubmit }: Password
           <PasswordField
             ref={newPasswordInput}
             label={action === 'set' ? 'Password' : 'New password'}
-            hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
+            placeholder={`At least ${MIN_PASSWORD_LENGTH} characters`}
             {...getFieldProps('newPassword', focusConfirmation)}
           />
           <PasswordField
@@ -113,11 +127,7 @@ export function PasswordForm({ isProtected, verifyPassword, onSubmit }: Password
           />
         </>
       )}
-      <Text variant="metadata" color="textSecondary">
-        {action === 'remove'
-          ? 'Anyone who has this PDF will be able to open it.'
-          : 'Keep the password somewhere safe. Sheaf never stores it and cannot recover it.'}
-      </Text>
+      <Banner {...(action === 'remove' ? REMOVAL_NOTICE : RECOVERY_NOTICE)} />
       <Button
         label={SUBMIT_LABELS[action]}
         variant={action === 'remove' ? 'danger' : 'primary'}

@@ -43,11 +43,7 @@ export function ProtectSheet({ document, isOpen, onClose }: ProtectSheetProps) {
       <Sheet
         isOpen={isOpen}
         title="Protect"
-        subtitle={
-          document.isProtected
-            ? 'This PDF needs a password to open'
-            : 'AES-256 · opens only with the password'
-        }
+        subtitle={document.isProtected ? 'This PDF has a password' : 'Locks this PDF with AES-256'}
         chip={CHIP}
         onClose={onClose}
       >

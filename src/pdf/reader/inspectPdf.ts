@@ -21,6 +21,8 @@ export interface PdfSummary {
   pageCount: number | null;
   /** False for a file that has only an owner password. */
   needsPassword: boolean;
+  /** True if the cross-reference was damaged and had to be rebuilt. */
+  isRepaired: boolean;
   /**
    * The spelling of `password` that the file accepts, which can differ in Unicode normalization.
    * Other readers do not normalize, so they must be given this one.
@@ -38,12 +40,13 @@ export async function inspectPdf(source: ByteSource, password?: string): Promise
       if (!hasErrorCode(error, 'passwordRequired')) throw error;
       const isReadable = !objects.usesObjectStreams;
       const pageCount = isReadable ? await countPages(objects, source.size, task) : null;
-      return { pageCount, needsPassword: true };
+      return { pageCount, needsPassword: true, isRepaired: objects.isRebuilt };
     }
     await objects.completeIndex(task);
     return {
       pageCount: await countPages(objects, source.size, task),
       needsPassword: objects.security?.needsPassword ?? false,
+      isRepaired: objects.isRebuilt,
       acceptedPassword: objects.security?.acceptedPassword,
     };
   });

@@ -1,4 +1,9 @@
 import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { buildSync } from 'esbuild';
 
 import { createMemorySource } from '../../../dev/node/memoryIo';
 import { BOMB_BUILDERS } from '../../../test/pdf/bombs';
@@ -13,9 +18,17 @@ const HEAP_LIMIT_MB = 96;
 /** Includes Node itself and typed arrays, which are outside the heap. */
 const RESIDENT_LIMIT_MB = 350;
 
+const directory = mkdtempSync(join(tmpdir(), 'sheaf-limits-'));
+const scriptPath = join(directory, 'editFile.js');
+
+beforeAll(() => {
+  const entryPoints = [require.resolve('../../../test/pdf/editFile.ts')];
+  buildSync({ entryPoints, outfile: scriptPath, bundle: true, platform: 'node' });
+});
+afterAll(() => rmSync(directory, { recursive: true }));
+
 function editInLimitedProcess(input) {
-  const scriptPath = require.resolve('../../../test/pdf/editFile.ts');
-  const nodeArguments = [`--max-old-space-size=${HEAP_LIMIT_MB}`, '--import', 'tsx', scriptPath];
+  const nodeArguments = [`--max-old-space-size=${HEAP_LIMIT_MB}`, scriptPath];
   return JSON.parse(execFileSync(process.execPath, nodeArguments, { input }));
 }
 

@@ -86,6 +86,11 @@ describe('a damaged file is repaired', () => {
     ['without endobj keywords', replaceText(plainPdf, /endobj/g, '      ')],
   ])('%s', (_, bytes) => expectPageTexts(bytes, PAGE_TEXTS));
 
+  test('and reported as repaired', async () => {
+    const source = createMemorySource(breakStartXref(plainPdf));
+    expect(await inspectPdf(source)).toMatchObject({ isRepaired: true });
+  });
+
   test('keeping the newest version of each object', () =>
     expectPageTexts(breakStartXref(appendUpdate('new')), ['new', 'two', 'three']));
 
@@ -167,7 +172,7 @@ describe('inspecting a locked file', () => {
     ['cannot count the pages of an encrypted one', compressedPdf, null],
   ])('%s', async (_, bytes, pageCount) => {
     const source = createMemorySource(encryptWithQpdf(bytes, 'user'));
-    expect(await inspectPdf(source)).toEqual({ pageCount, needsPassword: true });
+    expect(await inspectPdf(source)).toEqual({ pageCount, needsPassword: true, isRepaired: false });
   });
 
   test('refuses a wrong password', async () => {
