@@ -97,6 +97,27 @@ test('buttons alone sign two pages of a protected file', async ({ page }) => {
   });
 });
 
+test('a signature drawn sideways is placed upright', async ({ page }) => {
+  await openAppWithDocument(page, 'Lease', buildContentPdf(['']));
+  await tapButton(page, 'Sign');
+  await tapButton(page, 'Draw your signature');
+  await tapButton(page, 'Sign sideways');
+
+  await drawStroke(page, [
+    { x: 0.6, y: 0.1 },
+    { x: 0.4, y: 0.1 },
+    { x: 0.4, y: 0.9 },
+  ]);
+  await tapButton(page, 'Save signature');
+  await expect(getButton(page, 'Signature 1 on page 1')).toBeVisible();
+  const renderedPage = renderPage(await saveDocument(page), 0, { dpi: 144 });
+
+  const { x, y, width, height } = findInkBounds(renderedPage);
+  expect(width).toBeGreaterThan(3 * height);
+  expect(renderedPage.getPixel(x + width / 2, y + height - 2)[0]).toBeLessThan(128);
+  expect(renderedPage.getPixel(x + 2, y + height / 2)[0]).toBeLessThan(128);
+});
+
 test('leaving with a placed signature asks first and leaves the file unchanged', async ({
   page,
 }) => {

@@ -43,7 +43,10 @@ test('sign @main', async ({ page }) => {
 
   await tapButton(page, 'Draw your signature');
   await capture(page, 'signature-pad-empty');
-  await page.getByRole('radio', { name: 'Blue ink' }).tap();
+  await tapButton(page, 'Sign sideways');
+  await capture(page, 'signature-pad-sideways');
+  await tapButton(page, 'Sign upright');
+  await page.getByRole('radio', { name: 'Blue' }).tap();
   await drawHandwriting(page);
   await capture(page, 'signature-pad');
 

@@ -11,6 +11,8 @@ import { FieldRow } from './FieldRow';
 import type { FormStore } from './formStore';
 import type { LabeledForm } from './loadForm';
 
+const FREE_SPACE_ABOVE_FRACTION = 0.25;
+
 function CalculationNotice() {
   return (
     <Banner
@@ -30,7 +32,15 @@ export function FieldList({ form, store }: { form: LabeledForm; store: FormStore
   const [initialIndex] = useState(store.getState().activeIndex);
 
   const revealActiveField = useCallback(() => {
-    void listRef.current?.scrollToIndex({ index: store.getState().activeIndex, animated: true });
+    const index = store.getState().activeIndex;
+    const list = listRef.current;
+    const row = list?.getLayout(index);
+    if (!list || !row) return;
+    const top = row.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
+    const freeHeight = listHeight.current - row.height;
+    if (top >= 0 && top <= freeHeight) return;
+    const viewOffset = -Math.max(freeHeight, 0) * FREE_SPACE_ABOVE_FRACTION;
+    void list.scrollToIndex({ index, viewOffset, animated: true });
   }, [store]);
 
   useEffect(
@@ -44,8 +54,9 @@ export function FieldList({ form, store }: { form: LabeledForm; store: FormStore
 
   /** The list shrinks when the keyboard opens. */
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (layout.height < listHeight.current) revealActiveField();
+    const hasShrunk = layout.height < listHeight.current;
     listHeight.current = layout.height;
+    if (hasShrunk) revealActiveField();
   }
 
   const renderItem = useCallback(

@@ -3,20 +3,18 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { PageImage } from '../../components/page-list/PageImage';
-import { clamp, fitInside, type Rect, type Size } from '../../core/geometry';
-import type { FieldLocation } from '../../pdf/forms/model';
+import { fitInside, type Rect, type Size } from '../../core/geometry';
+import type { LabeledField } from '../../pdf/forms/arrangeFields';
 import type { RenderedDocument } from '../../services/renderer';
 import { createThemedStyles, fixedColors, radii, spacing } from '../../theme';
+import { getCloseUp, getCloseUpScale } from './closeUp';
 
-/** The close-up shows the page's shorter side at this many pixels, which makes 8 pt text legible. */
-const CLOSE_UP_LENGTH = 640;
-const MAX_CLOSE_UP_WIDTH = 1200;
 const OVERVIEW_WIDTH = 76;
 const MIN_MARKER_LENGTH = 5;
 
 interface FieldLocatorProps {
   renderedDocument: RenderedDocument;
-  location: FieldLocation;
+  field: LabeledField;
   height: number;
 }
 
@@ -25,28 +23,22 @@ interface PageViewProps extends Omit<FieldLocatorProps, 'height'> {
   viewport: Size;
 }
 
-function scaleRect({ x, y, width, height }: Rect, scale: number) {
+function getFrameStyle({ x, y, width, height }: Rect, scale: number) {
   return { left: x * scale, top: y * scale, width: width * scale, height: height * scale };
 }
 
-/** Returns the offset that centres a field, or that shows its start if it does not fit. */
-function getPanOffset(start: number, length: number, pageLength: number, viewLength: number) {
-  const margin = Math.max((viewLength - length) / 2, spacing.lg);
-  return -clamp(start - margin, 0, Math.max(pageLength - viewLength, 0));
-}
-
 /** One image of the whole page, which slides from field to field. */
-function CloseUp({ renderedDocument, location, pageSize, viewport }: PageViewProps) {
+function CloseUp({ renderedDocument, field, pageSize, viewport }: PageViewProps) {
   const styles = useStyles();
-  const scale = Math.min(
-    CLOSE_UP_LENGTH / Math.min(pageSize.width, pageSize.height),
-    MAX_CLOSE_UP_WIDTH / pageSize.width,
-  );
-  const box = scaleRect(location.rect, scale);
-  const offsetX = getPanOffset(box.left, box.width, pageSize.width * scale, viewport.width);
-  const offsetY = getPanOffset(box.top, box.height, pageSize.height * scale, viewport.height);
+  const { location, labelRect } = field;
+  const scale = getCloseUpScale(pageSize);
+  const { zoom, offset } = getCloseUp(location.rect, labelRect, pageSize, viewport);
   const panStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(offsetX) }, { translateY: withTiming(offsetY) }],
+    transform: [
+      { translateX: withTiming(-offset.x) },
+      { translateY: withTiming(-offset.y) },
+      { scale: withTiming(zoom) },
+    ],
   }));
   return (
     <Animated.View style={[styles.page, panStyle]}>
@@ -55,20 +47,20 @@ function CloseUp({ renderedDocument, location, pageSize, viewport }: PageViewPro
         pageIndex={location.pageIndex}
         width={pageSize.width * scale}
       />
-      <View style={[styles.marker, box]}>
+      <View style={[styles.marker, getFrameStyle(location.rect, scale)]}>
         <View style={styles.outline} />
       </View>
     </Animated.View>
   );
 }
 
-function Overview({ renderedDocument, location, pageSize, viewport }: PageViewProps) {
+function Overview({ renderedDocument, field: { location }, pageSize, viewport }: PageViewProps) {
   const styles = useStyles();
   const { width } = fitInside(pageSize, viewport);
   return (
     <View>
       <PageImage renderedDocument={renderedDocument} pageIndex={location.pageIndex} width={width} />
-      <View style={[styles.overviewMarker, scaleRect(location.rect, width / pageSize.width)]} />
+      <View style={[styles.overviewMarker, getFrameStyle(location.rect, width / pageSize.width)]} />
     </View>
   );
 }
@@ -77,7 +69,7 @@ function Overview({ renderedDocument, location, pageSize, viewport }: PageViewPr
 export function FieldLocator({ height, ...props }: FieldLocatorProps) {
   const styles = useStyles();
   const [closeUpSize, setCloseUpSize] = useState<Size>();
-  const { pageIndex } = props.location;
+  const { pageIndex } = props.field.location;
   const pageSize = props.renderedDocument.pageSizes[pageIndex];
   if (!pageSize) return null;
   const overviewSize = { width: OVERVIEW_WIDTH, height: height - 2 * spacing.sm };
@@ -107,6 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
   frame: {
     flexDirection: 'row',
     marginTop: spacing.md,
+    marginBottom: spacing.xs,
     marginHorizontal: spacing.gutter,
     overflow: 'hidden',
     borderWidth: 1,
@@ -115,7 +108,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.viewerBackground,
   },
   closeUp: { flex: 1, overflow: 'hidden' },
-  page: { position: 'absolute', left: 0, top: 0 },
+  page: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
   marker: { position: 'absolute', backgroundColor: fixedColors.selection },
   outline: {
     position: 'absolute',

@@ -33,7 +33,7 @@ export function FormEditor({ documentId, form }: { documentId: string; form: Lab
   const editor = useDocumentEditor(documentId);
   const [store] = useState(() => createFormStore(form.fields, pageIndex));
   const changeCount = useStore(store, (state) => state.changes.size);
-  const location = useStore(store, (state) => form.fields[state.activeIndex]?.location);
+  const activeField = useStore(store, (state) => form.fields[state.activeIndex]);
   const guard = useLeaveGuard(changeCount > 0, { message: 'Your answers have not been saved.' });
   const [bodyHeight, setBodyHeight] = useState(0);
   const locatorHeight = Math.min(bodyHeight - MIN_LIST_HEIGHT, MAX_LOCATOR_HEIGHT);
@@ -52,7 +52,7 @@ export function FormEditor({ documentId, form }: { documentId: string; form: Lab
   async function saveForm() {
     const savedDocument = await editor.save('Saving form', { apply: applyChanges });
     if (!savedDocument) return;
-    if (location) setPageIndex(location.pageIndex);
+    if (activeField) setPageIndex(activeField.location.pageIndex);
     guard.allowLeave();
     showToast('Form saved');
     editor.showInViewer(savedDocument);
@@ -75,10 +75,10 @@ export function FormEditor({ documentId, form }: { documentId: string; form: Lab
         style={styles.body}
         onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
       >
-        {renderedDocument && location && locatorHeight >= MIN_LOCATOR_HEIGHT && (
+        {renderedDocument && activeField && locatorHeight >= MIN_LOCATOR_HEIGHT && (
           <FieldLocator
             renderedDocument={renderedDocument}
-            location={location}
+            field={activeField}
             height={locatorHeight}
           />
         )}

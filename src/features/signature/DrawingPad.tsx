@@ -19,6 +19,8 @@ interface DrawingPadProps {
   inkLayerRef: Ref<View>;
   strokes: Point[][];
   color: string;
+  /** Turns the paper a quarter turn clockwise, for signing along the phone's longer side. */
+  isSideways: boolean;
   onStrokeStart: (point: Point) => void;
   onStrokeExtend: (point: Point) => void;
 }
@@ -27,11 +29,12 @@ const StrokePath = memo(function StrokePath({ stroke, color }: { stroke: Point[]
   return <Path d={formatSvgPath(traceStroke(stroke))} fill={color} />;
 });
 
-/** A sheet of paper with a signing line. It reports points in its own pixels. */
+/** A sheet of paper with a signing line. It reports points in the paper's upright pixels. */
 export function DrawingPad({
   inkLayerRef,
   strokes,
   color,
+  isSideways,
   onStrokeStart,
   onStrokeExtend,
 }: DrawingPadProps) {
@@ -39,20 +42,27 @@ export function DrawingPad({
   const [size, setSize] = useState({ width: 0, height: 0 });
 
   const gesture = useMemo(() => {
-    // A finger that leaves the pad follows its edge, so no ink is saved unseen.
-    const clampToPad = ({ x, y }: Point) => ({
-      x: clamp(x, 0, size.width),
-      y: clamp(y, 0, size.height),
-    });
+    function convertToPaper(touch: Point): Point {
+      // A finger that leaves the pad follows its edge, so no ink is saved unseen.
+      const x = clamp(touch.x, 0, size.width);
+      const y = clamp(touch.y, 0, size.height);
+      return isSideways ? { x: y, y: size.width - x } : { x, y };
+    }
     return Gesture.Pan()
       .withTestId('signature-pad')
       .runOnJS(true)
       .minDistance(0)
       .maxPointers(1)
-      .onBegin((event) => onStrokeStart(clampToPad(event)))
-      .onUpdate((event) => onStrokeExtend(clampToPad(event)));
-  }, [size, onStrokeStart, onStrokeExtend]);
+      .onBegin((event) => onStrokeStart(convertToPaper(event)))
+      .onUpdate((event) => onStrokeExtend(convertToPaper(event)));
+  }, [size, isSideways, onStrokeStart, onStrokeExtend]);
 
+  const sidewaysStyle = {
+    width: size.height,
+    height: size.width,
+    transformOrigin: 'left top',
+    transform: [{ translateX: size.width }, { rotate: '90deg' }],
+  };
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -63,15 +73,17 @@ export function DrawingPad({
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
         style={styles.paper}
       >
-        <View style={styles.guide}>
-          <Text style={styles.guideText}>{strokes.length === 0 && 'Sign above the line'}</Text>
-        </View>
-        <View ref={inkLayerRef} collapsable={false} style={styles.ink}>
-          <Svg width="100%" height="100%">
-            {strokes.map((stroke, index) => (
-              <StrokePath key={index} stroke={stroke} color={color} />
-            ))}
-          </Svg>
+        <View style={[styles.content, isSideways && sidewaysStyle]}>
+          <View style={styles.guide}>
+            <Text style={styles.guideText}>{strokes.length === 0 && 'Sign above the line'}</Text>
+          </View>
+          <View ref={inkLayerRef} collapsable={false} style={styles.ink}>
+            <Svg width="100%" height="100%">
+              {strokes.map((stroke, index) => (
+                <StrokePath key={index} stroke={stroke} color={color} />
+              ))}
+            </Svg>
+          </View>
         </View>
       </View>
     </GestureDetector>
@@ -88,6 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.card,
     backgroundColor: fixedColors.paper,
   },
+  content: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
   guide: {
     position: 'absolute',
     top: '64%',
@@ -96,12 +109,11 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colorSchemes.light.borderStrong,
-    pointerEvents: 'none',
   },
   guideText: {
     ...typography.metadata,
     textAlign: 'center',
     color: colorSchemes.light.textSecondary,
   },
-  ink: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  ink: { position: 'absolute', inset: 0 },
 }));

@@ -1,5 +1,5 @@
 import MoveDiagonal2 from 'lucide-react-native/icons/move-diagonal-2';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -10,6 +10,18 @@ import type { PlacementStore } from './placementStore';
 
 const FRAME_OUTSET = 5;
 const HANDLE_SIZE = 24;
+const MAX_SVG_LENGTH = 600;
+
+/** Android draws an SVG into a bitmap of its layout size, so at high zoom it is scaled up instead. */
+function getInkStyle(width: number, height: number): ViewStyle {
+  const scale = Math.max(width / MAX_SVG_LENGTH, height / MAX_SVG_LENGTH, 1);
+  return {
+    width: width / scale,
+    height: height / scale,
+    transformOrigin: 'left top',
+    transform: [{ scale }],
+  };
+}
 
 interface PlacementOverlayProps {
   store: PlacementStore;
@@ -41,7 +53,9 @@ export function PlacementOverlay({ store, pageIndex, scale }: PlacementOverlayPr
           height: rect.height * scale,
         }}
       >
-        <InkView ink={ink} color={color} />
+        <View style={getInkStyle(rect.width * scale, rect.height * scale)}>
+          <InkView ink={ink} color={color} />
+        </View>
         <View style={[styles.frame, !isSelected && styles.idleFrame]} />
         {isSelected && (
           <View style={styles.handle}>

@@ -1,6 +1,8 @@
 import { toByteArray } from 'base64-js';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import Eraser from 'lucide-react-native/icons/eraser';
+import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
+import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,8 +23,8 @@ import type { ScreenProps } from '../routes';
 import { DrawingPad } from './DrawingPad';
 
 const INK_OPTIONS = [
-  { value: inkColors.black, label: 'Black ink' },
-  { value: inkColors.blue, label: 'Blue ink' },
+  { value: inkColors.black, label: 'Black' },
+  { value: inkColors.blue, label: 'Blue' },
 ];
 
 export function SignaturePadScreen({ navigation }: ScreenProps<'SignaturePad'>) {
@@ -31,6 +33,7 @@ export function SignaturePadScreen({ navigation }: ScreenProps<'SignaturePad'>) 
   const inkLayerRef = useRef<View>(null);
   const [strokes, setStrokes] = useState<Point[][]>([]);
   const [color, setColor] = useState(inkColors.black);
+  const [isSideways, setIsSideways] = useState(false);
   const isEmpty = strokes.length === 0;
   const guard = useLeaveGuard(!isEmpty, {
     title: 'Discard this signature?',
@@ -70,16 +73,30 @@ export function SignaturePadScreen({ navigation }: ScreenProps<'SignaturePad'>) 
         />
       }
     >
-      <SegmentedControl
-        accessibilityLabel="Ink colour"
-        options={INK_OPTIONS}
-        value={color}
-        onChange={setColor}
-      />
+      <View style={styles.actions}>
+        <View style={styles.action}>
+          <SegmentedControl
+            accessibilityLabel="Ink colour"
+            options={INK_OPTIONS}
+            value={color}
+            onChange={setColor}
+          />
+        </View>
+        <Button
+          label={isSideways ? 'Upright' : 'Sideways'}
+          accessibilityLabel={isSideways ? 'Sign upright' : 'Sign sideways'}
+          icon={isSideways ? RectangleVertical : RectangleHorizontal}
+          variant="secondary"
+          size="small"
+          disabled={!isEmpty}
+          onPress={() => setIsSideways(!isSideways)}
+        />
+      </View>
       <DrawingPad
         inkLayerRef={inkLayerRef}
         strokes={strokes}
         color={color}
+        isSideways={isSideways}
         onStrokeStart={startStroke}
         onStrokeExtend={extendStroke}
       />

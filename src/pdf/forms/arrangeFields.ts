@@ -1,11 +1,4 @@
-import {
-  convertRectToQuad,
-  getBoundingRect,
-  normalizeRotation,
-  type Point,
-  type Rect,
-  type Rotation,
-} from '../../core/geometry';
+import { convertRectToQuad, getBoundingRect, type Rect, rotatePoint } from '../../core/geometry';
 import type { PageWord } from '../../services/renderer';
 import { isDescriptive, isIdentifier, tidyFieldName, tidyLabel } from './labelText';
 import type { ChoiceField, FormField } from './model';
@@ -13,25 +6,27 @@ import { createLabelFinder } from './nearbyText';
 import { groupPhrases, type Phrase } from './phrases';
 import { sortVisually } from './visualOrder';
 
-export type LabeledField<Field = FormField> = Field & { label: string };
+export type LabeledField<Field = FormField> = Field & {
+  label: string;
+  /** The printed text that labels the field, in displayed coordinates. */
+  labelRect?: Rect;
+};
 
+const QUARTER_TURN = Math.PI / 2;
 /** Text such as "to" or "de", which says too little without the field's name. */
 const CONNECTIVE_PATTERN = /^\p{Lu}\p{Ll}$/u;
 
-const UNDO_ROTATION: Record<Rotation, (point: Point) => Point> = {
-  0: (point) => point,
-  90: ({ x, y }) => ({ x: y, y: -x }),
-  180: ({ x, y }) => ({ x: -x, y: -y }),
-  270: ({ x, y }) => ({ x: -y, y: x }),
-};
+function rotateRect(rect: Rect, angle: number): Rect {
+  return getBoundingRect(convertRectToQuad(rect).map((corner) => rotatePoint(corner, angle)));
+}
 
-/** Returns the direction in which the page's text runs as displayed. */
-function getTextRotation(words: readonly PageWord[]): Rotation {
+/** Returns the quarter turn, in radians, at which the page's text is displayed. */
+function getTextAngle(words: readonly PageWord[]): number {
   const direction = words.reduce(
     (sum, { quad: [start, end] }) => ({ x: sum.x + end.x - start.x, y: sum.y + end.y - start.y }),
     { x: 0, y: 0 },
   );
-  return normalizeRotation((Math.atan2(direction.y, direction.x) * 180) / Math.PI);
+  return Math.round(Math.atan2(direction.y, direction.x) / QUARTER_TURN) * QUARTER_TURN;
 }
 
 function isRadioGroup(field: FormField): field is ChoiceField {
@@ -59,14 +54,20 @@ function numberRepeatedLabels(fields: LabeledField[]): LabeledField[] {
 
 /**
  * Puts the `fields` of one page in visual order and labels each with its tooltip, else with the
- * nearest of the page's `words`, else with its tidied name.
+ * nearest of the page's `words`, else with its tidied name. A radio group's `location` grows to
+ * include all of its buttons.
  */
 export function arrangeFields(
   fields: readonly FormField[],
   words: readonly PageWord[],
 ): LabeledField[] {
-  const undoRotation = UNDO_ROTATION[getTextRotation(words)];
-  const getUprightRect = (rect: Rect) => getBoundingRect(convertRectToQuad(rect).map(undoRotation));
+  const textAngle = getTextAngle(words);
+  const getUprightRect = (rect: Rect) => rotateRect(rect, -textAngle);
+  const attachLabel = (field: FormField, phrase: Phrase | undefined): LabeledField => ({
+    ...field,
+    label: chooseLabel(field, phrase),
+    labelRect: phrase && rotateRect(phrase.rect, textAngle),
+  });
   // A radio group that continues on another page is placed by its buttons on this one.
   const getPageItems = (field: FormField) =>
     (isRadioGroup(field) ? field.options : [field]).flatMap((item) =>
@@ -81,7 +82,7 @@ export function arrangeFields(
   });
   const { findBoxLabel, findCheckboxLabel, findButtonLabels, findGroupLabel } = createLabelFinder({
     phrases: groupPhrases(
-      words.map((word) => ({ ...word, rect: getBoundingRect(word.quad.map(undoRotation)) })),
+      words.map((word) => ({ ...word, rect: getUprightRect(getBoundingRect(word.quad)) })),
     ),
     widgets: entries.flatMap(({ widgets }) => widgets),
   });
@@ -89,14 +90,15 @@ export function arrangeFields(
   function labelField({ field, widgets, rect }: (typeof entries)[number]): LabeledField {
     if (!isRadioGroup(field)) {
       const findLabel = field.type === 'checkbox' ? findCheckboxLabel : findBoxLabel;
-      return { ...field, label: chooseLabel(field, findLabel(rect)) };
+      return attachLabel(field, findLabel(rect));
     }
     const phrases = findButtonLabels(widgets.map((widget) => widget.rect));
     const options = field.options.map((option) => {
       const phrase = phrases[widgets.findIndex(({ item }) => item === option)];
       return { ...option, label: tidyLabel(phrase?.text ?? option.label) };
     });
-    return { ...field, options, label: chooseLabel(field, findGroupLabel(rect, phrases)) };
+    const location = { ...field.location, rect: rotateRect(rect, textAngle) };
+    return attachLabel({ ...field, options, location }, findGroupLabel(rect, phrases));
   }
 
   return numberRepeatedLabels(sortVisually(entries, ({ rect }) => rect).map(labelField));
