@@ -11,8 +11,6 @@ const UNSAFE_CHARACTERS = /[\u202a-\u202e\u2066-\u2069\ud800-\udfff]/gu;
 
 const encoder = new TextEncoder();
 
-export type NameProblem = 'empty' | 'tooLong';
-
 /** False for the `._` companions that macOS copies along with a file. */
 export function isPdfFileName(fileName: string): boolean {
   return PDF_EXTENSION.test(fileName) && !fileName.startsWith('._');
@@ -44,19 +42,13 @@ function isWithinLimits(name: string, extension: string): boolean {
   );
 }
 
-export function findNameProblem(name: string): NameProblem | null {
-  const cleanedName = cleanName(name);
-  if (!cleanedName) return 'empty';
-  return isWithinLimits(cleanedName, '.pdf') ? null : 'tooLong';
-}
-
 /** Returns the inline message for a name that cannot be used. */
 export function describeNameProblem(name: string): string | undefined {
-  const problem = findNameProblem(name);
-  if (!problem) return undefined;
-  if (problem === 'empty') return 'Enter a name';
+  const cleanedName = cleanName(name);
+  if (!cleanedName) return 'Enter a name';
+  if (isWithinLimits(cleanedName, '.pdf')) return undefined;
   // Characters outside ASCII take several bytes, so the byte limit can come first.
-  return [...name].length > MAX_NAME_LENGTH
+  return [...cleanedName].length > MAX_NAME_LENGTH
     ? `Use ${MAX_NAME_LENGTH} characters or fewer`
     : 'Use a shorter name';
 }

@@ -46,8 +46,6 @@ export interface DocumentLibrary extends DocumentWriter {
 
   /** Passwords are held in memory only. */
   getPassword(documentId: string): string | undefined;
-  /** For a password that is known to be correct; `unlockDocument` checks it first. */
-  setPassword(documentId: string, password: string): void;
   /** Fails with `incorrectPassword`. */
   unlockDocument(documentId: string, password: string): Promise<void>;
   forgetPassword(documentId: string): void;
@@ -70,9 +68,9 @@ export async function createDocumentLibrary(services: LibraryServices): Promise<
   const directory = createDocumentDirectory(fileSystem, catalog);
   const contentIndex = createContentIndex(indexConnection, catalog);
   const thumbnails = createThumbnailCache(fileSystem, renderer, catalog, directory);
-  const dependencies = { fileSystem, renderer, catalog, directory, contentIndex, passwords };
+  const dependencies = { fileSystem, renderer, catalog, directory, passwords };
   const writer = createDocumentWriter(dependencies);
-  const indexer = createContentIndexer(dependencies);
+  const indexer = createContentIndexer(dependencies, contentIndex);
   const scanLock = new Mutex();
 
   /** Erases the text and thumbnails of old revisions, and starts indexing the new ones. */
@@ -102,11 +100,6 @@ export async function createDocumentLibrary(services: LibraryServices): Promise<
     }
   }
 
-  function setPassword(documentId: string, password: string): void {
-    passwords.set(documentId, password);
-    indexer.schedule();
-  }
-
   return {
     state: catalog.state,
     drafts: await createDraftStore(userDataConnection),
@@ -125,11 +118,11 @@ export async function createDocumentLibrary(services: LibraryServices): Promise<
     renameDocument: (documentId, name) => completeChange(directory.rename(documentId, name)),
     deleteDocuments: (documentIds) => completeChange(directory.delete(documentIds)),
     getPassword: (documentId) => passwords.get(documentId),
-    setPassword,
     async unlockDocument(documentId, password) {
       const uri = directory.getUri(catalog.get(documentId));
       const summary = await summarizePdf(fileSystem, uri, password);
-      if (summary.password !== undefined) setPassword(documentId, summary.password);
+      if (summary.password !== undefined) passwords.set(documentId, summary.password);
+      indexer.schedule();
     },
     forgetPassword: (documentId) => void passwords.delete(documentId),
     forgetAllPasswords: () => passwords.clear(),

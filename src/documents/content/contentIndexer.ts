@@ -1,24 +1,13 @@
 import { Mutex } from 'async-mutex';
 
-import { hasErrorCode } from '../../core/errors';
-import type { FileSystem } from '../../services/fileSystem';
-import type { Renderer } from '../../services/renderer';
 import { reportBackgroundError } from '../backgroundErrors';
-import type { Catalog } from '../catalog';
 import { findLimitError } from '../documentLimits';
-import type { DocumentDirectory } from '../files/documentDirectory';
 import { type Document, getRevision } from '../model';
 import type { ContentIndex } from './contentIndex';
-import { readFileHighlights, readPageTexts, withRenderedDocument } from './readContent';
+import { type ContentReading, readContent, type ReaderDependencies } from './readContent';
 
-interface IndexerDependencies {
-  fileSystem: FileSystem;
-  renderer: Renderer;
-  catalog: Catalog;
-  directory: DocumentDirectory;
-  contentIndex: ContentIndex;
-  passwords: ReadonlyMap<string, string>;
-}
+/** Each update of the catalog sorts and renders the list, so readings are saved in batches. */
+const BATCH_DURATION_MS = 1000;
 
 /** Reads new and changed documents in the background, one at a time, most recent first. */
 export interface ContentIndexer {
@@ -31,65 +20,56 @@ export interface ContentIndexer {
   waitUntilIdle(): Promise<void>;
 }
 
-export function createContentIndexer(dependencies: IndexerDependencies): ContentIndexer {
-  const { fileSystem, renderer, catalog, directory, contentIndex, passwords } = dependencies;
+export function createContentIndexer(
+  dependencies: ReaderDependencies,
+  contentIndex: ContentIndex,
+): ContentIndexer {
+  const { catalog, passwords } = dependencies;
   const mutex = new Mutex();
-  /** The revision of each document that has been read, or has failed, since launch. */
-  const attemptedRevisions = new Map<string, string>();
+  /** The last attempt at each document, whether it succeeded or failed. */
+  const attemptKeys = new Map<string, string>();
   let indexedIds = new Set<string>();
+
+  /** Includes the path, so that an attempt that a rename interrupted is repeated. */
+  const getAttemptKey = (document: Document) => `${document.filePath}/${getRevision(document)}`;
 
   function isPending(document: Document): boolean {
     if (indexedIds.has(document.id) || findLimitError(document)) return false;
-    if (attemptedRevisions.get(document.id) === getRevision(document)) return false;
+    if (attemptKeys.get(document.id) === getAttemptKey(document)) return false;
     return !document.isProtected || passwords.has(document.id);
   }
 
-  /** Of a protected document, only the page count and whether it has any text are kept. */
-  async function indexDocument(document: Document): Promise<void> {
-    const uri = directory.getUri(document);
-    const shouldContinue = (pageTexts: readonly string[]) =>
-      catalog.isCurrent(document) && !(document.isProtected && pageTexts.at(-1));
-    const { pageCount, pageTexts } = await withRenderedDocument(
-      renderer,
-      uri,
-      passwords.get(document.id),
-      async (renderedDocument) => ({
-        pageCount: renderedDocument.pageSizes.length,
-        pageTexts: await readPageTexts(renderedDocument, shouldContinue),
-      }),
-    );
-    if (!catalog.isCurrent(document)) return;
-
-    const entry = catalog.get(document.id);
-    const hasTextLayer = pageTexts.some(Boolean);
-    if (entry.hasTextLayer !== hasTextLayer || entry.pageCount === 0) {
-      const saved = [{ ...entry, hasTextLayer, pageCount: entry.pageCount || pageCount }];
-      await catalog.update({ saved });
+  async function readBatch(documents: readonly Document[]) {
+    const readings = new Map<Document, ContentReading>();
+    const endTime = Date.now() + BATCH_DURATION_MS;
+    for (const document of documents) {
+      attemptKeys.set(document.id, getAttemptKey(document));
+      if (catalog.find(document.id) !== document) continue;
+      try {
+        readings.set(document, await readContent(dependencies, document));
+      } catch (error) {
+        if (catalog.find(document.id) === document) reportBackgroundError(error);
+      }
+      if (Date.now() >= endTime) break;
     }
-    if (document.isProtected) return;
-    const highlights = await readFileHighlights(fileSystem, uri);
-    await contentIndex.save(document, { pageTexts, highlights });
+    return readings;
   }
 
-  async function handleFailure(document: Document, error: unknown): Promise<void> {
-    if (hasErrorCode(error, 'damagedPdf', 'notPdf', 'emptyFile')) {
-      await contentIndex.save(document, { pageTexts: [], highlights: [] });
-    } else if (hasErrorCode(error, 'fileMissing')) {
-      const wasRenamed = catalog.find(document.id)?.filePath !== document.filePath;
-      if (wasRenamed) attemptedRevisions.delete(document.id);
-    } else {
-      throw error;
+  async function saveBatch(readings: Map<Document, ContentReading>): Promise<void> {
+    const saved = [...readings]
+      .filter(([document]) => catalog.isCurrent(document))
+      .map(([{ id }, { fields }]) => ({ ...catalog.get(id), ...fields }));
+    await catalog.update({ saved });
+    for (const [document, { content }] of readings) {
+      if (content) await contentIndex.save(document, content).catch(reportBackgroundError);
     }
   }
 
   async function indexPendingDocuments(): Promise<void> {
     for (;;) {
-      const document = catalog.state.getState().documents.find(isPending);
-      if (!document) return;
-      attemptedRevisions.set(document.id, getRevision(document));
-      await indexDocument(document)
-        .catch((error: unknown) => handleFailure(document, error))
-        .catch(reportBackgroundError);
+      const documents = catalog.state.getState().documents.filter(isPending);
+      if (documents.length === 0) return;
+      await saveBatch(await readBatch(documents));
     }
   }
 
@@ -101,7 +81,7 @@ export function createContentIndexer(dependencies: IndexerDependencies): Content
       schedule();
     },
     schedule,
-    clearFailures: () => attemptedRevisions.clear(),
+    clearFailures: () => attemptKeys.clear(),
     waitUntilIdle: () => mutex.waitForUnlock(),
   };
 }

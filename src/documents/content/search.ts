@@ -33,14 +33,18 @@ export function combineSearchResults(
   query: string,
   pageMatches: readonly PageMatch[],
 ): SearchResult[] {
-  const queryWords = normalizeSearchText(query).split(' ');
+  const searchQuery = normalizeSearchText(query);
+  const queryWords = searchQuery.split(' ');
+  const matchesName = (document: Document) =>
+    searchQuery === ''
+      ? document.name.includes(query)
+      : queryWords.every((word) => getSearchName(document).includes(word));
   const pageMatchesById = new Map(pageMatches.map((match) => [match.documentId, match]));
   const nameResults: SearchResult[] = [];
   const textResults: SearchResult[] = [];
   for (const document of documents) {
     const pageMatch = document.isProtected ? undefined : pageMatchesById.get(document.id);
-    const isNameMatch = queryWords.every((word) => getSearchName(document).includes(word));
-    if (isNameMatch) nameResults.push({ document, pageMatch });
+    if (matchesName(document)) nameResults.push({ document, pageMatch });
     else if (pageMatch) textResults.push({ document, pageMatch });
   }
   return [...nameResults, ...textResults];

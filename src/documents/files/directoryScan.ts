@@ -1,8 +1,9 @@
 import type { Mutex } from 'async-mutex';
 
-import { hasErrorCode } from '../../core/errors';
+import { AppError, hasErrorCode } from '../../core/errors';
 import { createTask } from '../../core/task';
 import type { FileInfo, FileSystem } from '../../services/fileSystem';
+import { reportBackgroundError } from '../backgroundErrors';
 import type { Catalog, CatalogEntry } from '../catalog';
 import { isPdfFileName } from '../fileNames';
 import { createEntry, hasSameContent, type PdfSummary, renameEntry, reviseEntry } from './entries';
@@ -64,6 +65,7 @@ async function summarizeFile(fileSystem: FileSystem, file: FileInfo): Promise<Pd
     return await summarizePdf(fileSystem, file.uri);
   } catch (error) {
     if (hasErrorCode(error, 'fileMissing')) return null;
+    if (!(error instanceof AppError)) reportBackgroundError(error);
     return { ...DAMAGED_SUMMARY, isProtected: hasErrorCode(error, 'unsupportedEncryption') };
   }
 }

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { AppError } from '../../core/errors';
 import type { FileInfo, FileSystem } from '../../services/fileSystem';
 import type { Catalog, CatalogEntry } from '../catalog';
-import { createFileNameAllocator, findNameProblem } from '../fileNames';
+import { createFileNameAllocator, describeNameProblem } from '../fileNames';
 import type { Document, DocumentSource } from '../model';
 import { moveBatch } from './batchMove';
 import { scanDirectory } from './directoryScan';
@@ -82,7 +82,7 @@ export function createDocumentDirectory(
   }
 
   async function rename(documentId: string, name: string): Promise<CatalogEntry> {
-    const problem = findNameProblem(name);
+    const problem = describeNameProblem(name);
     if (problem) throw new AppError('invalidName', `name is invalid: ${problem}`);
     const { filePath } = catalog.get(documentId);
     const otherFileNames = (await listFileNames()).filter((fileName) => fileName !== filePath);

@@ -12,6 +12,8 @@ import type { PdfSummary } from './entries';
 interface OpenedSummary extends PdfSummary {
   /** The password that opened a protected file, in the Unicode form that the file accepts. */
   password: string | undefined;
+  /** The file's cross-reference was unusable and had to be rebuilt. */
+  isRepaired: boolean;
 }
 
 /** A complete, verified PDF in the temporary directory. */
@@ -35,7 +37,7 @@ export async function summarizePdf(
   password?: string,
 ): Promise<OpenedSummary> {
   const { inspectPdf } = await import('../../pdf/reader/inspectPdf');
-  const { pageCount, needsPassword, acceptedPassword } = await withSource(
+  const { pageCount, needsPassword, acceptedPassword, isRepaired } = await withSource(
     fileSystem,
     uri,
     (source) => inspectPdf(source, password),
@@ -43,6 +45,7 @@ export async function summarizePdf(
   return {
     pageCount: pageCount ?? 0,
     isProtected: needsPassword,
+    isRepaired,
     password: needsPassword ? acceptedPassword : undefined,
   };
 }
@@ -54,7 +57,7 @@ export async function writePdfFile(fileSystem: FileSystem, uri: string, pdf: Pdf
 
 /** The temporary files of one save. */
 export interface StagingArea {
-  /** Writes `pdf`, then reopens the file and checks its page count. */
+  /** Writes `pdf`, then reopens the file and checks its cross-reference and page count. */
   stagePdf(
     pdf: PdfFile,
     password: string | undefined,
@@ -88,6 +91,7 @@ export async function withStagingArea<Result>(
         const limitError = findLimitError({ sizeBytes, pageCount });
         if (limitError) throw limitError;
         const summary = await summarizePdf(fileSystem, uri, password);
+        if (summary.isRepaired) throw new Error('written file has an invalid cross-reference');
         if (summary.pageCount !== pageCount) {
           throw new Error(`written file has pageCount ${summary.pageCount}, expected ${pageCount}`);
         }

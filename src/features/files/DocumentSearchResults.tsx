@@ -21,7 +21,7 @@ export function DocumentSearchResults({ query, selection }: DocumentSearchResult
         <EmptyState
           icon={SearchX}
           title="No matches"
-          message="Try other words. Scans need text recognition first, and protected PDFs are found by name only."
+          message="Try other words. Scans without recognised text and protected PDFs are found by name only."
         />
       )
     );

@@ -56,7 +56,6 @@ export function DocumentSummary({ document, pageMatch, query }: SearchResult & {
           <Text variant="strong" numberOfLines={2} style={styles.name}>
             {document.name}
           </Text>
-          {!pageMatch && hasTextBadge(document) && <TextBadge />}
           {pageMatch && (
             <Text variant="caption" color="primary">
               Page {pageMatch.pageIndex + 1}
@@ -71,6 +70,7 @@ export function DocumentSummary({ document, pageMatch, query }: SearchResult & {
           </Text>
         )}
       </View>
+      {!pageMatch && hasTextBadge(document) && <TextBadge />}
     </>
   );
 }
@@ -83,7 +83,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    minHeight: 20,
+    minHeight: 22,
+    marginLeft: -spacing.sm,
     paddingHorizontal: 6,
     borderRadius: radii.page + 1,
     backgroundColor: colors.primaryMuted,

@@ -38,7 +38,7 @@ function NoDocuments() {
     <EmptyState
       icon={Files}
       title="No PDFs yet"
-      message="Make one from text, your voice or photos. It stays on this phone."
+      message={'Make one from text, your voice or photos.\nIt stays on this phone.'}
       action={{
         label: 'Create a PDF',
         onPress: () => navigation.navigate('Tabs', { screen: 'Create' }),

@@ -2,6 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { Mutex } from 'async-mutex';
 import { useEffect, useEffectEvent } from 'react';
 
+import { showErrorToast } from '../../components/Toast';
+import { AppError } from '../../core/errors';
 import { useLibrary } from '../../documents/hooks';
 import type { Document } from '../../documents/model';
 import { useServices } from '../../services/context';
@@ -18,7 +20,13 @@ export function IncomingFileImporter() {
   async function findOrImport(file: IncomingFile): Promise<Document | undefined> {
     if (file.origin === 'external') return (await importFiles([file]))[0];
     await library.refresh();
-    return library.getDocuments().find(({ filePath }) => filePath === file.name);
+    // iOS can report a name in either Unicode form.
+    const fileName = file.name.normalize();
+    const document = library
+      .getDocuments()
+      .find(({ filePath }) => filePath.normalize() === fileName);
+    if (!document) showErrorToast(new AppError('fileMissing', `name ${file.name} is not listed`));
+    return document;
   }
 
   const openFile = useEffectEvent(async (file: IncomingFile) => {
