@@ -71,7 +71,7 @@ test('a signature resized and dragged to the corner of a rotated page is saved a
 });
 
 test('buttons alone sign two pages of a protected file', async ({ page }) => {
-  const input = buildContentPdf(['', ''], '/CropBox [50 50 450 250]');
+  const input = buildContentPdf(['', ''], '/CropBox [50 50 550 430]');
   await openAppWithDocument(
     page,
     'Lease',
@@ -88,7 +88,7 @@ test('buttons alone sign two pages of a protected file', async ({ page }) => {
   await tapButton(page, 'Move left');
   await tapButton(page, 'Done');
   await tapButton(page, 'Add signature 1');
-  const previewRects = [await getPreviewRect(page, 1, 400), await getPreviewRect(page, 2, 400)];
+  const previewRects = [await getPreviewRect(page, 1, 500), await getPreviewRect(page, 2, 500)];
   const output = await saveDocument(page, 'abcd');
 
   previewRects.forEach((previewRect, pageIndex) => {

@@ -9,11 +9,16 @@ import { getStatusHint, type InputProps } from './inputProps';
 /** Both keyboards have a minus sign, a decimal separator and a return key. */
 const NUMERIC_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
+/** Some editors give every field a limit that nobody could reach. */
+const MAX_COUNTED_LENGTH = 5000;
+
 function getHint(field: TextFormField, value: string): string {
-  const { maxLength, isPassword, isReadOnly } = field;
+  const { maxLength = Infinity, isPassword, isReadOnly } = field;
   const hints = [
     getStatusHint(field),
-    maxLength && !isReadOnly && `${value.length} of ${formatNumber(maxLength)} characters`,
+    maxLength <= MAX_COUNTED_LENGTH &&
+      !isReadOnly &&
+      `${value.length} of ${formatNumber(maxLength)} characters`,
     isPassword && !isReadOnly && 'Shown as dots, but stored in the PDF as typed',
   ];
   return hints.filter(Boolean).join(' · ');

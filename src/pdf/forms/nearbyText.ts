@@ -1,4 +1,5 @@
 import type { Rect } from '../../core/geometry';
+import { getHorizontalOverlap, getVerticalOverlap } from '../../core/overlap';
 import { hasWord } from './labelText';
 import {
   findNearest,
@@ -8,7 +9,7 @@ import {
   MAX_VERTICAL_GAP,
   type PageLayout,
 } from './neighbors';
-import { getHorizontalOverlap, getVerticalOverlap, type Phrase } from './phrases';
+import type { Phrase } from './phrases';
 
 /** Text this close beside a field belongs to it, whatever else is around. In points. */
 const MAX_ADJACENT_GAP = 16;

@@ -1,5 +1,6 @@
 import type { Rect } from '../../core/geometry';
-import { getHorizontalOverlap, getVerticalOverlap, isOnSameLine, type Phrase } from './phrases';
+import { getHorizontalOverlap, getVerticalOverlap } from '../../core/overlap';
+import { isOnSameLine, type Phrase } from './phrases';
 
 // Distances are in points, on a page turned so that its text is upright.
 

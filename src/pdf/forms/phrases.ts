@@ -1,4 +1,5 @@
 import { convertRectToQuad, getBoundingRect, type Rect } from '../../core/geometry';
+import { getHorizontalOverlap, getVerticalOverlap } from '../../core/overlap';
 
 export interface Word {
   text: string;
@@ -19,14 +20,6 @@ const MAX_LEADING = 0.3;
 const MAX_WRAPPED_LINE_COUNT = 3;
 /** The printed dots or underscores that mark a blank, and symbols that point at one. */
 const BLANK_PATTERN = /[._…]{3,}|_{2}|…+|^\.+$|[\u2190-\u21ff\u25a0-\u27bf\ue000-\uf8ff]+/g;
-
-export function getVerticalOverlap(first: Rect, second: Rect): number {
-  return Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
-}
-
-export function getHorizontalOverlap(first: Rect, second: Rect): number {
-  return Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
-}
 
 export function isOnSameLine(first: Rect, second: Rect): boolean {
   return getVerticalOverlap(first, second) > Math.min(first.height, second.height) / 2;

@@ -107,6 +107,14 @@ test('a value can be a stream', async () => {
   expect(fields[0].value).toBe('Long text');
 });
 
+test('fields of different types stay separate under one name', async () => {
+  const sources = ['Tx', 'Btn'].map((type) => ({ entries: `/T (a) /FT /${type} ${RECT}` }));
+
+  const { fields } = await readBytes(buildFormPdf(sources));
+
+  expect(fields.map(({ type }) => type)).toEqual(['text', 'checkbox']);
+});
+
 test('a cycle of parents ends', async () => {
   const widget = `<< /Subtype /Widget /T (a) /FT /Tx ${RECT} /Parent 5 0 R >>`;
 

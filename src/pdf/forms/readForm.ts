@@ -22,7 +22,7 @@ import {
   type Widget,
 } from './widgets';
 
-/** Values and scripts can be strings or streams, and some writers use names for values. */
+/** A value can be a string or a stream, and some writers use a name. */
 function decodeText(object: PDFObject | undefined): string {
   if (object instanceof PDFStream) {
     return PDFHexString.fromBytes(decodeStream(object)).decodeText();
@@ -46,7 +46,7 @@ function readTextField(fieldName: string, [widget]: FieldWidgets): TextField {
   const maxLength = Math.floor(getInherited(widget, 'MaxLen', getNumber) ?? 0);
   const isPassword = hasFieldFlag(widget, FieldFlag.password);
   const isMultiline = hasFieldFlag(widget, FieldFlag.multiline) && !isPassword;
-  const formatScript = decodeText(getValue(getDict(getDict(widget.fieldDict, 'AA'), 'F'), 'JS'));
+  const formatScript = getText(getDict(getDict(widget.fieldDict, 'AA'), 'F'), 'JS') ?? '';
   return {
     ...readCommonProperties(fieldName, widget),
     type: 'text',

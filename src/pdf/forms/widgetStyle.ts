@@ -65,9 +65,12 @@ function readBorder(widgetDict: PDFDict): Border {
   };
 }
 
+export function readBackgroundColor(widgetDict: PDFDict): DeviceColor | undefined {
+  return validateColor(getNumbers(getDict(widgetDict, 'MK'), 'BG'));
+}
+
 export function readWidgetStyle(widget: Widget, acroForm: PDFDict): WidgetStyle {
-  const characteristics = getDict(widget.dict, 'MK');
-  const rotation = normalizeRotation(getNumber(characteristics, 'R') ?? 0);
+  const rotation = normalizeRotation(getNumber(getDict(widget.dict, 'MK'), 'R') ?? 0);
   const { width, height } = widget.bounds;
   const quadding = getInherited(widget, 'Q', getNumber) ?? getNumber(acroForm, 'Q');
   return {
@@ -75,7 +78,7 @@ export function readWidgetStyle(widget: Widget, acroForm: PDFDict): WidgetStyle 
     size: rotation % 180 === 0 ? { width, height } : { width: height, height: width },
     rotation,
     alignment: quadding === 1 || quadding === 2 ? quadding / 2 : 0,
-    backgroundColor: validateColor(getNumbers(characteristics, 'BG')),
+    backgroundColor: readBackgroundColor(widget.dict),
     border: readBorder(widget.dict),
   };
 }

@@ -1,6 +1,7 @@
 import { PDFDict, type PDFObject } from '@cantoo/pdf-lib';
 
 import { getBoundingRect, type Rect } from '../../core/geometry';
+import { isOverlapping } from '../../core/overlap';
 import type { Task } from '../../core/task';
 import { getDict, getItems, getName, getNumber, getNumbers, getText, getValue } from '../objects';
 import { getPageTransform } from '../pageTransform';
@@ -76,9 +77,7 @@ function readWidget(pdf: PdfFile, pageIndex: number, dict: PDFDict): Widget {
     { x: x2, y: y2 },
   ];
   const rect = getBoundingRect(corners.map(toDisplayed));
-  const isOnPage =
-    Math.min(rect.x + rect.width, size.width) > Math.max(rect.x, 0) &&
-    Math.min(rect.y + rect.height, size.height) > Math.max(rect.y, 0);
+  const isOnPage = isOverlapping(rect, { x: 0, y: 0, ...size });
   const lineage = getLineage(dict);
   return {
     dict,
@@ -88,6 +87,11 @@ function readWidget(pdf: PdfFile, pageIndex: number, dict: PDFDict): Widget {
     location: { pageIndex, rect },
     isVisible: isOnPage && ((getNumber(dict, 'F') ?? 0) & INVISIBLE_FLAGS) === 0,
   };
+}
+
+export function readPageWidgets(pdf: PdfFile, pageIndex: number): Widget[] {
+  const annotations = getItems(pdf.getPage(pageIndex).dict, 'Annots');
+  return annotations.filter(isWidgetDict).map((dict) => readWidget(pdf, pageIndex, dict));
 }
 
 function getQualifiedName({ lineage }: Widget): string {
@@ -103,11 +107,14 @@ function getQualifiedName({ lineage }: Widget): string {
  */
 export async function collectFields(pdf: PdfFile, task: Task): Promise<Map<string, FieldWidgets>> {
   const fields = new Map<string, [Widget, ...Widget[]]>();
-  for (const [pageIndex, page] of pdf.getPages().entries()) {
-    for (const dict of getItems(page.dict, 'Annots').filter(isWidgetDict)) {
-      if (task.isCheckpointDue()) await task.checkpoint();
-      const widget = readWidget(pdf, pageIndex, dict);
-      const fieldName = getQualifiedName(widget) || `Field ${fields.size + 1}`;
+  const getType = (widget: Widget) => getInherited(widget, 'FT', getName);
+  for (const pageIndex of pdf.getPages().keys()) {
+    if (task.isCheckpointDue()) await task.checkpoint();
+    for (const widget of readPageWidgets(pdf, pageIndex)) {
+      const name = getQualifiedName(widget) || `Field ${fields.size + 1}`;
+      // Fields of different types cannot share a value, even if a file gives them one name.
+      const hasOtherType = getType(fields.get(name)?.[0] ?? widget) !== getType(widget);
+      const fieldName = hasOtherType ? `${name} (${getType(widget)})` : name;
       const widgets = fields.get(fieldName);
       if (!widgets) fields.set(fieldName, [widget]);
       else if (widget.isVisible && !widgets[0].isVisible) widgets.unshift(widget);

@@ -3,7 +3,7 @@ import type { PDFDict } from '@cantoo/pdf-lib';
 import { AppError, hasErrorCode } from '../../core/errors';
 import type { Task } from '../../core/task';
 import type { AssetLoader } from '../../services/assetLoader';
-import { getBoolean, getDict, getOrCreateDict, setEntries } from '../objects';
+import { getBoolean, getDict, setEntries } from '../objects';
 import type { PdfFile } from '../pdfFile';
 import { TextShaper } from '../text/shaper';
 import { TextPainter } from '../text/textPainter';
@@ -54,7 +54,7 @@ export async function writeForm(
   if (missingName !== undefined) {
     throw new AppError('fileChanged', `field "${missingName}" is not in the form`);
   }
-  const acroForm = getOrCreateDict(pdf.catalog, 'AcroForm');
+  const acroForm = getDict(pdf.catalog, 'AcroForm') ?? pdf.context.obj({});
   const needsAllAppearances = getBoolean(acroForm, 'NeedAppearances') === true;
   const tools = { shaper: new TextShaper(assetLoader), painter: new TextPainter(pdf.context) };
 

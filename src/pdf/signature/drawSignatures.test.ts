@@ -1,17 +1,21 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
 
+import { createNodeAssetLoader } from '../../../dev/node/assetLoader';
+import { buildFormPdf } from '../../../test/forms/fixtures';
 import { buildContentPdf, buildTextPdf } from '../../../test/pdf/fixtures';
 import { editBytes } from '../../../test/pdf/memoryFiles';
 import {
   checkPdf,
   expandPdf,
   readPageTexts,
+  readWordBoxes,
   renderPage,
   transformWithQpdf,
 } from '../../../test/pdf/readers';
 import { findInkBounds, getEdgeError } from '../../../test/signature/ink';
 import { interpolatePoint } from '../../core/geometry';
+import { writeForm } from '../forms/writeForm';
 import { drawSignatures } from './drawSignatures';
 import { formatSvgPath, traceInk } from './ink';
 
@@ -132,6 +136,37 @@ test('a signature used many times is stored once, as vectors', async () => {
   const output = expandPdf(await signBytes(buildContentPdf(['']), placements));
 
   expect(output.match(/\/Subtype \/(Form|Image)/g)).toEqual(['/Subtype /Form']);
+});
+
+describe('over a form field with a green background', () => {
+  const [INK, GREEN] = [
+    [0, 0, 0],
+    [0, 255, 0],
+  ];
+  const form = buildFormPdf([
+    { entries: '/T (a) /FT /Tx /Rect [90 682 300 722] /MK << /BG [0 1 0] /R 180 >>' },
+  ]);
+  const fillForm = (bytes) =>
+    editBytes(bytes, (pdf, task) =>
+      writeForm(pdf, new Map([['a', 'Ada']]), createNodeAssetLoader(), task),
+    );
+  const signForm = (bytes) => signBytes(bytes, [createPlacement(100, 100)]);
+
+  test.each([
+    ['that is empty', () => signForm(form)],
+    ['that was filled before', async () => signForm(await fillForm(form))],
+    ['that is filled afterwards', async () => fillForm(await signForm(form))],
+  ])('%s, the ink shows and the background stays', async (_order, buildOutput) => {
+    const { getPixel } = renderPage(await buildOutput(), 0);
+
+    expect([getPixel(102, 140), getPixel(200, 125)]).toEqual([INK, GREEN]);
+  });
+
+  test('its value stays where it was', async () => {
+    const filledForm = await fillForm(form);
+
+    expect(readWordBoxes(await signForm(filledForm))).toEqual(readWordBoxes(filledForm));
+  });
 });
 
 test('a protected file keeps its text and gains the ink', async () => {

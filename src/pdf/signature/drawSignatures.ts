@@ -1,12 +1,15 @@
 import { colorString, colorToComponents, type PDFRef } from '@cantoo/pdf-lib';
 
 import type { Rect } from '../../core/geometry';
+import { isOverlapping } from '../../core/overlap';
 import type { Task } from '../../core/task';
+import { readPageWidgets } from '../forms/widgets';
 import { formatMatrix, type Matrix, multiplyMatrices } from '../matrix';
 import { formatNumbers } from '../objects';
 import { addPageResource, appendPageContent } from '../pageContent';
 import { getPageTransform } from '../pageTransform';
 import type { PdfFile } from '../pdfFile';
+import { detachBackground, drawOverAppearance } from './coveringWidgets';
 import { formatPdfPath, type Ink } from './ink';
 
 export interface SignaturePlacement {
@@ -56,6 +59,13 @@ export async function drawSignatures(
       getPageTransform(page).displayedToUser,
     );
     const components = formatNumbers(colorToComponents(colorString(color).rgb));
-    appendPageContent(page, `${formatMatrix(matrix)} cm ${components} rg ${resourceName} Do`);
+    const inkState = `${formatMatrix(matrix)} cm ${components} rg`;
+
+    const coveringWidgets = readPageWidgets(pdf, pageIndex).filter(
+      ({ isVisible, location }) => isVisible && isOverlapping(location.rect, placement.rect),
+    );
+    const backgrounds = coveringWidgets.map(detachBackground).join('');
+    appendPageContent(page, `${backgrounds}${inkState} ${resourceName} Do`);
+    for (const widget of coveringWidgets) drawOverAppearance(widget, inkRef, inkState);
   }
 }
