@@ -54,6 +54,8 @@ module.exports = {
       setupFiles: ['<rootDir>/test/jest/setupNode.js'],
       transform: { '\\.(tsx?|m?js)$': '<rootDir>/test/jest/esbuildTransformer.js' },
       transformIgnorePatterns: [],
+      // A global lookup in Jest's sandbox is slow enough to dominate loops over pixels.
+      sandboxInjectedGlobals: ['Math'],
     },
     createExpoProject('ios', ['**/*.test.tsx', deviceTests]),
     createExpoProject('android', [deviceTests]),

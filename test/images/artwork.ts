@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 
-import { create, type Font } from 'fontkit';
 import sharp from 'sharp';
 
 import type { Rect, Size } from '../../src/core/geometry';
+import { openFont } from '../../src/pdf/text/openFont';
 import type { Random } from './random';
 
 /** SVG elements in a coordinate system of `width` by `height`. */
@@ -26,9 +26,9 @@ const WORDS = (
 ).split(' ');
 const PAPER_COLORS = ['#ffffff', '#fafaf7', '#f6f2e6', '#f2f4f8', '#f4edd8'];
 
-const font = create(
+const font = openFont(
   readFileSync(require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf')),
-) as Font;
+);
 
 function drawRect({ x, y, width, height }: Rect, attributes: string): string {
   return `<rect x="${x}" y="${y}" width="${width}" height="${height}" ${attributes}/>`;

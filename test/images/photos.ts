@@ -126,12 +126,16 @@ export async function generatePagePhoto(
 }
 
 /** Returns a JPEG that has nothing to crop. */
-export async function generateWholePhoto(scene: WholeScene, seed: number): Promise<Buffer> {
+export async function generateWholePhoto(
+  scene: WholeScene,
+  seed: number,
+  layout?: PageLayout,
+): Promise<Buffer> {
   const random = createRandom(`${scene} ${seed}`);
   const artwork = {
     emptyDesk: () => drawDesk(random, random.getItem(DESKS), FRAME),
     scenery: () => ({ ...FRAME, elements: drawScenery(random, { x: 0, y: 0, ...FRAME }) }),
-    flatScan: () => drawPage(random, random.getItem(PAGE_LAYOUTS)),
+    flatScan: () => drawPage(random, layout ?? random.getItem(PAGE_LAYOUTS)),
   }[scene]();
   return expose(
     random,

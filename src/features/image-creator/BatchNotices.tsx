@@ -8,6 +8,7 @@ import { formatCount, formatFileSize } from '../../core/format';
 import { MAX_EDITABLE_BYTES } from '../../core/limits';
 import { updateSettings } from '../../documents/settings';
 import { exceedsSizeLimit } from '../../pdf/images/sizeLimit';
+import { createThemedStyles, floatingShadow } from '../../theme';
 import { isReadable } from './batchImage';
 import { useImageBatch } from './useImageBatch';
 
@@ -40,7 +41,9 @@ export function BatchNotices() {
   );
 }
 
+/** Sits above the main button, so that the grid does not move when a page is detected. */
 export function CleanupOffer() {
+  const styles = useStyles();
   const isOffered = useStore(
     useImageBatch().store,
     ({ images, isCleanupEnabled }) =>
@@ -53,6 +56,11 @@ export function CleanupOffer() {
       title="This looks like a page"
       message="Crop it and remove shadows"
       action={{ label: 'Clean up', onPress: () => updateSettings({ isScanCleanupEnabled: true }) }}
+      style={styles.offer}
     />
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  offer: { ...floatingShadow, borderColor: colors.primary, backgroundColor: colors.primaryMuted },
+}));

@@ -2,11 +2,12 @@ import { useCameraPermissions } from 'expo-camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
 import { useEffect, useState } from 'react';
-import { AppState, Linking } from 'react-native';
+import { AppState } from 'react-native';
 
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useServices } from '../../services/context';
 import type { ScreenProps } from '../routes';
 import { usePhotoPicker } from './usePhotoPicker';
 import { Viewfinder } from './Viewfinder';
@@ -14,6 +15,7 @@ import { Viewfinder } from './Viewfinder';
 export function CameraScreen({ navigation }: ScreenProps<'Camera'>) {
   const [permission, , refreshPermission] = useCameraPermissions({ request: true });
   const [isUnavailable, setIsUnavailable] = useState(false);
+  const { openSystemSettings } = useServices();
   const { pickPhotos } = usePhotoPicker();
 
   // The user may come back from the system's settings with the permission granted.
@@ -44,7 +46,7 @@ export function CameraScreen({ navigation }: ScreenProps<'Camera'>) {
           icon={CameraOff}
           title="Camera access is off"
           message="Allow the camera in Settings to photograph pages. Photos you take stay on this phone."
-          action={{ label: 'Open Settings', onPress: () => void Linking.openSettings() }}
+          action={{ label: 'Open Settings', onPress: () => void openSystemSettings() }}
           secondaryAction={choosePhotos}
         />
       )}

@@ -48,7 +48,7 @@ function MeasuredCornerEditor({
   return (
     <>
       <Image
-        alt=""
+        accessibilityLabel=""
         source={{ uri }}
         contentFit="fill"
         cachePolicy="memory"

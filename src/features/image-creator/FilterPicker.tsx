@@ -46,7 +46,7 @@ function FilterOption({
       <View style={[styles.swatch, { height }, isSelected && styles.selectedSwatch]}>
         {uri ? (
           <Image
-            alt=""
+            accessibilityLabel=""
             source={{ uri }}
             contentPosition="top"
             cachePolicy="none"

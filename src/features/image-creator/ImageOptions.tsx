@@ -38,7 +38,7 @@ export function ImageOptions({
   return (
     <Card hasDividers onLayout={onLayout}>
       <View style={styles.nameRow}>
-        <Text variant="metadata" color="textSecondary">
+        <Text variant="strong" color="textSecondary">
           Name
         </Text>
         <TextInput

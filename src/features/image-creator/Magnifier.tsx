@@ -31,7 +31,7 @@ export function Magnifier({ uri, photoRect, path, stageWidth }: MagnifierProps) 
   return (
     <View testID="magnifier" style={[styles.lens, side]}>
       <Image
-        alt=""
+        accessibilityLabel=""
         source={{ uri }}
         contentFit="fill"
         cachePolicy="memory"

@@ -26,7 +26,7 @@ export function PagePreview({ photo, settings }: { photo: Photo; settings: ScanS
   return (
     <Image
       accessible
-      alt="Preview of the page"
+      accessibilityLabel="Preview of the page"
       source={{ uri }}
       contentFit="contain"
       cachePolicy="none"

@@ -9,7 +9,7 @@ import {
   sampleField,
 } from './colorField';
 import { findEdges } from './findEdges';
-import { findOutlines, isClosed, type Outline } from './findOutlines';
+import { findOutlines, getSideRange, isClosed, type Outline } from './findOutlines';
 import { findPrint, type Print } from './findPrint';
 import { getCrossing, getLinePoint, getOffset, type Line } from './lines';
 
@@ -25,6 +25,9 @@ const MIN_AREA_SHARE = 0.06;
 /** A page that fills more of the image is a flat scan with a dark rim. */
 const MAX_AREA_SHARE = 0.94;
 const MIN_PAPER_SHARE = 0.5;
+const MARGIN_DEPTH_PX = 5;
+const MARGIN_SAMPLE_FRACTIONS = Array.from({ length: 32 }, (_, index) => (index + 1) / 33);
+const MIN_MARGIN_PAPER_SHARE = 0.72;
 /** Marks this near a side are the texture of the edge itself. */
 const EDGE_MARGIN_PX = 3;
 const MIN_DESK_DARKNESS = Math.log(1.4);
@@ -72,6 +75,18 @@ function keepsAllPrint(outline: Outline, field: ColorField, { marks, paperColor 
   return strayMarks.length === 0 || (isClosed(outline) && strayMarks.every(isOnDarkGround));
 }
 
+/** An outline made of the desk's own pattern has that pattern along its sides. */
+function hasPaperMargins({ edges }: Outline, field: ColorField, { paperColor }: Print): boolean {
+  return edges.every((edge, index) => {
+    const [start, end] = getSideRange(edges, index);
+    const paperSamples = MARGIN_SAMPLE_FRACTIONS.filter((fraction) => {
+      const point = getLinePoint(edge, start + fraction * (end - start), -MARGIN_DEPTH_PX);
+      return isPaperColor(field.getColor(point), paperColor);
+    });
+    return paperSamples.length >= MIN_MARGIN_PAPER_SHARE * MARGIN_SAMPLE_FRACTIONS.length;
+  });
+}
+
 function enclosesPaper(outline: Outline, field: ColorField, { paperColor }: Print): boolean {
   const samples = sampleField(field);
   const inside = samples.filter((point) => isInside(outline, point));
@@ -94,12 +109,10 @@ export function detectPage(imaging: Imaging, photo: Mat): Quad | null {
   const print = findPrint(imaging, image, field);
   if (!print) return null;
   const page = findOutlines(findEdges(field, print))
+    .filter((outline) => isConfident(outline) && hasPaperMargins(outline, field, print))
     .slice(0, MAX_CANDIDATE_COUNT)
     .find(
-      (outline) =>
-        isConfident(outline) &&
-        keepsAllPrint(outline, field, print) &&
-        enclosesPaper(outline, field, print),
+      (outline) => keepsAllPrint(outline, field, print) && enclosesPaper(outline, field, print),
     );
   if (!page) return null;
   return mapQuad(getCorners(page), ({ x, y }) => ({

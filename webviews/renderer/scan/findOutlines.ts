@@ -11,7 +11,7 @@ export interface Outline {
 const MIN_CORNER_SINE = 0.76;
 const MIN_SIDE_PX = 30;
 const MIN_SIDE_SUPPORT = 0.35;
-const MIN_VISIBLE_SHARE = 0.3;
+const MIN_VISIBLE_SHARE = 0.2;
 const APPROACH_PX = 16;
 const MIN_APPROACH_SUPPORT = 0.6;
 const OVERRUN_RANGE_PX = [4, 24] as const;
@@ -26,13 +26,17 @@ function measureOverrun(edge: Edge, start: number, end: number): number {
   );
 }
 
+/** The positions on the edge at `index` at which its side of the outline starts and ends. */
+export function getSideRange(edges: Outline['edges'], index: number): [number, number] {
+  const edge = edges[index]!;
+  return [getCrossing(edge, edges[(index + 3) % 4]!), getCrossing(edge, edges[(index + 1) % 4]!)];
+}
+
 /** False if a side runs on past a corner, as it does where a shadow or a fold cuts the page. */
 export function isClosed({ edges }: Outline): boolean {
-  return edges.every((edge, index) => {
-    const start = getCrossing(edge, edges[(index + 3) % 4]!);
-    const end = getCrossing(edge, edges[(index + 1) % 4]!);
-    return measureOverrun(edge, start, end) <= MAX_CLOSED_OVERRUN_PX;
-  });
+  return edges.every(
+    (edge, index) => measureOverrun(edge, ...getSideRange(edges, index)) <= MAX_CLOSED_OVERRUN_PX,
+  );
 }
 
 /** True if the sides before and after `border` are visible right up to it. */

@@ -7,15 +7,18 @@ import {
   createMask,
   estimatePaperColor,
   isPaperColor,
+  type LogColor,
   sampleField,
 } from './colorField';
 
 const SAMPLE_SIDE_PX = 280;
-/** Print changes faster than this between two neighbors; the penumbra of a shadow rarely does. */
-const SHARP_CONTRAST = 0.06;
-/** Thinner regions are creases and the outlines of hard shadows. */
-const MIN_PICTURE_SIDE_PX = 7;
-const PICTURE_MARGIN_PX = 3;
+/** Print changes faster than this between two neighbors; the light on paper rarely does. */
+const SHARP_CONTRAST = 0.035;
+/** Smaller gray areas are creases and the tips of shadows. */
+const MIN_GRAY_PICTURE_SIDE_PX = 9;
+const PENUMBRA_KERNEL_PX = 41;
+const MIN_PICTURE_DARKNESS = 0.06;
+const PICTURE_MARGIN_PX = 5;
 const INPAINT_RADIUS_PX = 4;
 /** The width of the page's border band, as a share of its side. Paper reaches into the band. */
 const BORDER_SHARE = 0.03;
@@ -51,6 +54,36 @@ function findPrintedAreas(imaging: Imaging, field: ColorField): Mat {
   );
 }
 
+/**
+ * The penumbra of a shadow is not smooth either, but it is no darker than the paper on its shaded
+ * side. Marks the printed areas that are darker than all paper nearby, or of another color.
+ */
+function findPictures(imaging: Imaging, sample: Mat): Mat {
+  const { cv, createMat } = imaging;
+  const field = createColorField(sample);
+  const printed = findPrintedAreas(imaging, field);
+  const barePaper = createMat();
+  sample.copyTo(barePaper);
+  barePaper.setTo(new cv.Scalar(255, 255, 255), printed);
+  const nearbyPaper = createColorField(
+    applyMorphology(imaging, barePaper, cv.MORPH_ERODE, PENUMBRA_KERNEL_PX),
+  );
+  const selectPrinted = (predicate: (color: LogColor, paperColor: LogColor) => boolean) => {
+    const mask = createMask(imaging, field, (point) =>
+      predicate(field.getColor(point), nearbyPaper.getColor(point)),
+    );
+    cv.bitwise_and(mask, printed, mask);
+    return mask;
+  };
+  const darker = selectPrinted((color, paperColor) =>
+    color.some((level, channel) => paperColor[channel]! - level > MIN_PICTURE_DARKNESS),
+  );
+  const pictures = applyMorphology(imaging, darker, cv.MORPH_OPEN, MIN_GRAY_PICTURE_SIDE_PX);
+  const colored = selectPrinted((color, paperColor) => !isPaperColor(color, paperColor));
+  cv.bitwise_or(pictures, colored, pictures);
+  return pictures;
+}
+
 /** A pale part of a picture, such as its sky, can merge with the paper; the hull restores it. */
 function fillConvexHulls({ cv, own, createMat }: Imaging, mask: Mat): void {
   const contours = own(new cv.MatVector());
@@ -73,8 +106,7 @@ function fillConvexHulls({ cv, own, createMat }: Imaging, mask: Mat): void {
 export function removePictures(imaging: Imaging, paper: Mat): Mat {
   const { cv, createMat } = imaging;
   const sample = shrinkToFit(imaging, paper, SAMPLE_SIDE_PX);
-  const printed = findPrintedAreas(imaging, createColorField(sample));
-  const pictures = applyMorphology(imaging, printed, cv.MORPH_OPEN, MIN_PICTURE_SIDE_PX);
+  const pictures = findPictures(imaging, sample);
   fillConvexHulls(imaging, pictures);
   const mask = applyMorphology(imaging, pictures, cv.MORPH_DILATE, PICTURE_MARGIN_PX);
 
@@ -83,5 +115,7 @@ export function removePictures(imaging: Imaging, paper: Mat): Mat {
   for (const image of [continued, mask]) cv.resize(image, image, paper.size());
   paper.copyTo(output);
   continued.copyTo(output, mask);
+  // Paper is never darker than what is printed on it; a darker estimate would bleach the ink.
+  cv.max(output, paper, output);
   return output;
 }
