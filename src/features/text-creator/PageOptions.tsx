@@ -12,6 +12,7 @@ import { MARGIN_NAMES, type MarginName, MARGINS_MM } from '../../core/margins';
 import { spacing } from '../../theme';
 import { countBodyWords } from './draftBody';
 import type { DraftSession } from './draftSession';
+import { useIsSpaceTight } from './useIsSpaceTight';
 
 const PAGE_SIZE_OPTIONS = [
   { value: 'A4', label: 'A4', description: '210 × 297 mm' },
@@ -41,6 +42,7 @@ export function PageOptions({ session, onOpenSheet }: PageOptionsProps) {
   const margin = useStore(session.store, (state) => state.margin);
   const wordCount = useStore(session.store, (state) => countBodyWords(state.body));
   const [openSheet, setOpenSheet] = useState<'pageSize' | 'margin' | null>(null);
+  const isHidden = useIsSpaceTight();
 
   function showSheet(name: typeof openSheet) {
     onOpenSheet();
@@ -48,7 +50,7 @@ export function PageOptions({ session, onOpenSheet }: PageOptionsProps) {
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isHidden && styles.hidden]}>
       <Button
         label={pageSize}
         accessibilityLabel={`Page size, ${pageSize}`}
@@ -95,6 +97,7 @@ export function PageOptions({ session, onOpenSheet }: PageOptionsProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  hidden: { display: 'none' },
   shrinking: { flexShrink: 1 },
   wordCount: { flex: 1, minWidth: 56, textAlign: 'right' },
 });

@@ -32,7 +32,12 @@ export function RichTextEditor({ getHtml, onChange, onToolbarState, ref }: RichT
   const scheme = useThemeName();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
-  const send = (message: HostMessage) => webView.current?.postMessage(JSON.stringify(message));
+  function send(message: HostMessage) {
+    // On Android, the page cannot take the keyboard from the title field by itself.
+    if (message.type === 'focus' || message.type === 'command') webView.current?.requestFocus();
+    webView.current?.postMessage(JSON.stringify(message));
+  }
+
   const sendAppearance = () =>
     send({ type: 'appearance', appearance: { scheme, fontScale, colors } });
   useImperativeHandle(ref, () => ({ send }));

@@ -1,4 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -7,6 +8,7 @@ import { TextInput } from '../../components/TextInput';
 import { MAX_NAME_LENGTH } from '../../core/limits';
 import { createThemedStyles, spacing, typography } from '../../theme';
 import { type DraftSession, isDraftEmpty } from './draftSession';
+import { useIsSpaceTight } from './useIsSpaceTight';
 
 /** Matches the padding in the editor's style sheet. */
 const TEXT_INSET = 20;
@@ -21,8 +23,10 @@ export function TitleRow({ session, onSubmit, onDiscard }: TitleRowProps) {
   const styles = useStyles();
   const title = useStore(session.store, (state) => state.title);
   const isEmpty = useStore(session.store, isDraftEmpty);
+  const [isFocused, setIsFocused] = useState(false);
+  const isHidden = useIsSpaceTight() && !isFocused;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isHidden && styles.hidden]}>
       <TextInput
         accessibilityLabel="Title"
         placeholder="Title"
@@ -31,6 +35,8 @@ export function TitleRow({ session, onSubmit, onDiscard }: TitleRowProps) {
         returnKeyType="next"
         submitBehavior="submit"
         onChangeText={(text) => session.update({ title: text })}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         onSubmitEditing={onSubmit}
         style={styles.input}
       />
@@ -59,5 +65,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   // A line height would make iOS clip the text of a single-line input.
   input: { flex: 1, ...typography.title, lineHeight: undefined },
+  hidden: { display: 'none' },
   discard: { marginRight: -spacing.md },
 }));

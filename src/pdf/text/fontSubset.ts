@@ -8,6 +8,9 @@ import { ASCENT, type Cluster, DESCENT, type PositionedGlyph, UNITS_PER_EM } fro
 import type { Typeface } from './typeface';
 
 const MAX_CID = 0xffff;
+const MARK = /^\p{Mark}$/u;
+/** Readers split a word at a mark that is much narrower or wider than this. */
+const MARK_CELL_WIDTH = 110;
 const SPACE_CODE_POINT = 0x20;
 
 /** What one character code draws, is extracted as, and advances by. */
@@ -20,6 +23,15 @@ interface Cell {
 function getPlainGlyphId(glyphs: PositionedGlyph[]): number | undefined {
   const [glyph] = glyphs;
   return glyphs.length === 1 && glyph?.x === 0 && glyph.y === 0 ? glyph.id : undefined;
+}
+
+/** Shares a cluster's advance between its characters. */
+function divideAdvance(advance: number, texts: string[]): number[] {
+  const markCount = texts.filter((text) => MARK.test(text)).length;
+  const evenWidth = Math.floor(advance / texts.length);
+  const markWidth = Math.min(evenWidth, MARK_CELL_WIDTH);
+  const letterWidth = Math.floor((advance - markCount * markWidth) / (texts.length - markCount));
+  return texts.map((text) => (MARK.test(text) ? markWidth : letterWidth));
 }
 
 /** A subset's name starts with six capital letters that set it apart from other subsets. */
@@ -59,12 +71,12 @@ export class FontSubset {
     const texts = isRightToLeft ? [...text].reverse() : [text];
     const glyphId = getPlainGlyphId(glyphs);
     const advance = glyphId === undefined ? Math.max(width, 0) : this.typeface.getAdvance(glyphId);
-    const cellWidth = Math.floor(advance / texts.length);
+    const cellWidths = divideAdvance(advance, texts);
     const codes = texts.map((cellText, index) => {
       const cellGlyphs = index === 0 && glyphs.length > 0 ? glyphs : this.blankGlyphs;
-      return this.encodeCell({ glyphs: cellGlyphs, text: cellText, width: cellWidth });
+      return this.encodeCell({ glyphs: cellGlyphs, text: cellText, width: cellWidths[index] ?? 0 });
     });
-    const adjustment = cellWidth * texts.length - width;
+    const adjustment = cellWidths.reduce((sum, cellWidth) => sum + cellWidth, -width);
     return codes.join('') + (adjustment === 0 ? '' : adjustment);
   }
 

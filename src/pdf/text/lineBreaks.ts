@@ -3,7 +3,8 @@ import { LineBreaker } from 'linebreak';
 /** Splits Thai text, which has no spaces between words. */
 export type ThaiWordSplitter = (text: string) => string[];
 
-const THAI_TEXT = /[\u0e01-\u0e5b]+/g;
+/** The length limit lets a long paragraph yield between parts. */
+const THAI_TEXT = /[\u0e01-\u0e5b]{1,1000}/g;
 /** Marks and following vowels, which cannot start a line. */
 const THAI_NON_STARTER = /[\u0e2f-\u0e3a\u0e45-\u0e4e]/;
 
