@@ -35,7 +35,8 @@ export async function dragTouch(
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
   let [previousPoint] = path;
   await dispatch('touchStart', [previousPoint]);
-  await page.waitForTimeout(holdMs);
+  // On the page's own clock, so that its long-press timer fires first even when it is busy.
+  await page.evaluate((delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)), holdMs);
   for (const point of path.slice(1)) {
     for (let step = 1; step <= stepCount; step++) {
       await dispatch('touchMove', [interpolatePoint(previousPoint, point, step / stepCount)]);

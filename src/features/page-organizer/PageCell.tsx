@@ -58,11 +58,11 @@ export const PageCell = memo(function PageCell({
         onPress={() => onPress(page.sourceIndex)}
         style={styles.content}
       >
-        {isDropTarget ? (
-          <View style={[styles.dropTarget, layout.thumbnail]} />
-        ) : (
+        {/* Unmounting the view that a drag began on would end the drag. */}
+        <View style={isDropTarget && styles.hidden}>
           <PageThumbnail {...props} size={layout.thumbnail} />
-        )}
+        </View>
+        {isDropTarget && <View style={[styles.dropTarget, layout.thumbnail]} />}
         <Text
           variant="metadata"
           color={isSelected || isDropTarget ? 'primary' : 'textSecondary'}
@@ -79,7 +79,9 @@ export const PageCell = memo(function PageCell({
 const useStyles = createThemedStyles((colors) => ({
   cell: { position: 'absolute', top: 0, left: 0 },
   content: { gap: 4 },
+  hidden: { opacity: 0 },
   dropTarget: {
+    position: 'absolute',
     borderWidth: 2,
     borderStyle: 'dashed',
     borderColor: colors.primary,

@@ -15,10 +15,9 @@ import type { RenderedDocument } from '../../services/renderer';
 import { floatingShadow, radii } from '../../theme';
 import {
   computeGridLayout,
-  getItemIndex,
   getRevealingOffset,
   type GridMove,
-  listMountedIndices,
+  listMountedItems,
 } from './gridLayout';
 import { PageCell } from './PageCell';
 import { PageThumbnail } from './PageThumbnail';
@@ -86,8 +85,8 @@ function MeasuredPageGrid({
           onContentSizeChange={revealInitialCell}
           contentContainerStyle={{ height: layout.contentHeight }}
         >
-          {listMountedIndices(layout, firstVisibleRow).map((cellIndex) => {
-            const page = pages[move ? getItemIndex(cellIndex, move) : cellIndex];
+          {listMountedItems(layout, firstVisibleRow, move).map(({ itemIndex, cellIndex }) => {
+            const page = pages[itemIndex];
             return (
               page && (
                 <PageCell

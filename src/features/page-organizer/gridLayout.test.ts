@@ -5,8 +5,7 @@ import {
   getAutoScrollSpeed,
   getCellIndex,
   getCellOrigin,
-  getItemIndex,
-  listMountedIndices,
+  listMountedItems,
 } from './gridLayout';
 import { createOrganizerState, reduceOrganizer } from './organizerState';
 
@@ -24,7 +23,7 @@ test('finds every cell at the center of its thumbnail', () => {
 });
 
 test('mounts the visible cells and few others', () => {
-  const indices = listMountedIndices(layout, 100);
+  const indices = listMountedItems(layout, 100, null).map(({ cellIndex }) => cellIndex);
   const bottomRight = { x: 389, y: 101 * layout.rowPitch + 599 };
   expect(indices).toEqual(expect.arrayContaining([300, getCellIndex(layout, bottomRight)]));
   expect(indices.length).toBeLessThan(30);
@@ -35,11 +34,20 @@ test('previews a drag in the order that dropping produces', () => {
     fc.property(fc.nat(7), fc.nat(7), (fromIndex, toIndex) => {
       const move = { type: 'movePage', fromIndex, toIndex };
       const { pages } = reduceOrganizer(createOrganizerState(8), move);
-      expect(pages.map((_, cellIndex) => getItemIndex(cellIndex, move))).toEqual(
-        pages.map((page) => page.sourceIndex),
-      );
+      for (const { cellIndex, itemIndex } of listMountedItems(
+        { ...layout, itemCount: 8 },
+        0,
+        move,
+      )) {
+        expect(pages[cellIndex].sourceIndex).toBe(itemIndex);
+      }
     }),
   );
+});
+
+test('keeps the dragged item mounted when its cell is out of view', () => {
+  const items = listMountedItems(layout, 100, { fromIndex: 0, toIndex: 900 });
+  expect(items).toContainEqual({ itemIndex: 0, cellIndex: 900 });
 });
 
 test('scrolls towards the edge that the finger is near', () => {

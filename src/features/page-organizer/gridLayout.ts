@@ -53,8 +53,7 @@ export function getCellIndex(layout: GridLayout, point: Point): number {
   return row * layout.columnCount + clamp(column, 0, layout.columnCount - 1);
 }
 
-/** Returns the indices of the cells to mount while `firstVisibleRow` is at the top. */
-export function listMountedIndices(layout: GridLayout, firstVisibleRow: number): number[] {
+function listCellIndices(layout: GridLayout, firstVisibleRow: number): number[] {
   const visibleRowCount = Math.ceil(layout.viewport.height / layout.rowPitch) + 1;
   const start = Math.max(0, firstVisibleRow - OVERSCAN_ROW_COUNT) * layout.columnCount;
   const end = (firstVisibleRow + visibleRowCount + OVERSCAN_ROW_COUNT) * layout.columnCount;
@@ -67,11 +66,30 @@ export interface GridMove {
 }
 
 /** Returns the index of the item that is shown in `cellIndex` while `move` is previewed. */
-export function getItemIndex(cellIndex: number, { fromIndex, toIndex }: GridMove): number {
+function getItemIndex(cellIndex: number, { fromIndex, toIndex }: GridMove): number {
   if (cellIndex === toIndex) return fromIndex;
   if (cellIndex >= fromIndex && cellIndex < toIndex) return cellIndex + 1;
   if (cellIndex <= fromIndex && cellIndex > toIndex) return cellIndex - 1;
   return cellIndex;
+}
+
+/**
+ * Returns the items near the viewport with the cells that show them. A touch ends when its view is
+ * unmounted or moved among its siblings, so the dragged item is always listed, and in item order.
+ */
+export function listMountedItems(
+  layout: GridLayout,
+  firstVisibleRow: number,
+  move: GridMove | null,
+) {
+  const cellIndices = new Set(listCellIndices(layout, firstVisibleRow));
+  if (move) cellIndices.add(move.toIndex);
+  return [...cellIndices]
+    .map((cellIndex) => ({
+      cellIndex,
+      itemIndex: move ? getItemIndex(cellIndex, move) : cellIndex,
+    }))
+    .sort((first, second) => first.itemIndex - second.itemIndex);
 }
 
 /**

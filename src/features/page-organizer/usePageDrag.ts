@@ -4,6 +4,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import type Animated from 'react-native-reanimated';
 import {
   type AnimatedRef,
+  type FrameInfo,
   scrollTo,
   type SharedValue,
   useAnimatedReaction,
@@ -85,17 +86,22 @@ export function usePageDrag({ layout, scrollRef, scrollOffset, onMove }: PageDra
     },
   );
 
-  const autoScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
-    const current = drag.get();
-    if (!current || Math.abs(current.pointer.y - current.startY) < AUTO_SCROLL_MIN_TRAVEL) return;
-    const seconds = (timeSincePreviousFrame ?? 0) / 1000;
-    const speed = getAutoScrollSpeed(layout, current.pointer.y, edgeSeconds.get());
-    edgeSeconds.set(speed === 0 ? 0 : edgeSeconds.get() + seconds);
-    if (speed === 0) return;
-    const maxOffset = Math.max(0, layout.contentHeight - layout.viewport.height);
-    scrollOffset.set(clamp(scrollOffset.get() + speed * seconds, 0, maxOffset));
-    scrollTo(scrollRef, 0, scrollOffset.get(), false);
-  }, false);
+  const scrollNearEdge = useCallback(
+    ({ timeSincePreviousFrame }: FrameInfo) => {
+      'worklet';
+      const current = drag.get();
+      if (!current || Math.abs(current.pointer.y - current.startY) < AUTO_SCROLL_MIN_TRAVEL) return;
+      const seconds = (timeSincePreviousFrame ?? 0) / 1000;
+      const speed = getAutoScrollSpeed(layout, current.pointer.y, edgeSeconds.get());
+      edgeSeconds.set(speed === 0 ? 0 : edgeSeconds.get() + seconds);
+      if (speed === 0) return;
+      const maxOffset = Math.max(0, layout.contentHeight - layout.viewport.height);
+      scrollOffset.set(clamp(scrollOffset.get() + speed * seconds, 0, maxOffset));
+      scrollTo(scrollRef, 0, scrollOffset.get(), false);
+    },
+    [drag, edgeSeconds, layout, scrollOffset, scrollRef],
+  );
+  const autoScroll = useFrameCallback(scrollNearEdge, false);
   const isDragging = move !== null;
   useEffect(() => autoScroll.setActive(isDragging), [autoScroll, isDragging]);
 

@@ -13,10 +13,12 @@ import type { CompressionLevel } from './levels';
 
 /** Rewriting any file changes its size a little; a smaller saving is not worth a second file. */
 const MIN_SAVING_RATIO = 0.01;
+const MIN_SAVING_BYTES = 4096;
 const MIN_DEFLATED_BYTES = 256;
 
 export function isSmaller(sizeBytes: number, originalSizeBytes: number): boolean {
-  return sizeBytes <= originalSizeBytes * (1 - MIN_SAVING_RATIO);
+  const minSaving = Math.max(MIN_SAVING_BYTES, originalSizeBytes * MIN_SAVING_RATIO);
+  return originalSizeBytes - sizeBytes >= minSaving;
 }
 
 /** Fails with `alreadyOptimized` unless the compressed file is worth keeping. */

@@ -1,0 +1,37 @@
+import { formatFileSize } from '../src/core/format';
+import { buildTextPdf } from '../test/pdf/fixtures';
+import { checkPdf, readPdfInfo } from '../test/pdf/readers';
+import { openAppWithDocument, tapButton } from './support/app';
+import { buildLargePhotoPdf } from './support/pageTools';
+import { listFiles, readDocument } from './support/storage';
+import { expect, test } from './support/test';
+
+test('acceptance 10: compresses a 10 MB photo PDF on High', async ({ page }) => {
+  const input = await buildLargePhotoPdf(6);
+  expect(input.length).toBeGreaterThan(10_000_000);
+  await openAppWithDocument(page, 'Photos', input);
+  await tapButton(page, 'Compress');
+  const highOption = page.getByRole('radio', { name: /^High.*about/ });
+  await highOption.tap();
+  const [, amount, unit] = (await highOption.innerText()).match(/about ([\d.]+) (KB|MB)/);
+  const estimatedSize = Number(amount) * (unit === 'MB' ? 1e6 : 1e3);
+  await tapButton(page, 'Compress');
+  await expect(page.getByRole('heading', { name: /% smaller/ })).toBeVisible();
+
+  const output = await readDocument(page, 'Photos compressed.pdf');
+  checkPdf(output);
+  expect(readPdfInfo(output).Pages).toBe('6');
+  expect(output.length).toBeLessThan(input.length / 4);
+  expect(Math.abs(estimatedSize / output.length - 1)).toBeLessThan(0.25);
+  await expect(page.getByText(formatFileSize(output.length), { exact: true })).toBeVisible();
+  expect((await readDocument(page, 'Photos.pdf')).equals(input)).toBe(true);
+});
+
+test('saves no copy of a PDF that would not shrink', async ({ page }) => {
+  const input = buildTextPdf(['Short note']);
+  await openAppWithDocument(page, 'Note', input);
+  await tapButton(page, 'Compress');
+  await tapButton(page.getByRole('dialog'), 'Compress');
+  await expect(page.getByText('Already optimised.')).toBeVisible();
+  expect(await listFiles(page)).toEqual(['Note.pdf']);
+});

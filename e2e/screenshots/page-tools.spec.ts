@@ -1,0 +1,110 @@
+import { buildTextPdf } from '../../test/pdf/fixtures';
+import { transformWithQpdf } from '../../test/pdf/readers';
+import { buildLeasePdf } from '../../test/viewer/fixtures';
+import { openApp, openAppWithDocument, tapButton } from '../support/app';
+import { capture } from '../support/capture';
+import {
+  buildLargePhotoPdf,
+  dragPage,
+  getCheckbox,
+  openMerge,
+  openOrganizer,
+} from '../support/pageTools';
+import { expect, test } from '../support/test';
+import { getCenter } from '../support/touch';
+
+const LONG_NAME = 'Inventory and schedule of condition for the flat at 14 Harbour Road '
+  .repeat(2)
+  .slice(0, 120);
+
+test('page organiser @main', async ({ page }) => {
+  await openOrganizer(page, 'Lease agreement', buildLeasePdf(8));
+  await capture(page, 'organizer');
+
+  await getCheckbox(page, 'Page 2').tap();
+  await tapButton(page, 'Rotate right');
+  await getCheckbox(page, 'Page 4').tap();
+  await capture(page, 'organizer-selected');
+
+  const to = await getCenter(getCheckbox(page, 'Page 5'));
+  await dragPage(page, 'Page 1', { x: to.x + 30, y: to.y - 40 }, () =>
+    capture(page, 'organizer-dragging'),
+  );
+
+  await tapButton(page, 'Move');
+  await capture(page, 'organizer-move');
+  await tapButton(page, 'To start');
+
+  await tapButton(page, 'Select all');
+  await tapButton(page, 'Delete');
+  await capture(page, 'organizer-last-page');
+
+  await tapButton(page, 'Split to single pages');
+  await capture(page, 'organizer-split');
+  await tapButton(page, 'Cancel');
+
+  await page.evaluate(() => history.replaceState(null, '', '?disk=full'));
+  await tapButton(page, 'Apply');
+  await expect(page.getByText('Not enough space')).toBeVisible();
+  await capture(page, 'organizer-failed');
+});
+
+test('merge @main', async ({ page }) => {
+  const documents = {
+    'Lease agreement.pdf': buildLeasePdf(6),
+    'Tax return.pdf': transformWithQpdf(buildLeasePdf(2), [
+      '--encrypt',
+      'abcd',
+      'abcd',
+      '256',
+      '--',
+    ]),
+    [`${LONG_NAME}.pdf`]: buildLeasePdf(3),
+    'Letter to the bank.pdf': buildLeasePdf(1),
+  };
+  await openApp(page, { documents });
+  await openMerge(page, ['Lease agreement', 'Tax return', LONG_NAME]);
+  await capture(page, 'merge');
+
+  await tapButton(page, 'Add a PDF');
+  await capture(page, 'merge-add');
+  await tapButton(page, 'Letter to the bank');
+
+  await tapButton(page, 'Unlock Tax return');
+  await page.getByLabel('Password', { exact: true }).fill('abce');
+  await tapButton(page, 'Unlock');
+  await expect(page.getByText('Incorrect password')).toBeVisible();
+  await capture(page, 'merge-unlock');
+  await page.getByLabel('Password', { exact: true }).fill('abcd');
+  await tapButton(page, 'Unlock');
+
+  await tapButton(page, 'Move or remove Lease agreement');
+  await capture(page, 'merge-options');
+  await tapButton(page, 'Leave out of this merge');
+  for (const name of ['Tax return', LONG_NAME]) {
+    await tapButton(page, `Move or remove ${name}`);
+    await tapButton(page, 'Leave out of this merge');
+  }
+  await page.getByRole('textbox', { name: 'Name of the new PDF' }).fill('');
+  await capture(page, 'merge-incomplete');
+});
+
+test('compress @main', async ({ page }) => {
+  await openAppWithDocument(page, 'Site photos', await buildLargePhotoPdf(2));
+  await tapButton(page, 'Compress');
+  await page.getByRole('radio', { name: /^Low.*about/ }).waitFor();
+  await capture(page, 'compress');
+
+  await tapButton(page, 'Compress');
+  await page.getByRole('heading', { name: /% smaller/ }).waitFor();
+  await capture(page, 'compress-done');
+});
+
+test('compress without a saving', async ({ page }) => {
+  const input = buildTextPdf(['Short note']);
+  await openAppWithDocument(page, 'Note', input);
+  await tapButton(page, 'Compress');
+  await tapButton(page.getByRole('dialog'), 'Compress');
+  await page.getByText('Already optimised.').waitFor();
+  await capture(page, 'compress-already-optimized');
+});
