@@ -1,7 +1,8 @@
 // The package's index also loads its RSA, TLS and X.509 code, so single modules are imported.
 
 interface ForgeHashAlgorithm {
-  create(): import('node-forge').md.MessageDigest;
+  /** The digest takes and returns binary text. */
+  create(): { update(text: string): void; digest(): { getBytes(): string } };
 }
 
 declare module 'node-forge/lib/md5' {

@@ -75,17 +75,15 @@ export function PasswordForm({ isProtected, verifyPassword, onSubmit }: Password
     setIsSubmitting(false);
   }
 
-  /** The return key moves to the next field, and submits from the last. */
-  const getFieldProps = (field: keyof PasswordValues, focusNext?: () => void) => ({
+  const getFieldProps = (field: keyof PasswordValues) => ({
     value: values[field],
     error: errors[field],
     onChangeText(text: string) {
       setValues((previousValues) => ({ ...previousValues, [field]: text }));
       setErrors({});
     },
-    returnKeyType: focusNext ? ('next' as const) : ('done' as const),
+
     submitBehavior: 'submit' as const,
-    onSubmitEditing: focusNext ?? submit,
   });
   const focusNewPassword = () => newPasswordInput.current?.focus();
   const focusConfirmation = () => confirmationInput.current?.focus();
@@ -105,10 +103,9 @@ export function PasswordForm({ isProtected, verifyPassword, onSubmit }: Password
           />
           <PasswordField
             label="Current password"
-            {...getFieldProps(
-              'currentPassword',
-              action === 'change' ? focusNewPassword : undefined,
-            )}
+            returnKeyType={action === 'change' ? 'next' : 'done'}
+            onSubmitEditing={action === 'change' ? focusNewPassword : submit}
+            {...getFieldProps('currentPassword')}
           />
         </>
       )}
@@ -118,11 +115,15 @@ export function PasswordForm({ isProtected, verifyPassword, onSubmit }: Password
             ref={newPasswordInput}
             label={action === 'set' ? 'Password' : 'New password'}
             placeholder={`At least ${MIN_PASSWORD_LENGTH} characters`}
-            {...getFieldProps('newPassword', focusConfirmation)}
+            returnKeyType="next"
+            onSubmitEditing={focusConfirmation}
+            {...getFieldProps('newPassword')}
           />
           <PasswordField
             ref={confirmationInput}
             label="Confirm password"
+            returnKeyType="done"
+            onSubmitEditing={submit}
             {...getFieldProps('confirmation')}
           />
         </>
