@@ -1,4 +1,5 @@
 import './preview/scrollLock';
+import './preview/sheetScroll';
 
 import { registerRootComponent } from 'expo';
 

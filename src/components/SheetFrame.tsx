@@ -106,7 +106,7 @@ function SheetBackground() {
 }
 
 function SheetHandle() {
-  return <View style={useStyles().handle} />;
+  return <View testID="sheet-handle" style={useStyles().handle} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -1,10 +1,10 @@
-import { escapeText } from 'entities/escape';
 import { useCallback, useEffect, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
 import { showErrorToast } from '../../components/Toast';
 import { useLibrary } from '../../documents/hooks';
 import { useSettings } from '../../documents/settings';
+import { convertParagraphsToHtml } from '../text-creator/draftBody';
 import type { DictationSession } from './dictationSession';
 import { getTranscriptText } from './transcript';
 
@@ -18,7 +18,7 @@ export function useTranscriptDraft({ store }: DictationSession) {
       drafts.save({
         id: draftId,
         title: '',
-        bodyHtml: `<p>${escapeText(text)}</p>`,
+        bodyHtml: convertParagraphsToHtml([text]),
         pageSize: useSettings.getState().defaultPageSize,
         margin: 'normal',
         origin: 'dictated',
