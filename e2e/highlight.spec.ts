@@ -1,3 +1,4 @@
+import { getDistance } from '../src/core/geometry';
 import { scanPdf } from '../test/ocr/scanPdf';
 import { checkPdf, renderPage } from '../test/pdf/readers';
 import { readHighlightAnnotations } from '../test/viewer/annotations';
@@ -103,8 +104,10 @@ test('zooming and scrolling mark nothing, and leaving with a highlight asks firs
   page,
 }) => {
   await openHighlight(page);
-  await pinchTouch(page, await getWordCenter(page, lease, 'Rent'), 50, 100);
+  const focalPoint = await getWordCenter(page, lease, 'due');
+  await pinchTouch(page, focalPoint, 40, 160);
   await expect.poll(async () => (await getBox(getListedPage(page, 0))).width).toBeGreaterThan(500);
+  expect(getDistance(await getWordCenter(page, lease, 'due'), focalPoint)).toBeLessThan(15);
 
   const { y: pageY } = await getBox(getListedPage(page, 0));
   const start = await getWordCenter(page, lease, 'Either');

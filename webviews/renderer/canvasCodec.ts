@@ -7,13 +7,13 @@ import { MAX_PIXEL_COUNT } from './pdfium/render';
 async function withCanvas<Result>(
   width: number,
   height: number,
-  use: (context: OffscreenCanvasRenderingContext2D) => Result | Promise<Result>,
+  work: (context: OffscreenCanvasRenderingContext2D) => Result | Promise<Result>,
 ): Promise<Result> {
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error(`cannot create a canvas of width ${width} and height ${height}`);
   try {
-    return await use(context);
+    return await work(context);
   } finally {
     // WebKit caps the total canvas memory, and frees a canvas early only when it is resized.
     canvas.width = 0;

@@ -202,6 +202,21 @@ describe('getPageWords', () => {
     },
   );
 
+  test.each([
+    ['right-to-left', 'fed cba', 'אבג דהו'],
+    ['right-to-left with a Latin phrase', 'ba NEW YORK 27 fed cba', 'אבג דהו 27 NEW YORK אב'],
+    ['left-to-right with a Hebrew phrase', 'SAY fed cba TO ME', 'SAY אבג דהו TO ME'],
+  ])('reads a %s line in reading order', async (_name, visualText, expectedText) => {
+    const lowercaseAsHebrew =
+      'begincmap 1 begincodespacerange <00> <FF> endcodespacerange 1 beginbfrange <61> <7A> <05D0> endbfrange endcmap';
+    const bytes = buildSinglePagePdf({
+      content: `BT /F1 20 Tf 72 700 Td (${visualText}) Tj ET`,
+      page: '/Resources << /Font << /F1 << /Subtype /Type1 /BaseFont /Helvetica /ToUnicode 5 0 R >> >> >>',
+      objects: [formatRawStream(lowercaseAsHebrew)],
+    });
+    expect(await (await openRenderedBytes(bytes)).getPageText(0)).toBe(expectedText);
+  });
+
   test('makes each CJK character a word without spaces', async () => {
     const document = await openRenderedBytes(japanesePdf);
     expect((await document.getPageWords(0)).map(({ text }) => text)).toEqual(['東', '京', '都']);

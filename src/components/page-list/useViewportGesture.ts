@@ -34,115 +34,126 @@ export interface ViewportGestureEvents {
   onDragEnd(): void;
 }
 
+function useTouchState({ y }: AnimatedViewport) {
+  const touchDown = useSharedValue({ point: { x: 0, y: 0 }, time: 0 });
+  const focalPoint = useSharedValue({ x: 0, y: 0 });
+  const lastFastScrollTime = useSharedValue(0);
+  // False from the moment a drag is offered until it is declined.
+  const isScrolling = useSharedValue(true);
+
+  useAnimatedReaction(
+    () => y.get(),
+    (offset, previousOffset) => {
+      const step = Math.abs(offset - (previousOffset ?? offset));
+      if (step > FAST_SCROLL_STEP) lastFastScrollTime.set(Date.now());
+    },
+  );
+
+  return useMemo(
+    () => ({ touchDown, focalPoint, lastFastScrollTime, isScrolling }),
+    [touchDown, focalPoint, lastFastScrollTime, isScrolling],
+  );
+}
+
+function createGesture(
+  { contentHeight, viewportSize }: PageLayout,
+  viewport: AnimatedViewport,
+  { touchDown, focalPoint, lastFastScrollTime, isScrolling }: ReturnType<typeof useTouchState>,
+  events: ViewportGestureEvents,
+  offersDrags: boolean,
+) {
+  const { x, y, getViewport, setViewport, animateViewport, stopViewport } = viewport;
+  const { onTap, onScrollStart, onDragStart, onDragMove, onDragEnd } = events;
+
+  function offerDrag(point: Point, start: DragStart) {
+    if (onDragStart(point, start)) return;
+    onScrollStart();
+    isScrolling.set(true);
+  }
+
+  const pan = Gesture.Pan()
+    .withTestId('page-list-pan')
+    .minDistance(DRAG_THRESHOLD)
+    .averageTouches(true)
+    .onBegin((event) => {
+      stopViewport();
+      touchDown.set({ point: { x: event.x, y: event.y }, time: Date.now() });
+    })
+    .onStart((event) => {
+      const { point, time } = touchDown.get();
+      const isOffered = offersDrags && event.numberOfPointers === 1;
+      isScrolling.set(!isOffered);
+      if (!isOffered) return scheduleOnRN(onScrollStart);
+      scheduleOnRN(offerDrag, point, {
+        direction: { x: event.x - point.x, y: event.y - point.y },
+        isAfterHold: Date.now() - time >= HOLD_DURATION_MS,
+      });
+      scheduleOnRN(onDragMove, { x: event.x, y: event.y });
+    })
+    .onChange((event) => {
+      if (!isScrolling.get()) return scheduleOnRN(onDragMove, { x: event.x, y: event.y });
+      const current = getViewport();
+      const moved = { ...current, x: current.x - event.changeX, y: current.y - event.changeY };
+      setViewport(clampViewport(contentHeight, viewportSize, moved));
+    })
+    .onEnd((event) => {
+      if (!isScrolling.get()) return scheduleOnRN(onDragEnd);
+      const maxOffset = getMaxOffset(contentHeight, viewportSize, getViewport().zoom);
+      // Momentum is part of scrolling, which the systems keep under reduced motion.
+      const reduceMotion = ReduceMotion.Never;
+      x.set(withDecay({ velocity: -event.velocityX, clamp: [0, maxOffset.x], reduceMotion }));
+      y.set(withDecay({ velocity: -event.velocityY, clamp: [0, maxOffset.y], reduceMotion }));
+    });
+
+  const pinch = Gesture.Pinch()
+    // The event's own focal point is not relative to the view on every platform.
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      if (first && second)
+        focalPoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+    })
+    .onStart(() => {
+      isScrolling.set(true);
+      scheduleOnRN(onDragEnd);
+      scheduleOnRN(onScrollStart);
+    })
+    .onChange((event) => {
+      const current = getViewport();
+      const zoomed = zoomViewport(current, current.zoom * event.scaleChange, focalPoint.get());
+      setViewport(clampViewport(contentHeight, viewportSize, zoomed));
+    });
+
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .maxDelay(DOUBLE_TAP_INTERVAL_MS)
+    .maxDistance(DRAG_THRESHOLD * 3)
+    .onStart((event) => {
+      const current = getViewport();
+      const zoomed = zoomViewport(current, current.zoom > 1 ? 1 : DOUBLE_TAP_ZOOM, event);
+      scheduleOnRN(onScrollStart);
+      animateViewport(clampViewport(contentHeight, viewportSize, zoomed));
+    });
+
+  const tap = Gesture.Tap()
+    .maxDuration(MAX_TAP_DURATION_MS)
+    .maxDistance(DRAG_THRESHOLD)
+    .onStart((event) => {
+      const hasStoppedScroll = touchDown.get().time - lastFastScrollTime.get() < FAST_SCROLL_END_MS;
+      if (!hasStoppedScroll) scheduleOnRN(onTap, { x: event.x, y: event.y });
+    });
+
+  return Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Exclusive(doubleTap, tap));
+}
+
 /** Scrolling, pinch and double-tap zoom on the UI thread; taps and drags go to `events`. */
 export function useViewportGesture(
-  { contentHeight, viewportSize }: PageLayout,
+  layout: PageLayout,
   viewport: AnimatedViewport,
   events: ViewportGestureEvents,
   offersDrags: boolean,
 ) {
-  const touchDown = useSharedValue({ point: { x: 0, y: 0 }, time: 0 });
-  const lastFastScrollTime = useSharedValue(0);
-  // False from the moment a drag is offered until `events` declines it.
-  const isScrolling = useSharedValue(true);
-
-  const { x, y } = viewport;
-  useAnimatedReaction(
-    () => y.get(),
-    (offset, previousOffset) => {
-      if (Math.abs(offset - (previousOffset ?? offset)) > FAST_SCROLL_STEP)
-        lastFastScrollTime.set(Date.now());
-    },
+  const touchState = useTouchState(viewport);
+  return useMemo(
+    () => createGesture(layout, viewport, touchState, events, offersDrags),
+    [layout, viewport, touchState, events, offersDrags],
   );
-
-  return useMemo(() => {
-    const { getViewport, setViewport, animateViewport, stopViewport } = viewport;
-    const { onTap, onScrollStart, onDragStart, onDragMove, onDragEnd } = events;
-
-    function offerDrag(point: Point, start: DragStart) {
-      if (onDragStart(point, start)) return;
-      onScrollStart();
-      isScrolling.set(true);
-    }
-
-    const pan = Gesture.Pan()
-      .withTestId('page-list-pan')
-      .minDistance(DRAG_THRESHOLD)
-      .averageTouches(true)
-      .onBegin((event) => {
-        stopViewport();
-        touchDown.set({ point: { x: event.x, y: event.y }, time: Date.now() });
-      })
-      .onStart((event) => {
-        const { point, time } = touchDown.get();
-        const isOffered = offersDrags && event.numberOfPointers === 1;
-        isScrolling.set(!isOffered);
-        if (!isOffered) return scheduleOnRN(onScrollStart);
-        scheduleOnRN(offerDrag, point, {
-          direction: { x: event.x - point.x, y: event.y - point.y },
-          isAfterHold: Date.now() - time >= HOLD_DURATION_MS,
-        });
-        scheduleOnRN(onDragMove, { x: event.x, y: event.y });
-      })
-      .onChange((event) => {
-        if (!isScrolling.get()) return scheduleOnRN(onDragMove, { x: event.x, y: event.y });
-        const current = getViewport();
-        const moved = { ...current, x: current.x - event.changeX, y: current.y - event.changeY };
-        setViewport(clampViewport(contentHeight, viewportSize, moved));
-      })
-      .onEnd((event) => {
-        if (!isScrolling.get()) return scheduleOnRN(onDragEnd);
-        const maxOffset = getMaxOffset(contentHeight, viewportSize, getViewport().zoom);
-        // Momentum is part of scrolling, which the systems keep under reduced motion.
-        const reduceMotion = ReduceMotion.Never;
-        x.set(withDecay({ velocity: -event.velocityX, clamp: [0, maxOffset.x], reduceMotion }));
-        y.set(withDecay({ velocity: -event.velocityY, clamp: [0, maxOffset.y], reduceMotion }));
-      });
-
-    const pinch = Gesture.Pinch()
-      .onStart(() => {
-        isScrolling.set(true);
-        scheduleOnRN(onDragEnd);
-        scheduleOnRN(onScrollStart);
-      })
-      .onChange((event) => {
-        const current = getViewport();
-        const focalPoint = { x: event.focalX, y: event.focalY };
-        const zoomed = zoomViewport(current, current.zoom * event.scaleChange, focalPoint);
-        setViewport(clampViewport(contentHeight, viewportSize, zoomed));
-      });
-
-    const doubleTap = Gesture.Tap()
-      .numberOfTaps(2)
-      .maxDelay(DOUBLE_TAP_INTERVAL_MS)
-      .maxDistance(DRAG_THRESHOLD * 3)
-      .onStart((event) => {
-        const current = getViewport();
-        const zoomed = zoomViewport(current, current.zoom > 1 ? 1 : DOUBLE_TAP_ZOOM, event);
-        scheduleOnRN(onScrollStart);
-        animateViewport(clampViewport(contentHeight, viewportSize, zoomed));
-      });
-
-    const tap = Gesture.Tap()
-      .maxDuration(MAX_TAP_DURATION_MS)
-      .maxDistance(DRAG_THRESHOLD)
-      .onStart((event) => {
-        const hasStoppedScroll =
-          touchDown.get().time - lastFastScrollTime.get() < FAST_SCROLL_END_MS;
-        if (!hasStoppedScroll) scheduleOnRN(onTap, { x: event.x, y: event.y });
-      });
-
-    return Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Exclusive(doubleTap, tap));
-  }, [
-    contentHeight,
-    viewportSize,
-    viewport,
-    events,
-    offersDrags,
-    x,
-    y,
-    touchDown,
-    lastFastScrollTime,
-    isScrolling,
-  ]);
 }

@@ -23,8 +23,8 @@ export interface PdfiumPage {
 
 export interface PdfiumDocument {
   getPageSizes(): Size[];
-  /** Loads a page for the duration of `use`, which must be synchronous. */
-  withPage<Result>(pageIndex: number, use: (page: PdfiumPage) => Result): Result;
+  /** Loads a page for the duration of `work`, which must be synchronous. */
+  withPage<Result>(pageIndex: number, work: (page: PdfiumPage) => Result): Result;
   close(): void;
 }
 
@@ -113,7 +113,7 @@ export function openPdfiumDocument(
         }),
       );
     },
-    withPage(pageIndex, use) {
+    withPage(pageIndex, work) {
       if (!(pageIndex >= 0 && pageIndex < pageCount)) {
         throw new RangeError(`pageIndex ${pageIndex} is out of range for pageCount ${pageCount}`);
       }
@@ -121,7 +121,7 @@ export function openPdfiumDocument(
       if (!pageHandle) throw new AppError('damagedPdf', `cannot load pageIndex ${pageIndex}`);
       pdfium.FORM_OnAfterLoadPage(pageHandle, formHandle);
       try {
-        return use(describePage(pdfium, pageHandle, formHandle));
+        return work(describePage(pdfium, pageHandle, formHandle));
       } finally {
         pdfium.FORM_OnBeforeClosePage(pageHandle, formHandle);
         pdfium.FPDF_ClosePage(pageHandle);

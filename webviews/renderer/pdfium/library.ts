@@ -14,16 +14,16 @@ export function getHeap({ pdfium }: Pdfium): Uint8Array {
   return (pdfium as unknown as { HEAPU8: Uint8Array }).HEAPU8;
 }
 
-/** Allocates `byteCount` bytes of the WebAssembly heap for the duration of `use`. */
+/** Allocates `byteCount` bytes of the WebAssembly heap for the duration of `work`. */
 export function withMemory<Result>(
   { pdfium }: Pdfium,
   byteCount: number,
-  use: (pointer: number) => Result,
+  work: (pointer: number) => Result,
 ): Result {
   const pointer = pdfium.wasmExports.malloc(byteCount);
   if (!pointer) throw new Error(`cannot allocate byteCount ${byteCount}`);
   try {
-    return use(pointer);
+    return work(pointer);
   } finally {
     pdfium.wasmExports.free(pointer);
   }

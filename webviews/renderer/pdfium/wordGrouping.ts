@@ -1,6 +1,7 @@
 import { mapQuad, type Point, rotatePoint, type Size } from '../../../src/core/geometry';
 import type { PageWord } from '../../../src/core/pageWords';
 import { CJK_CHARACTER } from '../../../src/core/scripts';
+import { hasMixedDirections, sortInReadingOrder } from './bidiOrder';
 
 /** One character in user space, where y grows upwards. */
 export interface PageCharacter {
@@ -23,7 +24,14 @@ interface Cell {
   top: number;
 }
 
-type Boundary = 'none' | 'character' | 'space' | 'line';
+/** `column` is a gap on one baseline that is wide enough to end a line. */
+type Boundary = 'none' | 'character' | 'space' | 'column' | 'baseline';
+
+interface BaselineWord extends Pick<PageWord, 'text' | 'quad' | 'characterEdges'> {
+  /** Position along the baseline. */
+  left: number;
+  boundaryAfter: Boundary;
+}
 
 // Distances are in line heights.
 const MIN_SPACE_GAP = 0.2;
@@ -46,24 +54,24 @@ function getCell({ origin, angle, center, boundingSize }: PageCharacter, frameAn
 }
 
 function getBoundary(previous: PageCharacter, next: PageCharacter): Boundary {
-  if (Math.cos(next.angle - previous.angle) < Math.cos(MAX_ANGLE_CHANGE)) return 'line';
+  if (Math.cos(next.angle - previous.angle) < Math.cos(MAX_ANGLE_CHANGE)) return 'baseline';
   const first = getCell(previous, previous.angle);
   const second = getCell(next, previous.angle);
   const lineHeight = Math.max(first.top - first.bottom, second.top - second.bottom);
   const shift = Math.abs(second.top + second.bottom - first.top - first.bottom) / 2;
   const gap = Math.max(second.left - first.right, first.left - second.right);
-  if (shift > lineHeight * MAX_BASELINE_SHIFT) return 'line';
-  if (next.hasSpaceBefore) return gap > lineHeight * MIN_COLUMN_GAP ? 'line' : 'space';
-  if (CJK_CHARACTER.test(previous.text) || CJK_CHARACTER.test(next.text)) {
-    return gap > lineHeight * MIN_COLUMN_GAP ? 'line' : 'character';
-  }
+  if (shift > lineHeight * MAX_BASELINE_SHIFT) return 'baseline';
+  if (gap > lineHeight * MIN_COLUMN_GAP) return 'column';
+  if (next.hasSpaceBefore) return 'space';
+  if (CJK_CHARACTER.test(previous.text) || CJK_CHARACTER.test(next.text)) return 'character';
   return gap > lineHeight * MIN_SPACE_GAP ? 'space' : 'none';
 }
 
 function createWord(
   characters: readonly PageCharacter[],
   angle: number,
-): Pick<PageWord, 'text' | 'quad' | 'characterEdges'> {
+  boundaryAfter: Boundary,
+): BaselineWord {
   const cells = characters.map((character) => ({
     ...getCell(character, angle),
     unitCount: character.text.length,
@@ -94,25 +102,48 @@ function createWord(
       (corner) => rotatePoint(corner, angle),
     ),
     characterEdges: [...startEdges, isRightToLeft ? 0 : 1],
+    left,
+    boundaryAfter,
   };
+}
+
+function splitBaselines(characters: readonly PageCharacter[]): BaselineWord[][] {
+  const baselines: BaselineWord[][] = [[]];
+  let wordStartIndex = 0;
+  characters.forEach((character, index) => {
+    const next = characters[index + 1];
+    const boundary = next ? getBoundary(character, next) : 'baseline';
+    if (boundary === 'none') return;
+    const wordCharacters = characters.slice(wordStartIndex, index + 1);
+    baselines.at(-1)?.push(createWord(wordCharacters, character.angle, boundary));
+    wordStartIndex = index + 1;
+    if (boundary === 'baseline') baselines.push([]);
+  });
+  return baselines;
+}
+
+function reorderMixedLine(words: readonly BaselineWord[]): BaselineWord[] {
+  const sorted = sortInReadingOrder([...words].sort((first, second) => first.left - second.left));
+  return sorted.map((word, index) => ({
+    ...word,
+    boundaryAfter: index === sorted.length - 1 ? 'baseline' : 'space',
+  }));
 }
 
 /** Groups characters into words and lines. The quads are in user space. */
 export function groupWords(characters: readonly PageCharacter[]): PageWord[] {
-  const words: PageWord[] = [];
-  let wordStartIndex = 0;
-  let lineIndex = 0;
-  characters.forEach((character, index) => {
-    const next = characters[index + 1];
-    const boundary = next ? getBoundary(character, next) : 'line';
-    if (boundary === 'none') return;
-    words.push({
-      ...createWord(characters.slice(wordStartIndex, index + 1), character.angle),
-      lineIndex,
-      hasSpaceAfter: boundary !== 'character',
+  let nextLineIndex = 0;
+  return splitBaselines(characters)
+    .flatMap((words) => (hasMixedDirections(words) ? reorderMixedLine(words) : words))
+    .map(({ text, quad, characterEdges, boundaryAfter }) => {
+      const lineIndex = nextLineIndex;
+      if (boundaryAfter === 'column' || boundaryAfter === 'baseline') nextLineIndex++;
+      return {
+        text,
+        quad,
+        characterEdges,
+        lineIndex,
+        hasSpaceAfter: boundaryAfter !== 'character',
+      };
     });
-    wordStartIndex = index + 1;
-    if (boundary === 'line') lineIndex++;
-  });
-  return words;
 }
