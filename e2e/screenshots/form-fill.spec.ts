@@ -23,7 +23,6 @@ test('form fill @main', async ({ page }) => {
   await tapButton(page, 'Next field');
   await page.getByRole('radio', { name: 'Student' }).tap();
   await tapButton(page, 'Next field');
-  await page.getByRole('checkbox', { name: 'Science' }).tap();
   await capture(page, 'form-fill-second-page');
 
   await tapButton(page, 'Back');

@@ -73,10 +73,10 @@ function OptionSearch({ options, ...props }: OptionListProps) {
 
 type PickerProps = InputProps<ChoiceField> & { onOpen: () => void };
 
-function EditablePicker({ field, value, onOpen, ...props }: PickerProps) {
+function EditablePicker({ field, value, textInputRef, onOpen, ...props }: PickerProps) {
   return (
     <TextField
-      ref={props.textInputRef}
+      ref={textInputRef}
       label={field.label}
       hint={getStatusHint(field)}
       error={props.error}

@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
   notice: { marginTop: spacing.md },
-  row: { gap: spacing.sm, paddingTop: 14 },
+  row: { gap: spacing.sm, paddingTop: spacing.lg },
 });

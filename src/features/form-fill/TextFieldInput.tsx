@@ -24,12 +24,16 @@ function getHint(field: TextFormField, value: string): string {
   return hints.filter(Boolean).join(' · ');
 }
 
-export function TextFieldInput(props: InputProps<TextFormField>) {
-  const { field, value } = props;
+export function TextFieldInput({
+  field,
+  value,
+  textInputRef,
+  ...props
+}: InputProps<TextFormField>) {
   const Input = field.isPassword ? PasswordField : TextField;
   return (
     <Input
-      ref={props.textInputRef}
+      ref={textInputRef}
       label={field.label}
       hint={getHint(field, value)}
       error={props.error}

@@ -20,7 +20,9 @@ export async function loadForm(
   const fieldsByPage = new Map<number, Form['fields']>();
   for (const field of form.fields) {
     const { pageIndex } = field.location;
-    fieldsByPage.set(pageIndex, [...(fieldsByPage.get(pageIndex) ?? []), field]);
+    const pageFields = fieldsByPage.get(pageIndex);
+    if (pageFields) pageFields.push(field);
+    else fieldsByPage.set(pageIndex, [field]);
   }
   const fields: LabeledField[] = [];
   for (const [pageIndex, pageFields] of fieldsByPage) {
