@@ -21,7 +21,9 @@ const UNTRANSPILED_PACKAGES = [
 
 function createExpoProject(platform, testMatch) {
   const [transformer, options] = expoTransform['\\.[jt]sx?$'];
-  const babel = [transformer, { ...options, caller: { ...options.caller, platform } }];
+  // Metro handles import() on the phone; Jest's CommonJS runtime needs it compiled.
+  const plugins = ['@babel/plugin-transform-dynamic-import'];
+  const babel = [transformer, { ...options, plugins, caller: { ...options.caller, platform } }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -1,4 +1,5 @@
 import { minBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 
 import {
   clamp,
@@ -12,8 +13,9 @@ import {
   type Size,
 } from '../core/geometry';
 import type { OcrWord } from '../services/ocr';
-import type { Mosaic, ScanLine, Tile, TileFilter } from '../services/ocrImageCalls';
+import type { Mosaic, Tile } from '../services/ocrImageCalls';
 import { getQuadCenter, getQuadHeight, getQuadPoint, getQuadWidth, turnQuad } from '../core/quads';
+import type { Strip } from './strips';
 
 /*
  * Tesseract's own layout analysis skips table cells, labels and small headings, and its accuracy
@@ -22,49 +24,28 @@ import { getQuadCenter, getQuadHeight, getQuadPoint, getQuadWidth, turnQuad } fr
  */
 
 const LETTER_HEIGHT_PX = 24;
-const ROW_WIDTH_PX = 1400;
+const MIN_ROW_WIDTH_PX = 200;
 const MAX_TILE_WIDTH_PX = 5000;
 const MAX_MOSAIC_HEIGHT_PX = 3000;
 const MARGIN_PX = 20;
-const TILE_GAP_PX = 24;
+const TILE_GAP_PX = 22;
+const TILE_PADDING_PX = 5;
 const ROW_GAP_PX = 16;
 
-/** A line and how to draw it. */
-export interface Strip {
-  line: ScanLine;
-  filter: TileFilter;
-  /** Scales the line's width relative to its height. */
-  stretch: number;
-}
-
 /** A word in the pixels of the prepared scan. */
-export type ScanWord = Pick<OcrWord, 'text' | 'quad' | 'confidence' | 'isUncertain'>;
-
-export function createStrip(line: ScanLine): Strip {
-  return { line, filter: 'none', stretch: 1 };
-}
-
-export function flipLine({ quad, letterHeight, bodyTop, bodyBottom }: ScanLine): ScanLine {
-  const height = getQuadHeight(quad);
-  return {
-    quad: turnQuad(quad, 180),
-    letterHeight,
-    bodyTop: height - bodyBottom,
-    bodyBottom: height - bodyTop,
-  };
-}
+export type ScanWord = Omit<OcrWord, 'box'>;
 
 /** Returns the tile with its target relative to the start of its baseline. */
-function createTile({ line, filter, stretch }: Strip): Tile {
-  const width = getQuadWidth(line.quad) * stretch;
-  const scale = Math.min(LETTER_HEIGHT_PX / line.letterHeight, MAX_TILE_WIDTH_PX / width);
+function createTile({ quad, baseline, letterHeight, stretch, filter }: Strip): Tile {
+  const width = getQuadWidth(quad) * stretch;
+  const scale = Math.min(LETTER_HEIGHT_PX / letterHeight, MAX_TILE_WIDTH_PX / width);
   const target = {
     x: 0,
-    y: -Math.round(line.bodyBottom * scale),
+    y: -Math.round(baseline * scale),
     width: Math.ceil(width * scale),
-    height: Math.ceil(getQuadHeight(line.quad) * scale),
+    height: Math.ceil(getQuadHeight(quad) * scale),
   };
-  return { source: line.quad, target, filter };
+  return { source: quad, target, filter };
 }
 
 const getRight = ({ target }: Tile) => target.x + target.width;
@@ -73,14 +54,17 @@ const getBottom = ({ target }: Tile) => target.y + target.height;
 /** Short strips share a row, because Tesseract takes a lone digit or letter for noise. */
 function fillRows(strips: readonly Strip[]): Tile[][] {
   const rows: Tile[][] = [];
-  for (const tile of strips.map(createTile)) {
+  strips.forEach((strip, index) => {
+    const tile = createTile(strip);
     const previous = rows.at(-1)?.at(-1);
-    const x = previous ? getRight(previous) + TILE_GAP_PX : Infinity;
-    const fits = x + tile.target.width <= ROW_WIDTH_PX;
-    tile.target.x = fits ? x : MARGIN_PX;
-    if (fits) rows.at(-1)!.push(tile);
+    const sharesRow =
+      previous &&
+      getRight(previous) < MIN_ROW_WIDTH_PX &&
+      strip.isDoubtful === strips[index - 1]?.isDoubtful;
+    tile.target.x = sharesRow ? getRight(previous) + TILE_GAP_PX : MARGIN_PX;
+    if (sharesRow) rows.at(-1)!.push(tile);
     else rows.push([tile]);
-  }
+  });
   return rows;
 }
 
@@ -121,16 +105,44 @@ function convertToSource({ source, target }: Tile, quad: Quad): Quad {
   );
 }
 
+/** The engine may read a row of single digits as one number. Each tile gets its share back. */
+function splitAmongTiles(word: OcrWord, tiles: readonly Tile[]): [Tile, ScanWord][] {
+  const getInkWidth = ({ target }: Tile) => Math.max(target.width - TILE_PADDING_PX, 1);
+  const characters = Array.from(word.text);
+  const getCharacterIndex = (tileCount: number) =>
+    Math.round(
+      (characters.length * sumBy(tiles.slice(0, tileCount), getInkWidth)) /
+        sumBy(tiles, getInkWidth),
+    );
+  return tiles.map((tile, index) => {
+    const text = characters.slice(getCharacterIndex(index), getCharacterIndex(index + 1)).join('');
+    const quad = convertRectToQuad({ ...word.box, x: tile.target.x, width: tile.target.width });
+    return [
+      tile,
+      { text, quad, confidence: word.confidence / 2, isUncertain: true, lineIndex: word.lineIndex },
+    ];
+  });
+}
+
+function assignToTiles(word: OcrWord, tiles: readonly Tile[]): [Tile, ScanWord][] {
+  const { box, ...scanWord } = word;
+  const covered = tiles.filter(
+    ({ target }) =>
+      getDistanceToRect(
+        { x: target.x + target.width / 2, y: target.y + target.height / 2 },
+        box,
+      ) === 0,
+  );
+  if (covered.length > 1) return splitAmongTiles(word, covered);
+  const nearest = minBy(tiles, ({ target }) => getDistanceToRect(getQuadCenter(word.quad), target));
+  return nearest ? [[nearest, scanWord]] : [];
+}
+
 /** Returns the words of each tile. */
 export function locateWords({ tiles }: Mosaic, words: readonly OcrWord[]): ScanWord[][] {
   const wordsByTile = new Map(tiles.map((tile): [Tile, ScanWord[]] => [tile, []]));
-  for (const { text, quad, confidence, isUncertain } of words) {
-    const center = getQuadCenter(quad);
-    const tile = minBy(tiles, ({ target }) => getDistanceToRect(center, target));
-    if (tile)
-      wordsByTile
-        .get(tile)
-        ?.push({ text, quad: convertToSource(tile, quad), confidence, isUncertain });
+  for (const [tile, word] of words.flatMap((item) => assignToTiles(item, tiles))) {
+    if (word.text) wordsByTile.get(tile)?.push({ ...word, quad: convertToSource(tile, word.quad) });
   }
   return [...wordsByTile.values()];
 }

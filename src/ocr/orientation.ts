@@ -2,47 +2,60 @@ import { maxBy, sortBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
 import { normalizeRotation, type Rotation } from '../core/geometry';
+import { getQuadDegrees, sliceQuad } from '../core/quads';
 import type { ScanLine } from '../services/ocrImageCalls';
-import { flipLine, type ScanWord } from './mosaic';
-import { getQuadDegrees, getQuadWidth, sliceQuad } from '../core/quads';
+import type { ScanWord } from './mosaic';
+import { createStrips, getStripLength, type Strip } from './strips';
 
 const SAMPLE_LINE_COUNT = 4;
 /** A multiple of the letter height: about four words. */
 const SAMPLE_LENGTH = 16;
+const MIN_LEGIBLE_LETTER_COUNT = 6;
 const ROTATIONS: Rotation[] = [0, 90, 180, 270];
 
-const getLength = ({ quad, letterHeight }: ScanLine) => getQuadWidth(quad) / letterHeight;
+/** Keeps the left end of the scan's line, whichever way up the strip is. */
+function shortenStrip(strip: Strip, isFlipped: boolean): Strip {
+  const share = Math.min(1, SAMPLE_LENGTH / getStripLength(strip));
+  return {
+    ...strip,
+    quad: isFlipped ? sliceQuad(strip.quad, 1 - share, 1) : sliceQuad(strip.quad, 0, share),
+  };
+}
 
 /**
- * Returns a few pieces of the longer lines, then the same pieces upside down. Tesseract is
+ * Returns pieces of a few of the longer lines, then the same pieces upside down. Tesseract is
  * confident only of the upright copies, and Vision reads both in the direction of the print.
  */
-export function selectOrientationSample(lines: readonly ScanLine[]): ScanLine[] {
-  const longLines = sortBy(lines, [(line) => -getLength(line)]).slice(
+export function selectOrientationSample(lines: readonly ScanLine[]): Strip[] {
+  const longLines = sortBy(lines, [({ blobCount }) => -blobCount]).slice(
     0,
     Math.max(SAMPLE_LINE_COUNT, lines.length / 3),
   );
   const step = Math.ceil(longLines.length / SAMPLE_LINE_COUNT);
-  const sample = longLines
+  const indexes = longLines
     .filter((_, index) => index % step === 0)
-    .map((line) => ({
-      ...line,
-      quad: sliceQuad(line.quad, 0, Math.min(1, SAMPLE_LENGTH / getLength(line))),
-    }));
-  return [...sample, ...sample.map(flipLine)];
+    .map((line) => lines.indexOf(line));
+  return [false, true].flatMap((isFlipped) => {
+    const strips = createStrips(lines, isFlipped);
+    return indexes.map((index) => shortenStrip(strips[index]!, isFlipped));
+  });
 }
 
-/** Grows with the number of letters and digits, and steeply with the engine's confidence. */
-export function weighEvidence(words: readonly ScanWord[]): number {
-  return sumBy(
-    words,
-    ({ text, confidence }) => text.replace(/[^\p{L}\p{N}]/gu, '').length * confidence ** 3,
-  );
+function countLetters({ text }: ScanWord): number {
+  return text.replace(/[^\p{L}\p{N}]/gu, '').length;
 }
 
-/** Returns the direction in which most of the text is read. A tie goes to the smaller rotation. */
+export function isLegible(words: readonly ScanWord[]): boolean {
+  const certainWords = words.filter((word) => !word.isUncertain && countLetters(word) > 1);
+  return sumBy(certainWords, countLetters) >= MIN_LEGIBLE_LETTER_COUNT;
+}
+
+/** Returns the direction in which most text is read confidently. A tie goes to the smaller one. */
 export function findReadingDirection(words: readonly ScanWord[]): Rotation {
-  const weigh = (rotation: Rotation) =>
-    weighEvidence(words.filter(({ quad }) => normalizeRotation(getQuadDegrees(quad)) === rotation));
-  return maxBy(ROTATIONS, weigh) ?? 0;
+  const weighEvidence = (rotation: Rotation) =>
+    sumBy(
+      words.filter(({ quad }) => normalizeRotation(getQuadDegrees(quad)) === rotation),
+      (word) => countLetters(word) * word.confidence ** 3,
+    );
+  return maxBy(ROTATIONS, weighEvidence) ?? 0;
 }

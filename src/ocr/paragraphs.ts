@@ -3,7 +3,8 @@ import { median } from 'es-toolkit/math';
 import { joinWordTexts, needsSpaceBetween } from '../core/scripts';
 import { groupWords, type LayerWord } from '../pdf/text-layer/model';
 import { getQuadWidth } from '../core/quads';
-import { splitBetween, type TextLine } from './textLines';
+import { splitBetween } from '../core/splitBetween';
+import type { TextLine } from './textLines';
 
 /** Multiples of the height of the text. */
 const MAX_LINE_PITCH = 2.6;

@@ -38,12 +38,13 @@ function chooseNext<Line extends TextLine>(previous: Line | undefined, unread: L
       sharesColumn(line, below) &&
       line.centerY < below.centerY &&
       getPitch(line, below) <= MAX_PARAGRAPH_PITCH;
+    const isBesideAndAbove = (line: Line) =>
+      line !== below &&
+      sharesColumn(line, below) &&
+      line.centerY < below.centerY &&
+      line.right - line.left > (previous.right - previous.left) * 0.8;
     // A paragraph that flows around a picture or a caption is followed to its end.
-    if (
-      isJustAbove(previous) &&
-      !unread.some(isJustAbove) &&
-      below.right - below.left < 1.8 * (previous.right - previous.left)
-    )
+    if (isJustAbove(previous) && !unread.some(isJustAbove) && !unread.some(isBesideAndAbove))
       return below;
     const isInColumn =
       getPitch(previous, below) <= MAX_COLUMN_PITCH ||

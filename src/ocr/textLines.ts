@@ -3,12 +3,13 @@ import { median, medianBy } from 'es-toolkit/math';
 
 import type { Quad } from '../core/geometry';
 import { CJK_CHARACTER, RIGHT_TO_LEFT_CHARACTER } from '../core/scripts';
+import { splitBetween } from '../core/splitBetween';
 import { getQuadCenter, getQuadHeight, getQuadWidth } from '../core/quads';
 
 /** Multiples of the height of the text. */
 const MAX_ROW_OFFSET = 0.5;
 const MIN_WIDE_GAP = 0.75;
-const GUTTER_SEARCH_DISTANCE = 14;
+const GUTTER_SEARCH_DISTANCE = 40;
 const MIN_PROSE_WIDTH = 6;
 const MIN_LONG_PROSE_WIDTH = 18;
 
@@ -72,19 +73,6 @@ function chainRows<Word extends PositionedWord>(words: readonly Word[]): TextLin
     else rows.push([cell]);
   }
   return rows;
-}
-
-/** Splits `items` between each pair for which `isBreak` is true. */
-export function splitBetween<Item>(
-  items: readonly Item[],
-  isBreak: (previous: Item, next: Item) => boolean,
-): Item[][] {
-  const groups: Item[][] = [];
-  items.forEach((item, index) => {
-    if (index > 0 && !isBreak(items[index - 1]!, item)) groups.at(-1)!.push(item);
-    else groups.push([item]);
-  });
-  return groups;
 }
 
 function mergeLines<Word extends PositionedWord>(

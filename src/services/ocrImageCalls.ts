@@ -17,14 +17,21 @@ export interface ScanReference {
   isCrosswise: boolean;
 }
 
-/** A line of print, or the part of one between wide gaps. It may be upside down. */
+export interface LineMetrics {
+  /** The distance from the top of the line's quad. */
+  baseline: number;
+  /** The height of capitals and ascenders. */
+  letterHeight: number;
+}
+
+/** A line of print, or the part of one between wide gaps. */
 export interface ScanLine {
   quad: Quad;
-  /** The height of its capital letters. */
-  letterHeight: number;
-  /** The distances from the quad's top to where most letters start and end. */
-  bodyTop: number;
-  bodyBottom: number;
+  /** Letters that touch count as one. */
+  blobCount: number;
+  metrics: LineMetrics;
+  /** They apply instead if the line is upside down. */
+  flippedMetrics: LineMetrics;
 }
 
 /**

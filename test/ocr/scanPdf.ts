@@ -1,11 +1,12 @@
 import sharp, { type Sharp } from 'sharp';
 
 import { createNodeRenderer } from '../../dev/node/renderer';
-import { getImageBytes } from '../../src/core/encodedImage';
+import { type EncodedImage, getImageBytes } from '../../src/core/encodedImage';
 import type { Rotation, Size } from '../../src/core/geometry';
 import { buildRawPdf, buildTextPdf, formatRawStream } from '../pdf/fixtures';
 
 const A4: Size = { width: 595, height: 842 };
+const DEFAULT_DPI = 150;
 
 export interface ScanOptions {
   /** Turns the pixels clockwise, like a sheet fed into the scanner sideways. */
@@ -20,40 +21,55 @@ export interface ScanOptions {
   overlay?: string;
 }
 
-/** Prints each page of an A4 `pdf` with PDFium, whose standard fonts are built in, and scans it. */
-export async function scanPdf(pdf: Uint8Array, options: ScanOptions = {}): Promise<Uint8Array> {
-  const { rotation = 0, dpi = 150, pageEntries = '', origin = [0, 0], overlay = '' } = options;
-  const { transformImage = (image) => image } = options;
+async function formatImage(
+  print: EncodedImage,
+  { rotation = 0, transformImage = (image) => image }: ScanOptions,
+) {
+  const degraded = await transformImage(sharp(getImageBytes(print)))
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  const { data, info } = await sharp(degraded)
+    .rotate(rotation)
+    .toColourspace('b-w')
+    .jpeg()
+    .toBuffer({ resolveWithObject: true });
+  return formatRawStream(
+    data.toString('latin1'),
+    `/Subtype /Image /Width ${info.width} /Height ${info.height} /ColorSpace /DeviceGray ` +
+      '/BitsPerComponent 8 /Filter /DCTDecode',
+  );
+}
+
+/** Returns the page, which is object `objectNumber`, and its content stream. The image follows. */
+function formatPage(objectNumber: number, options: ScanOptions): string[] {
+  const { rotation = 0, pageEntries = '', origin = [0, 0], overlay = '' } = options;
   const { width, height } = rotation % 180 ? { width: A4.height, height: A4.width } : A4;
   const mediaBox = pageEntries.includes('/MediaBox') ? '' : `/MediaBox [0 0 ${width} ${height}]`;
-  const document = await createNodeRenderer({ readBytes: async () => pdf }).openDocument('page');
+  return [
+    `<< /Type /Page /Parent 2 0 R ${mediaBox} ${pageEntries} /Contents ${objectNumber + 1} 0 R ` +
+      `/Resources << /Font << /F1 3 0 R >> /XObject << /Scan ${objectNumber + 2} 0 R >> >> >>`,
+    formatRawStream(`q ${width} 0 0 ${height} ${origin.join(' ')} cm /Scan Do Q\n${overlay}`),
+  ];
+}
+
+/**
+ * Prints each page of an A4 `pdf` with PDFium, whose standard fonts are built in, and scans it.
+ * The pages take the entries of `optionsList` in turn.
+ */
+export async function scanPdf(
+  pdf: Uint8Array,
+  ...optionsList: (ScanOptions | undefined)[]
+): Promise<Uint8Array> {
+  const document = await createNodeRenderer({ readBytes: async () => pdf }).openDocument('input');
   const objects: string[] = [];
   const kids: string[] = [];
   for (const pageIndex of document.pageSizes.keys()) {
-    const print = await document.renderPage(pageIndex, {
-      widthPx: (A4.width * dpi) / 72,
-      format: 'png',
-    });
-    const degraded = await transformImage(sharp(getImageBytes(print)))
-      .png({ compressionLevel: 0 })
-      .toBuffer();
-    const { data, info } = await sharp(degraded)
-      .rotate(rotation)
-      .toColourspace('b-w')
-      .jpeg()
-      .toBuffer({ resolveWithObject: true });
-    const pageNumber = 4 + objects.length;
-    kids.push(`${pageNumber} 0 R`);
-    objects.push(
-      `<< /Type /Page /Parent 2 0 R ${mediaBox} ${pageEntries} /Contents ${pageNumber + 1} 0 R ` +
-        `/Resources << /Font << /F1 3 0 R >> /XObject << /Scan ${pageNumber + 2} 0 R >> >> >>`,
-      formatRawStream(`q ${width} 0 0 ${height} ${origin.join(' ')} cm /Scan Do Q\n${overlay}`),
-      formatRawStream(
-        data.toString('latin1'),
-        `/Subtype /Image /Width ${info.width} /Height ${info.height} /ColorSpace /DeviceGray ` +
-          '/BitsPerComponent 8 /Filter /DCTDecode',
-      ),
-    );
+    const options = optionsList[pageIndex % optionsList.length] ?? {};
+    const widthPx = (A4.width * (options.dpi ?? DEFAULT_DPI)) / 72;
+    const print = await document.renderPage(pageIndex, { widthPx, format: 'png' });
+    const objectNumber = 4 + objects.length;
+    kids.push(`${objectNumber} 0 R`);
+    objects.push(...formatPage(objectNumber, options), await formatImage(print, options));
   }
   await document.close();
   return buildRawPdf([

@@ -11,6 +11,9 @@ const MIN_CERTAIN_CONFIDENCE = 0.8;
 const FONT_SIZE_PER_ROW_HEIGHT = 1.07;
 /** hOCR boxes enclose the ink; a word's advance width includes this share of the font size. */
 const SIDE_BEARING = 0.04;
+/** An I or a 1 takes up much more room than its stroke. */
+const NARROW_LETTER_WIDTH = 0.26;
+const DIGIT_WIDTH = 0.45;
 
 type Box = [left: number, top: number, right: number, bottom: number];
 
@@ -74,8 +77,9 @@ function convertLine(line: HocrElement): EngineWord[] {
     // Tesseract sometimes extends a box over the words that follow it.
     const nextLeft = words[index + 1]?.left ?? Infinity;
     const inkRight = nextLeft > edges.left ? Math.min(edges.right, nextLeft) : edges.right;
-    const left = edges.left - SIDE_BEARING * fontSize;
-    const right = inkRight + SIDE_BEARING * fontSize;
+    const minWidth = (text === '1' ? DIGIT_WIDTH : NARROW_LETTER_WIDTH) * fontSize;
+    const bearing = Math.max(SIDE_BEARING * fontSize, (minWidth - (inkRight - edges.left)) / 2);
+    const [left, right] = [edges.left - bearing, inkRight + bearing];
     const quad: Quad = [
       getPoint(left, ASCENT),
       getPoint(right, ASCENT),

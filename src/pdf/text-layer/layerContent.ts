@@ -17,6 +17,8 @@ import { ASCENT, DESCENT, groupWords, type LayerWord } from './model';
 
 export const FONT_RESOURCE_NAME = 'Glyphless';
 const MIN_LENGTH = 0.5;
+/** Some readers ignore space characters and look for a gap of this share of the font size. */
+const MIN_SPACE_GAP = 0.19;
 /** Readers split a line whose baseline or size varies, so small variations are evened out. */
 const MAX_EVENED_SHARE = 0.2;
 
@@ -74,7 +76,9 @@ function formatLine(line: readonly LayerWord[], encodeText: (text: string) => st
     const hasSpace = needsSpaceBetween(word.text, line[index + 1]?.text ?? '');
     // Readers take any gap for a space, so a CJK word extends to the next one.
     const isJoined = nextCell && !hasSpace && nextCell.x - cell.x - cell.width < size;
-    const width = Math.max(isJoined ? nextCell.x - cell.x : cell.width, MIN_LENGTH);
+    const room = nextCell && nextCell.x > cell.x ? nextCell.x - cell.x : Infinity;
+    const spacedWidth = Math.min(cell.width, Math.max(room - MIN_SPACE_GAP * size, room / 2));
+    const width = Math.max(isJoined && room < Infinity ? room : spacedWidth, MIN_LENGTH);
     const scale = (100 * width) / (size * measureText(word.text));
     if (size !== previous.size) operations.push(`/${FONT_RESOURCE_NAME} ${size} Tf`);
     operations.push(

@@ -1,4 +1,5 @@
 import type { Quad } from '../../core/geometry';
+import { splitBetween } from '../../core/splitBetween';
 
 /** The shares of a word's height above and below its baseline. */
 export const ASCENT = 0.78;
@@ -37,10 +38,5 @@ export function groupWords<Key extends string, Word extends Record<Key, number>>
   words: readonly Word[],
   key: Key,
 ): Word[][] {
-  const groups: Word[][] = [];
-  words.forEach((word, index) => {
-    if (word[key] === words[index - 1]?.[key]) groups.at(-1)!.push(word);
-    else groups.push([word]);
-  });
-  return groups;
+  return splitBetween(words, (previous, next) => previous[key] !== next[key]);
 }

@@ -3,7 +3,10 @@ import { applyMorphology } from '../imaging/operations';
 
 /** Lengths are multiples of the glyph size. */
 const MIN_HORIZONTAL_LENGTH = 4;
-const MIN_VERTICAL_LENGTH = 3;
+/** Longer than the stems of a tall, light heading. */
+const MIN_VERTICAL_LENGTH = 7;
+/** Applies to a rule that meets another, like the side of a cell. */
+const MIN_JOINED_LENGTH = 2;
 const MAX_THICKNESS = 0.45;
 /** The serifs of a blurred word also form a long run, but stems stand on much of it. */
 const MIN_THIN_SHARE = 0.75;
@@ -24,8 +27,9 @@ function markRules(
   marks: Uint8Array,
   axis: Axis,
   minLength: number,
-  maxThickness: number,
+  glyphSize: number,
 ) {
+  const maxThickness = MAX_THICKNESS * glyphSize;
   const { count, stride, length, step } = axis;
 
   function isThin(index: number): boolean {
@@ -39,6 +43,7 @@ function markRules(
 
   function markRun(start: number, runLength: number): void {
     const indexes = Array.from({ length: runLength }, (_, position) => start + position * step);
+    if (runLength < minLength * glyphSize && !indexes.some((index) => marks[index])) return;
     const thinness = indexes.map(isThin);
     if (thinness.filter(Boolean).length < MIN_THIN_SHARE * runLength) return;
     // A thick pixel that both axes mark is where two rules meet.
@@ -53,7 +58,8 @@ function markRules(
       if (position < length && ink[index]) {
         runLength++;
       } else {
-        if (runLength >= minLength) markRun(index - runLength * step, runLength);
+        if (runLength >= MIN_JOINED_LENGTH * glyphSize)
+          markRun(index - runLength * step, runLength);
         runLength = 0;
       }
     }
@@ -65,11 +71,10 @@ export function eraseRules(imaging: Imaging, image: Mat, inkMask: Mat, glyphSize
   const { cv, own } = imaging;
   const { cols: width, rows: height } = image;
   const marks = own(cv.Mat.zeros(height, width, cv.CV_8UC1));
-  const maxThickness = MAX_THICKNESS * glyphSize;
   const rows = { count: height, stride: width, length: width, step: 1 };
   const columns = { count: width, stride: 1, length: height, step: width };
-  markRules(inkMask.data, marks.data, rows, MIN_HORIZONTAL_LENGTH * glyphSize, maxThickness);
-  markRules(inkMask.data, marks.data, columns, MIN_VERTICAL_LENGTH * glyphSize, maxThickness);
+  markRules(inkMask.data, marks.data, rows, MIN_HORIZONTAL_LENGTH, glyphSize);
+  markRules(inkMask.data, marks.data, columns, MIN_VERTICAL_LENGTH, glyphSize);
   if (cv.countNonZero(marks) === 0) return;
   cv.threshold(marks, marks, CROSSING, 255, cv.THRESH_BINARY);
   // The blurred edges of a rule are lighter than ink, but would still be read.

@@ -1,226 +1,162 @@
-import { median, percentile, sumBy } from 'es-toolkit/math';
+import { minBy, sortBy } from 'es-toolkit/array';
 
 import type { ScanLine } from '../../../src/services/ocrImageCalls';
-import type { Blob } from './ink';
+import { chainLetters } from './chainLetters';
+import { type Blob, getDensity } from './ink';
+import {
+  compareLineShapes,
+  convertToScanLine,
+  createLineShape,
+  type LineShape,
+  mergeLineShapes,
+} from './lineShape';
 
 /** Multiples of the page's glyph size. */
+const MIN_MARK_SIDE = 0.12;
 const MIN_LETTER_HEIGHT = 0.55;
 const MAX_LETTER_HEIGHT = 14;
-/** A larger blob that is mostly empty is a frame or a drawing. */
 const MAX_SPARSE_HEIGHT = 2.5;
-const MIN_LETTER_DENSITY = 0.13;
+const MIN_LONE_HEIGHT = 0.8;
+const MAX_LONE_HEIGHT = 4;
 
-/** Multiples of the height of the letters involved. */
-const MAX_LETTER_GAP = 1.3;
-const MAX_HEIGHT_RATIO = 2.1;
-const MAX_PART_GAP = 1.1;
-const MAX_MARK_OVERHANG = 0.4;
-const PADDING = 0.12;
+/** A blob that fills less of its box is a frame, an arrow or a drawing. */
+const MIN_LETTER_DENSITY = 0.17;
+const MAX_LONE_LETTER_COUNT = 2;
 
-/** How fast a chain's vertical extent follows its latest letter. */
-const TRACKING_RATE = 0.3;
-const MIN_SLOPE_LETTER_COUNT = 8;
+/** Multiples of a line's height. */
+const MAX_ALIGNED_GAP = 1.4;
+const MAX_BASELINE_OFFSET = 0.2;
+const MAX_MARK_GAP = 0.6;
+const MAX_MARK_HEIGHT = 0.65;
+const MAX_MARK_OVERHANG = 0.45;
 
-interface Chain {
-  letters: Blob[];
-  right: number;
-  top: number;
-  bottom: number;
+/** A picture breaks up into a few large blobs among many specks. */
+const MAX_MARKS_PER_HEIGHT = 3;
+
+const SMALL_PRINT_RATIO = 0.35;
+const MIN_SMALL_GLYPH_SIZE_PX = 6;
+const MIN_SMALL_LINE_LETTER_COUNT = 5;
+
+const getWidth = ({ left, right }: LineShape) => right - left;
+
+function isSameLine(line: LineShape, part: LineShape): boolean {
+  const { gap, overlap, partHeight, baselineOffset } = compareLineShapes(line, part);
+  if (gap < 0 && overlap >= 0.8 * partHeight && partHeight > MAX_MARK_HEIGHT) return true;
+  if (overlap < 0.5 * Math.max(1, partHeight)) return false;
+  return baselineOffset <= MAX_BASELINE_OFFSET
+    ? gap <= MAX_ALIGNED_GAP
+    : gap <= MAX_MARK_GAP && overlap > 0.7 * Math.max(1, partHeight);
 }
 
-interface Line {
-  letters: Blob[];
-  left: number;
-  right: number;
-  slope: number;
-  /** The y of the letters' edges, and of the edges of accents and punctuation, at x = 0. */
-  top: number;
-  bottom: number;
-  outerTop: number;
-  outerBottom: number;
-}
-
-const getCenterX = ({ left, right }: Pick<Blob, 'left' | 'right'>) => (left + right) / 2;
-
-/** Links each letter to the chain on its left that it overlaps most. */
-function chainLetters(letters: readonly Blob[]): Blob[][] {
-  const chains: Chain[] = [];
-  let openChains: Chain[] = [];
-  for (const letter of [...letters].sort((first, second) => first.left - second.left)) {
-    openChains = openChains.filter(
-      ({ right, top, bottom }) => letter.left - right <= MAX_LETTER_GAP * (bottom - top),
-    );
-    let [best, bestScore] = [undefined as Chain | undefined, 0];
-    for (const chain of openChains) {
-      const height = chain.bottom - chain.top;
-      const [smaller, larger] = [Math.min(height, letter.height), Math.max(height, letter.height)];
-      const overlap = Math.min(chain.bottom, letter.bottom) - Math.max(chain.top, letter.top);
-      if (overlap < 0.65 * smaller || larger > MAX_HEIGHT_RATIO * smaller) continue;
-      if (overlap / larger > bestScore) [best, bestScore] = [chain, overlap / larger];
-    }
-    if (best) {
-      best.letters.push(letter);
-      best.right = Math.max(best.right, letter.right);
-      best.top += TRACKING_RATE * (letter.top - best.top);
-      best.bottom += TRACKING_RATE * (letter.bottom - best.bottom);
-    } else {
-      const chain = {
-        letters: [letter],
-        right: letter.right,
-        top: letter.top,
-        bottom: letter.bottom,
-      };
-      chains.push(chain);
-      openChains.push(chain);
-    }
-  }
-  return chains.map((chain) => chain.letters);
-}
-
-/** The median slope between letters half a line apart, which descenders do not disturb. */
-function fitSlope(letters: readonly Blob[]): number {
-  if (letters.length < MIN_SLOPE_LETTER_COUNT) return 0;
-  const offset = Math.floor(letters.length / 2);
-  const slopes = letters.slice(offset).map((letter, index) => {
-    const other = letters[index]!;
-    return (
-      (letter.bottom - other.bottom) /
-      Math.max(getCenterX(letter) - getCenterX(other), letter.height)
-    );
-  });
-  return median(slopes);
-}
-
-function getEdges(letters: readonly Blob[], slope: number, edge: 'top' | 'bottom'): number[] {
-  return letters.map((letter) => letter[edge] - slope * getCenterX(letter));
-}
-
-function createLine(unsortedLetters: readonly Blob[]): Line {
-  const letters = [...unsortedLetters].sort((first, second) => first.left - second.left);
-  const slope = fitSlope(letters);
-  const top = Math.min(...getEdges(letters, slope, 'top'));
-  const bottom = Math.max(...getEdges(letters, slope, 'bottom'));
-  const right = Math.max(...letters.map((letter) => letter.right));
-  return {
-    letters,
-    left: letters[0]!.left,
-    right,
-    slope,
-    top,
-    bottom,
-    outerTop: top,
-    outerBottom: bottom,
-  };
-}
-
-/** Describes how `part` lies relative to `line`, in the line's own coordinates. */
-function compare(line: Line, part: Line) {
-  const shift = (part.slope - line.slope) * getCenterX(part);
-  const [top, bottom] = [part.top + shift, part.bottom + shift];
-  return {
-    top,
-    bottom,
-    gap: Math.max(part.left - line.right, line.left - part.right),
-    overlap: Math.min(bottom, line.bottom) - Math.max(top, line.top),
-    height: line.bottom - line.top,
-    partHeight: bottom - top,
-  };
-}
-
-function isSameLine(line: Line, part: Line): boolean {
-  const { gap, overlap, height, partHeight } = compare(line, part);
-  const isAlike = overlap >= 0.6 * Math.max(height, partHeight);
-  return gap <= MAX_PART_GAP * height && (isAlike || (gap < 0 && overlap >= 0.8 * partHeight));
-}
-
-/** Joins the chains that wide spaces, punctuation or odd letters have separated. */
-function joinChains(chains: readonly Line[]): Line[] {
-  const lines: Line[] = [];
-  for (const chain of [...chains].sort(
-    (first, second) => second.letters.length - first.letters.length,
-  )) {
-    let line = chain;
+/** Joins the parts that wide spaces, punctuation or odd letters have separated. */
+function joinParts(parts: readonly LineShape[]): LineShape[] {
+  const lines: LineShape[] = [];
+  for (let line of sortBy(parts, [(part) => -getWidth(part)])) {
     for (let index = lines.length - 1; index >= 0; index--) {
       const other = lines[index]!;
-      const isLonger = other.right - other.left > line.right - line.left;
-      if (!(isLonger ? isSameLine(other, line) : isSameLine(line, other))) continue;
-      line = createLine([...other.letters, ...line.letters]);
-      lines.splice(index, 1);
+      if (getWidth(other) > getWidth(line) ? isSameLine(other, line) : isSameLine(line, other)) {
+        line = mergeLineShapes(other, line);
+        lines.splice(index, 1);
+      }
     }
     lines.push(line);
   }
   return lines;
 }
 
-/**
- * Extends the lines that `mark` belongs to, and returns whether there are any. A mark is an
- * accent, punctuation, or letters of two lines that touch.
- */
-function attachMark(lines: readonly Line[], mark: Line): boolean {
-  let isAttached = false;
-  for (const line of lines) {
-    const { top, bottom, gap, overlap, height, partHeight } = compare(line, mark);
-    const overhang = MAX_MARK_OVERHANG * height;
-    if (gap > 0.6 * height || overlap < -overhang) continue;
-    const isSmall =
-      partHeight < 0.7 * height && top >= line.top - overhang && bottom <= line.bottom + overhang;
-    const isTouching =
-      partHeight > 1.3 * height &&
-      partHeight < 3 * height &&
-      overlap > 0.6 * height &&
-      gap < 0.3 * height;
-    if (!isSmall && !isTouching) continue;
-    isAttached = true;
-    line.left = Math.min(line.left, mark.left);
-    line.right = Math.max(line.right, mark.right);
-    if (isSmall) line.outerTop = Math.min(line.outerTop, top);
-    if (isSmall && overlap > 0) line.outerBottom = Math.max(line.outerBottom, bottom);
-  }
-  return isAttached;
+function extendLine(line: LineShape, part: LineShape): void {
+  line.left = Math.min(line.left, part.left);
+  line.right = Math.max(line.right, part.right);
 }
 
-function describeLine({ letters, slope, outerTop, outerBottom, ...line }: Line): ScanLine {
-  const [tops, bottoms] = [getEdges(letters, slope, 'top'), getEdges(letters, slope, 'bottom')];
-  const [bodyTop, bodyBottom] = [median(tops), median(bottoms)];
-  // The ascenders point down if the page is upside down.
-  const letterHeight = Math.max(
-    bodyBottom - percentile(tops, 10),
-    percentile(bottoms, 90) - bodyTop,
+/** Adds an accent or punctuation to the nearest line, and returns whether there is one. */
+function attachMark(lines: readonly LineShape[], mark: LineShape): boolean {
+  const candidates = lines.filter((line) => {
+    if (
+      mark.left > line.right + line.bottom - line.top ||
+      mark.right < line.left - line.bottom + line.top
+    )
+      return false;
+    const { gap, overhang, overlap, partHeight } = compareLineShapes(line, mark);
+    return (
+      gap <= (overlap > 0 ? MAX_MARK_GAP : 0) &&
+      partHeight <= MAX_MARK_HEIGHT &&
+      overhang <= MAX_MARK_OVERHANG
+    );
+  });
+  const line = minBy(candidates, (candidate) => {
+    const { gap, overhang } = compareLineShapes(candidate, mark);
+    return Math.max(gap, 0) + Math.max(overhang, 0);
+  });
+  if (!line) return false;
+  extendLine(line, mark);
+  line.marks.push(...mark.letters);
+  return true;
+}
+
+/** Letters of two lines that touch form one blob. It lengthens both lines, not their height. */
+function attachTouchingLetters(lines: readonly LineShape[], part: LineShape): boolean {
+  const touchedLines = lines.filter((line) => {
+    const { gap, overlap, partHeight } = compareLineShapes(line, part);
+    return gap < 0.3 && overlap > 0.6 && partHeight > 1.3 && partHeight < 3;
+  });
+  for (const line of touchedLines) extendLine(line, part);
+  return touchedLines.length > 0;
+}
+
+function isPlausible(
+  { letters, marks, top, bottom, ...line }: LineShape,
+  glyphSize: number,
+): boolean {
+  const height = bottom - top;
+  if (marks.length > MAX_MARKS_PER_HEIGHT * (1 + (line.right - line.left) / height)) return false;
+  return (
+    letters.length > MAX_LONE_LETTER_COUNT ||
+    (height >= MIN_LONE_HEIGHT * glyphSize &&
+      height <= MAX_LONE_HEIGHT * glyphSize &&
+      letters.every((letter) => getDensity(letter) >= MIN_LETTER_DENSITY))
   );
-  const padding = PADDING * letterHeight;
-  const [left, right] = [line.left - 2 * padding, line.right + 2 * padding];
-  const [top, bottom] = [outerTop - padding, outerBottom + padding];
-  const getPoint = (x: number, y: number) => ({ x, y: y + slope * x });
-  return {
-    quad: [
-      getPoint(left, top),
-      getPoint(right, top),
-      getPoint(right, bottom),
-      getPoint(left, bottom),
-    ],
-    letterHeight,
-    bodyTop: bodyTop - top,
-    bodyBottom: bodyBottom - top,
-  };
+}
+
+function findLinesOfSize(blobs: readonly Blob[], glyphSize: number): LineShape[] {
+  const letters = blobs.filter(
+    (blob) =>
+      blob.height >= MIN_LETTER_HEIGHT * glyphSize &&
+      blob.height <= MAX_LETTER_HEIGHT * glyphSize &&
+      (blob.height <= MAX_SPARSE_HEIGHT * glyphSize || getDensity(blob) >= MIN_LETTER_DENSITY),
+  );
+  const lines: LineShape[] = [];
+  for (const part of sortBy(joinParts(chainLetters(letters).map(createLineShape)), [
+    (line) => -getWidth(line) / (line.bottom - line.top) ** 0.5,
+  ])) {
+    const isAttached =
+      part.letters.length <= 4 && (attachMark(lines, part) || attachTouchingLetters(lines, part));
+    if (!isAttached) lines.push(part);
+  }
+
+  const marks = blobs
+    .filter(
+      ({ height, area }) =>
+        height < MIN_LETTER_HEIGHT * glyphSize && area >= (MIN_MARK_SIDE * glyphSize) ** 2,
+    )
+    .map((blob) => createLineShape([blob]));
+  // A run of marks is attached from the inside out: rightwards first, then leftwards.
+  const unattached = sortBy(marks, [({ left }) => left]).filter((mark) => !attachMark(lines, mark));
+  for (const mark of unattached.reverse()) attachMark(lines, mark);
+
+  return joinParts(lines).filter((line) => isPlausible(line, glyphSize));
 }
 
 /** Groups the blobs of a page whose print is roughly horizontal into lines. */
 export function findLines(blobs: readonly Blob[], glyphSize: number): ScanLine[] {
-  const isLetter = ({ width, height, area }: Blob) =>
-    height >= MIN_LETTER_HEIGHT * glyphSize &&
-    height <= MAX_LETTER_HEIGHT * glyphSize &&
-    (height <= MAX_SPARSE_HEIGHT * glyphSize || area >= MIN_LETTER_DENSITY * width * height);
-  const isMark = ({ height, area }: Blob) =>
-    height < MIN_LETTER_HEIGHT * glyphSize && area >= (glyphSize / 8) ** 2;
-
-  const candidates = joinChains(chainLetters(blobs.filter(isLetter)).map(createLine));
-  const getLength = ({ letters }: Line) => sumBy(letters, ({ width, height }) => width / height);
-  const lines: Line[] = [];
-  for (const candidate of candidates.sort(
-    (first, second) => getLength(second) - getLength(first),
-  )) {
-    if (candidate.letters.length > 3 || !attachMark(lines, candidate)) lines.push(candidate);
-  }
-  for (const mark of blobs.filter(isMark)) attachMark(lines, createLine([mark]));
-  return lines.map(describeLine);
+  const lines = findLinesOfSize(blobs, glyphSize);
+  // Under large print, such as a slide's, the letters of a footnote are as small as marks.
+  const smallGlyphSize = SMALL_PRINT_RATIO * glyphSize;
+  if (smallGlyphSize < MIN_SMALL_GLYPH_SIZE_PX) return lines.map(convertToScanLine);
+  const used = new Set(lines.flatMap(({ letters, marks }) => [...letters, ...marks]));
+  const unused = blobs.filter((blob) => !used.has(blob) && blob.height < glyphSize);
+  const smallLines = findLinesOfSize(unused, smallGlyphSize).filter(
+    ({ letters }) => letters.length >= MIN_SMALL_LINE_LETTER_COUNT,
+  );
+  return [...lines, ...smallLines].map(convertToScanLine);
 }

@@ -18,6 +18,9 @@ export interface Blob {
   area: number;
 }
 
+/** The share of its box that a blob fills. */
+export const getDensity = ({ area, width, height }: Blob) => area / (width * height);
+
 /** Returns the level below which a pixel of an evenly lit image is ink. */
 export function findInkThreshold({ cv, createMat }: Imaging, image: Mat): number {
   const otsuLevel = cv.threshold(image, createMat(), 0, 255, cv.THRESH_OTSU);

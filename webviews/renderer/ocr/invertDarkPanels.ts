@@ -10,31 +10,26 @@ const MIN_PANEL_SIDE_PX = 9;
 const MIN_PANEL_LENGTH_PX = 40;
 /** Excludes the letters of a bold heading, which are dark too. */
 const MIN_RECTANGULARITY = 0.8;
-const MIN_PRINT_CONTRAST = 45;
+const MIN_DARK_SHARE = 0.7;
+const MIN_PRINT_CONTRAST = 35;
 const MIN_PRINT_SHARE = 0.004;
-const MAX_PRINT_SHARE = 0.35;
+const MIN_LIGHT_TO_DARK_RATIO = 1.5;
 
-/** Light marks on a dark background. A shadow has dark marks, and a photographed desk has none. */
+/** A panel's marks are lighter than their background. A shadow's are darker, and a desk has none. */
 function hasLightPrint(sample: Mat, background: Mat, interior: Mat): boolean {
   const levels: Uint8Array = sample.data;
   const backgroundLevels: Uint8Array = background.data;
   const mask: Uint8Array = interior.data;
-  const inside = backgroundLevels.filter((_, index) => mask[index]);
-  const panelLevel = findPercentileLevel(inside, 0.5);
-  let [lightCount, darkCount] = [0, 0];
+  let [pixelCount, lightCount, darkCount] = [0, 0, 0];
   for (let index = 0; index < mask.length; index++) {
     if (!mask[index]) continue;
-    if (levels[index]! > panelLevel + MIN_PRINT_CONTRAST) lightCount++;
-    if (levels[index]! < backgroundLevels[index]! - MIN_PRINT_CONTRAST / 2) darkCount++;
+    const difference = levels[index]! - backgroundLevels[index]!;
+    pixelCount++;
+    if (difference > MIN_PRINT_CONTRAST) lightCount++;
+    if (difference < -MIN_PRINT_CONTRAST) darkCount++;
   }
-  const lightShare = lightCount / inside.length;
-  const isEven =
-    findPercentileLevel(inside, 0.7) - findPercentileLevel(inside, 0.1) < MIN_PRINT_CONTRAST;
   return (
-    isEven &&
-    lightShare > MIN_PRINT_SHARE &&
-    lightShare < MAX_PRINT_SHARE &&
-    lightCount > 2 * darkCount
+    lightCount > MIN_PRINT_SHARE * pixelCount && lightCount > MIN_LIGHT_TO_DARK_RATIO * darkCount
   );
 }
 
@@ -69,7 +64,10 @@ export function invertDarkPanels(imaging: Imaging, image: Mat): void {
     interior.create(sample.rows, sample.cols, cv.CV_8UC1);
     interior.setTo(new cv.Scalar(0));
     cv.fillConvexPoly(interior, hull, white);
-    if (hasLightPrint(sample, background, interior)) cv.fillConvexPoly(panels, hull, white);
+    // A hull that is mostly light belongs to a dark border or a desk around the page.
+    const isDark = cv.mean(darkMask, interior)[0]! >= 255 * MIN_DARK_SHARE;
+    if (isDark && hasLightPrint(sample, background, interior))
+      cv.fillConvexPoly(panels, hull, white);
   }
   if (cv.countNonZero(panels) === 0) return;
   cv.resize(panels, panels, image.size(), 0, 0, cv.INTER_NEAREST);

@@ -14,6 +14,7 @@ import { findPercentileLevel, shrinkToFit } from '../imaging/operations';
 import { detectPage } from '../scan/detectPage';
 import { getFlatPageSize } from '../scan/pageProportions';
 import { getHomography, warpPage } from '../scan/warpPage';
+import { eraseDottedRules } from './eraseDottedRules';
 import { eraseRules } from './eraseRules';
 import { findLines } from './findLines';
 import { findBlobs, findInkThreshold, maskInk } from './ink';
@@ -27,6 +28,9 @@ const THUMBNAIL_SIDE_PX = 48;
 const MIN_FLAT_SCAN_LEVEL = 0.75;
 const TARGET_GLYPH_SIZE_PX = 16;
 const MAX_SCALE = 4;
+const MIN_SCALE_CHANGE = 0.2;
+/** A page of large print may also have small print, so it is not reduced further. */
+const MIN_REDUCED_SIDE_PX = 1600;
 const MAX_PIXEL_COUNT = 9_000_000;
 /** Each line is straightened as it is cut out, so less skew is not worth resampling the page. */
 const MIN_SKEW_DEGREES = 0.6;
@@ -113,14 +117,22 @@ export function prepareScan(
     MAX_SCALE,
     Math.sqrt(MAX_PIXEL_COUNT / (flattened.cols * flattened.rows)),
   );
-  const scale = Math.min(TARGET_GLYPH_SIZE_PX / sourceGlyphSize, maxScale);
+  const minScale = Math.min(1, MIN_REDUCED_SIDE_PX / Math.max(flattened.cols, flattened.rows));
+  const idealScale = Math.max(TARGET_GLYPH_SIZE_PX / sourceGlyphSize, minScale);
+  const scale = Math.min(Math.abs(idealScale - 1) < MIN_SCALE_CHANGE ? 1 : idealScale, maxScale);
   const glyphSize = sourceGlyphSize * scale;
 
   const scaled = { ...page, image: resize(imaging, flattened, scale) };
   const prepared = straighten(imaging, scaled, (print?.angleDegrees ?? 0) + (isCrosswise ? 90 : 0));
   const inkMask = maskInk(imaging, prepared.image, inkThreshold);
   eraseRules(imaging, prepared.image, inkMask, glyphSize);
-  const lines = print ? findLines(findBlobs(imaging, inkMask).blobs, glyphSize) : [];
+  const blobs = eraseDottedRules(
+    imaging,
+    prepared.image,
+    findBlobs(imaging, inkMask).blobs,
+    glyphSize,
+  );
+  const lines = print ? findLines(blobs, glyphSize) : [];
   return {
     pixels: new Uint8Array(prepared.image.data),
     layout: {

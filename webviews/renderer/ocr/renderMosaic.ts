@@ -1,3 +1,4 @@
+import { getQuadHeight } from '../../../src/core/quads';
 import type { Mosaic, Tile } from '../../../src/services/ocrImageCalls';
 import type { Imaging, Mat } from '../imaging/imaging';
 import { findPercentileLevel } from '../imaging/operations';
@@ -24,7 +25,14 @@ function stretchContrast(tile: Mat): void {
 
 function renderTile(imaging: Imaging, scan: Mat, { source, target, filter }: Tile): Mat {
   const { cv, createMat } = imaging;
-  const tile = warpPage(imaging, scan, source, { width: target.width, height: target.height });
+  // Warping only interpolates, so large print is warped at its own size and then averaged down.
+  const factor = Math.max(1, Math.round(getQuadHeight(source) / target.height));
+  const tile = warpPage(imaging, scan, source, {
+    width: factor * target.width,
+    height: factor * target.height,
+  });
+  if (factor > 1)
+    cv.resize(tile, tile, new cv.Size(target.width, target.height), 0, 0, cv.INTER_AREA);
   if (filter === 'smooth') cv.GaussianBlur(tile, tile, new cv.Size(0, 0), SMOOTHING_SIGMA_PX);
   if (filter === 'sharpen') {
     const blurred = createMat();

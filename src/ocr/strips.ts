@@ -1,0 +1,132 @@
+import { sortBy } from 'es-toolkit/array';
+import { median, sumBy } from 'es-toolkit/math';
+
+import { clamp, type Quad } from '../core/geometry';
+import { getQuadCenter, getQuadHeight, getQuadPoint, getQuadWidth, turnQuad } from '../core/quads';
+import { CJK_CHARACTER } from '../core/scripts';
+import type { ScanLine, TileFilter } from '../services/ocrImageCalls';
+import type { ScanWord } from './mosaic';
+import { splitBetween } from '../core/splitBetween';
+
+/** A line's own measure is unreliable, since it may have no ascenders or may have brackets. */
+const MIN_BODY_HEIGHT_RATIO = 0.62;
+const MAX_BODY_HEIGHT_RATIO = 1.3;
+const MAX_DOUBTFUL_BLOB_COUNT = 2;
+const MAX_BASELINE_OFFSET = 0.35;
+
+/** The widths to which letters are stretched, relative to the height of a capital. */
+const ORDINARY_LETTER_WIDTH = 0.68;
+const PROSE_LETTER_WIDTH = 0.52;
+/** In multiples of the letter height. */
+const MIN_PROSE_STRIP_LENGTH = 15;
+const MIN_DENSE_PAGE_LENGTH = 700;
+const MIN_STRETCH = 0.62;
+const MAX_STRETCH = 1.4;
+const MIN_MEASURED_WORD_COUNT = 3;
+
+/** A line of the prepared scan, the right way up, and how to draw it for the engine. */
+export interface Strip {
+  quad: Quad;
+  /** The distance from the quad's top. */
+  baseline: number;
+  letterHeight: number;
+  /** Scales the width relative to the height. */
+  stretch: number;
+  filter: TileFilter;
+  /** It may be a speck or part of a drawing. */
+  isDoubtful: boolean;
+}
+
+/** The strip's width as a multiple of its letter height. */
+export function getStripLength({ quad, letterHeight }: Strip): number {
+  return getQuadWidth(quad) / letterHeight;
+}
+
+/** Returns the letter height of the strip at the middle of the page's text, by length. */
+function findBodyHeight(strips: readonly Strip[]): number {
+  let remainingLength = sumBy(strips, getStripLength) / 2;
+  const sorted = sortBy(strips, [({ letterHeight }) => letterHeight]);
+  return sorted.find((strip) => (remainingLength -= getStripLength(strip)) <= 0)?.letterHeight ?? 0;
+}
+
+/** Returns a strip for each of `lines`, in the same order. */
+export function createStrips(lines: readonly ScanLine[], isFlipped: boolean): Strip[] {
+  const strips = lines.map(({ quad, blobCount, metrics, flippedMetrics }): Strip => ({
+    quad: isFlipped ? turnQuad(quad, 180) : quad,
+    ...(isFlipped ? flippedMetrics : metrics),
+    stretch: 1,
+    filter: 'none',
+    isDoubtful: blobCount <= MAX_DOUBTFUL_BLOB_COUNT,
+  }));
+  const bodyHeight = findBodyHeight(strips);
+  return strips.map((strip) => {
+    const ratio = strip.letterHeight / bodyHeight;
+    const isBodyText = ratio >= MIN_BODY_HEIGHT_RATIO && ratio <= MAX_BODY_HEIGHT_RATIO;
+    return isBodyText ? { ...strip, letterHeight: bodyHeight } : strip;
+  });
+}
+
+function isAligned(strip: Strip, other: Strip): boolean {
+  const getBaselineY = ({ quad, baseline }: Strip) =>
+    getQuadPoint(quad, { x: 0.5, y: baseline / getQuadHeight(quad) }).y;
+  return (
+    strip.letterHeight === other.letterHeight &&
+    Math.abs(getBaselineY(strip) - getBaselineY(other)) <= MAX_BASELINE_OFFSET * other.letterHeight
+  );
+}
+
+/** Sorts row by row, which keeps related words together, with the doubtful strips last. */
+export function sortStrips(strips: readonly Strip[], isFlipped: boolean): Strip[] {
+  const getPosition = ({ quad }: Strip, axis: 'x' | 'y') =>
+    (isFlipped ? -1 : 1) * getQuadCenter(quad)[axis];
+  const rows = splitBetween(
+    sortBy(strips, [(strip) => getPosition(strip, 'y')]),
+    (previous, next) => getPosition(next, 'y') - getPosition(previous, 'y') > next.letterHeight / 2,
+  );
+  const sorted = rows.flatMap((row) => {
+    const solidStrips = row.filter(({ isDoubtful }) => !isDoubtful);
+    // A short strip that matches the text of its row is a table's cell, and needs its context.
+    const isCell = (strip: Strip) => solidStrips.some((other) => isAligned(strip, other));
+    return sortBy(row, [(strip) => getPosition(strip, 'x')]).map((strip) => ({
+      ...strip,
+      isDoubtful: strip.isDoubtful && !isCell(strip),
+    }));
+  });
+  return sortBy(sorted, [({ isDoubtful }) => Number(isDoubtful)]);
+}
+
+/** Returns the typical width of a letter in letter heights. `wordsByStrip` is a reading of `strips`. */
+export function measureLetterWidth(
+  strips: readonly Strip[],
+  wordsByStrip: readonly ScanWord[][],
+): number | null {
+  const letterWidths = strips.flatMap(({ letterHeight }, index) =>
+    (wordsByStrip[index] ?? [])
+      .filter(
+        ({ text, confidence }) => text.length >= 3 && confidence > 0.5 && !CJK_CHARACTER.test(text),
+      )
+      .map(({ text, quad }) => getQuadWidth(quad) / text.length / letterHeight),
+  );
+  return letterWidths.length >= MIN_MEASURED_WORD_COUNT ? median(letterWidths) : null;
+}
+
+/** Gives condensed and wide print ordinary proportions. */
+export function normalizeWidths(strips: readonly Strip[], letterWidth: number | null): Strip[] {
+  const stretch = letterWidth ? clamp(ORDINARY_LETTER_WIDTH / letterWidth, 0.8, MAX_STRETCH) : 1;
+  return strips.map((strip) => ({ ...strip, stretch }));
+}
+
+/**
+ * The engine's time grows with the width of its input, and it reads sentences just as well when
+ * they are narrowed. It loses the decimal points of narrowed figures, so short strips are kept.
+ */
+export function narrowProse(
+  strips: readonly Strip[],
+  letterWidth: number | null,
+): readonly Strip[] {
+  if (!letterWidth || sumBy(strips, getStripLength) < MIN_DENSE_PAGE_LENGTH) return strips;
+  const stretch = clamp(PROSE_LETTER_WIDTH / letterWidth, MIN_STRETCH, 1);
+  return strips.map((strip) =>
+    getStripLength(strip) >= MIN_PROSE_STRIP_LENGTH ? { ...strip, stretch } : strip,
+  );
+}
