@@ -67,18 +67,23 @@ async function readBytes(uri: string): Promise<Uint8Array> {
   return new Uint8Array(await (await getFile(uri)).arrayBuffer());
 }
 
+function describeFile(file: File, uri: string): FileInfo {
+  return { name: file.name, uri, sizeBytes: file.size, modifiedAt: file.lastModified };
+}
+
 async function getInfo(uri: string): Promise<FileInfo | null> {
   const file = await findFile(uri);
-  return file && { name: file.name, uri, sizeBytes: file.size, modifiedAt: file.lastModified };
+  return file && describeFile(file, uri);
 }
 
 async function listFiles(directoryName: DirectoryName): Promise<FileInfo[]> {
-  const pendingInfos = [];
-  for await (const name of (await openDirectory(directoryName)).keys()) {
-    if (!name.endsWith(SWAP_FILE_EXTENSION))
-      pendingInfos.push(getInfo(getUri(directoryName, name)));
+  const infos: FileInfo[] = [];
+  for await (const handle of (await openDirectory(directoryName)).values()) {
+    if (handle.kind !== 'file' || handle.name.endsWith(SWAP_FILE_EXTENSION)) continue;
+    const file = await (handle as FileHandle).getFile().catch(ignoreMissingFile);
+    if (file) infos.push(describeFile(file, getUri(directoryName, file.name)));
   }
-  return (await Promise.all(pendingInfos)).filter((info) => info !== null);
+  return infos;
 }
 
 async function deleteFile(uri: string): Promise<void> {

@@ -5,6 +5,7 @@ import { test } from '../support/test';
 
 test('share and export @main', async ({ page }) => {
   await openAppWithDocument(page, 'Lease agreement', buildLetterPdf('Lease agreement', 400));
+  await page.getByText('Opening PDF').waitFor({ state: 'detached' });
   await tapButton(page, 'Share');
   await capture(page, 'share');
   await tapButton(page, 'Export pages as images');

@@ -1,4 +1,5 @@
 import type { Point } from '../core/geometry';
+import type { MarginName } from '../core/margins';
 import type { PageSizeName } from '../core/pageSizes';
 
 // Dates are milliseconds since the epoch.
@@ -29,7 +30,7 @@ export interface TextDraft {
   title: string;
   bodyHtml: string;
   pageSize: PageSizeName;
-  margin: 'narrow' | 'normal' | 'wide';
+  margin: MarginName;
   origin: 'typed' | 'dictated';
   updatedAt: number;
 }

@@ -33,6 +33,10 @@ export function createContentIndexer(
   /** Includes the path, so that an attempt that a rename interrupted is repeated. */
   const getAttemptKey = (document: Document) => `${document.filePath}/${getRevision(document)}`;
 
+  function isUnchanged(document: Document): boolean {
+    return catalog.isCurrent(document) && catalog.get(document.id).filePath === document.filePath;
+  }
+
   function isPending(document: Document): boolean {
     if (indexedIds.has(document.id) || findLimitError(document)) return false;
     if (attemptKeys.get(document.id) === getAttemptKey(document)) return false;
@@ -44,11 +48,11 @@ export function createContentIndexer(
     const endTime = Date.now() + BATCH_DURATION_MS;
     for (const document of documents) {
       attemptKeys.set(document.id, getAttemptKey(document));
-      if (catalog.find(document.id) !== document) continue;
+      if (!isUnchanged(document)) continue;
       try {
         readings.set(document, await readContent(dependencies, document));
       } catch (error) {
-        if (catalog.find(document.id) === document) reportBackgroundError(error);
+        if (isUnchanged(document)) reportBackgroundError(error);
       }
       if (Date.now() >= endTime) break;
     }

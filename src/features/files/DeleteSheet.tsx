@@ -27,9 +27,9 @@ export function DeleteSheet({ documents, onClose }: DeleteSheetProps) {
   return (
     <ConfirmSheet
       isOpen={documents.length > 0}
-      title={isSingle ? `Delete “${documents[0]?.name}”?` : `Delete ${countText}?`}
+      title={isSingle ? 'Delete this PDF?' : `Delete ${countText}?`}
       chip={{ icon: Trash2, color: 'red' }}
-      message={`${isSingle ? 'It' : 'They'} will be removed from this phone. This cannot be undone.`}
+      message={`${isSingle ? `“${documents[0]?.name}”` : 'They'} will be removed from this phone. This cannot be undone.`}
       confirmLabel="Delete"
       isDestructive
       onConfirm={deleteDocuments}

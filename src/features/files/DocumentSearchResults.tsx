@@ -1,4 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { formatCount } from '../../core/format';
@@ -18,11 +19,13 @@ export function DocumentSearchResults({ query, selection }: DocumentSearchResult
   if (search.results.length === 0) {
     return (
       search.isComplete && (
-        <EmptyState
-          icon={SearchX}
-          title="No matches"
-          message="Try other words. Scans without recognised text and protected PDFs are found by name only."
-        />
+        <View style={styles.noMatches}>
+          <EmptyState
+            icon={SearchX}
+            title="No matches"
+            message="Try other words. Scans without recognised text and protected PDFs are found by name only."
+          />
+        </View>
       )
     );
   }
@@ -38,3 +41,6 @@ export function DocumentSearchResults({ query, selection }: DocumentSearchResult
     </>
   );
 }
+
+// The height limit keeps the message above the keyboard.
+const styles = StyleSheet.create({ noMatches: { flex: 1, maxHeight: 320 } });

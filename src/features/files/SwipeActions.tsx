@@ -4,12 +4,36 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { Icon } from '../../components/Icon';
+import { Icon, type LucideIcon } from '../../components/Icon';
 import { Pressable } from '../../components/Pressable';
 import { Text } from '../../components/Text';
 import { createThemedStyles, spacing } from '../../theme';
 
 const ACTION_WIDTH = 76;
+
+interface ActionButtonProps {
+  label: string;
+  icon: LucideIcon;
+  isDestructive?: boolean;
+  onPress: () => void;
+}
+
+function ActionButton({ label, icon, isDestructive, onPress }: ActionButtonProps) {
+  const styles = useStyles();
+  const color = isDestructive ? 'onDanger' : 'onPrimary';
+  return (
+    <Pressable
+      accessibilityLabel={label}
+      onPress={onPress}
+      style={[styles.action, isDestructive && styles.destructiveAction]}
+    >
+      <Icon icon={icon} color={color} size={20} />
+      <Text variant="caption" color={color} maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
 
 interface SwipeActionsProps {
   isEnabled: boolean;
@@ -42,26 +66,8 @@ export function SwipeActions({
     <View style={styles.actions}>
       {isOpen && (
         <>
-          <Pressable
-            accessibilityLabel="Rename"
-            onPress={onRename}
-            style={[styles.action, styles.rename]}
-          >
-            <Icon icon={Pencil} color="onPrimary" size={20} />
-            <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={1.3}>
-              Rename
-            </Text>
-          </Pressable>
-          <Pressable
-            accessibilityLabel="Delete"
-            onPress={onDelete}
-            style={[styles.action, styles.delete]}
-          >
-            <Icon icon={Trash2} color="onDanger" size={20} />
-            <Text variant="caption" color="onDanger" maxFontSizeMultiplier={1.3}>
-              Delete
-            </Text>
-          </Pressable>
+          <ActionButton label="Rename" icon={Pencil} onPress={onRename} />
+          <ActionButton label="Delete" icon={Trash2} isDestructive onPress={onDelete} />
         </>
       )}
     </View>
@@ -83,7 +89,12 @@ export function SwipeActions({
 
 const useStyles = createThemedStyles((colors) => ({
   actions: { flexDirection: 'row', width: 2 * ACTION_WIDTH },
-  action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
-  rename: { backgroundColor: colors.primary },
-  delete: { backgroundColor: colors.danger },
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    backgroundColor: colors.primary,
+  },
+  destructiveAction: { backgroundColor: colors.danger },
 }));

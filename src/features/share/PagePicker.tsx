@@ -10,7 +10,7 @@ import { fitInside } from '../../core/geometry';
 import type { RenderedDocument } from '../../services/renderer';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
-const PAGE_BOX = { width: 76, height: 100 };
+const PAGE_BOX = { width: 70, height: 99 };
 const FRAME_WIDTH = 2;
 const ITEM_WIDTH = PAGE_BOX.width + 2 * FRAME_WIDTH + spacing.sm;
 
