@@ -180,4 +180,6 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.md, padding: spacing.gutter } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.lg },
+});

@@ -48,7 +48,7 @@ function MoveForm({ pageCount, selectedCount, onMove }: MoveFormProps) {
         />
       </View>
       <TextField
-        label={selectedCount === 1 ? 'New page number' : 'New page number of the first'}
+        label={selectedCount === 1 ? 'New page number' : 'New page number for the first of them'}
         hint={instruction}
         error={isInvalid ? instruction : undefined}
         value={text}

@@ -33,17 +33,19 @@ import { PageGrid, type PageGridHandle } from './PageGrid';
 import { splitDocument } from './splitDocument';
 
 function describeSelection({ pages, selection }: OrganizerState): string {
-  return selection.size > 0
-    ? `${formatNumber(selection.size)} selected · hold to reorder`
-    : `${formatCount(pages.length, 'page')} · tap to select`;
+  const count =
+    selection.size > 0
+      ? `${formatNumber(selection.size)} selected`
+      : formatCount(pages.length, 'page');
+  return `${count} · hold to reorder`;
 }
 
 function describeSplit(state: OrganizerState, isProtected: boolean): string {
   return [
     `This makes ${formatCount(state.pages.length, 'new PDF')} in Files, one for each page`,
-    hasChanges(state) ? ' as it is shown here. ' : '. ',
+    hasChanges(state) ? ' as shown here. ' : '. ',
     isProtected ? 'They keep the password. ' : '',
-    'The original stays as it is.',
+    'The original is not changed.',
   ].join('');
 }
 

@@ -14,7 +14,10 @@ export interface Destination {
 }
 
 export interface DestinationIndex {
-  /** Resolves a name or an explicit destination. Undefined if it leads to no page. */
+  /**
+   * Resolves a name or an explicit destination. Undefined if it leads to no page. A page number,
+   * which some producers write in place of a reference, is replaced by the reference.
+   */
   resolve(value: PDFObject | undefined): Destination | undefined;
   namedByPage: Map<number, [name: string, array: PDFArray][]>;
 }
@@ -41,11 +44,10 @@ export async function indexDestinations(
     const array = value instanceof PDFDict ? getArray(value, 'D') : value;
     if (!(array instanceof PDFArray)) return undefined;
     const target = array.lookup(0);
-    // Some producers give a page number, which is only valid in a link to another file.
-    const pageIndex = target instanceof PDFNumber ? target.asNumber() : pageIndices.get(target);
-    const page = pageIndex === undefined ? undefined : pages[pageIndex];
-    if (pageIndex === undefined || !page) return undefined;
-    return { pageIndex, array: context.obj([page.ref, ...array.asArray().slice(1)]) };
+    const numberedPage = target instanceof PDFNumber && pages[target.asNumber()];
+    if (numberedPage) array.set(0, numberedPage.ref);
+    const pageIndex = pageIndices.get(array.lookup(0));
+    return pageIndex === undefined ? undefined : { pageIndex, array };
   }
 
   const values = new Map([

@@ -42,14 +42,18 @@ function listCategories(resources: PDFDict | undefined): PDFDict[] {
 export class ResourcePruner {
   private readonly namesByOwner = new Map<EntryOwner, Set<PDFName>>();
 
-  /** Returns `resources` itself if the content of `owner` cannot be decoded. */
+  /**
+   * If the content of `owner` cannot be decoded, its fonts are all kept. If it has XObjects, which
+   * could be another page's, this fails with `damagedPdf`.
+   */
   prune(resources: PDFDict, owner: EntryOwner): PDFDict {
     if (listCategories(resources).length === 0) return resources;
     let names: PDFName[];
     try {
       names = [...this.collectNames(owner, 0)];
     } catch (error) {
-      if (!hasErrorCode(error, 'damagedPdf')) throw error;
+      const hasXObjects = getDict(resources, 'XObject')?.keys().length;
+      if (hasXObjects || !hasErrorCode(error, 'damagedPdf')) throw error;
       this.namesByOwner.clear();
       return resources;
     }

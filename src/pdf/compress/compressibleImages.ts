@@ -1,4 +1,11 @@
-import { PDFArray, type PDFDict, PDFName, type PDFRef, PDFStream } from '@cantoo/pdf-lib';
+import {
+  PDFArray,
+  PDFName,
+  PDFNumber,
+  type PDFObject,
+  type PDFRef,
+  PDFStream,
+} from '@cantoo/pdf-lib';
 
 import { hasErrorCode } from '../../core/errors';
 import type { Size } from '../../core/geometry';
@@ -6,7 +13,7 @@ import { PAGE_SIZES } from '../../core/pageSizes';
 import type { Task } from '../../core/task';
 import { getFilterNames } from '../filters/decodeStream';
 import { MAX_PAGE_SIDE } from '../images/pageLayout';
-import { getItems, getNumber, getStream, getValue } from '../objects';
+import { getNumber, getStream, getValue, toName } from '../objects';
 import { getPageTransform } from '../pageTransform';
 import type { PdfFile, PdfPage } from '../pdfFile';
 import { type ImageDraw, ImageDrawFinder } from './imageDraws';
@@ -16,12 +23,15 @@ const POINTS_PER_INCH = 72;
 const MIN_IMAGE_BYTES = 4096;
 const SIZE_TOLERANCE = 1.01;
 
-/** The number of components of the color spaces that a JPEG's own samples can represent. */
+/** A smaller palette belongs to a graphic, which JPEG would blur. */
+const MIN_PHOTO_PALETTE_SIZE = 128;
+
 const COMPONENT_COUNTS: Record<string, number> = {
   DeviceGray: 1,
   CalGray: 1,
   DeviceRGB: 3,
   CalRGB: 3,
+  DeviceCMYK: 4,
 };
 
 export interface CompressibleImage {
@@ -32,26 +42,38 @@ export interface CompressibleImage {
   widthPxPerDpi: number;
 }
 
-/** Returns 1 for gray, 3 for RGB, and undefined for any other color space. */
-export function getComponentCount(imageDict: PDFDict): number | undefined {
-  const [family, parameters] = getItems(imageDict, 'ColorSpace');
-  if (!(family instanceof PDFName)) return undefined;
-  if (!(parameters instanceof PDFStream)) return COMPONENT_COUNTS[family.decodeText()];
-  const count = family.decodeText() === 'ICCBased' && getNumber(parameters.dict, 'N');
-  return count === 1 || count === 3 ? count : undefined;
+function listColorSpaceItems(colorSpace: PDFObject | undefined): (PDFObject | undefined)[] {
+  if (!(colorSpace instanceof PDFArray)) return [colorSpace];
+  return colorSpace.asArray().map((_, index) => colorSpace.lookup(index));
 }
 
-/**
- * Bilevel and palette images are graphics that JPEG would blur, and converting CMYK or spot colors
- * would shift them. Color-key and premultiplied transparency depend on exact sample values.
- */
+/** Returns 1 for gray, 3 for RGB, 4 for CMYK, and undefined for any other color space. */
+export function getComponentCount(colorSpace: PDFObject | undefined): number | undefined {
+  const [family, parameters] = listColorSpaceItems(colorSpace);
+  if (!(family instanceof PDFName)) return undefined;
+  const isIcc = family.decodeText() === 'ICCBased' && parameters instanceof PDFStream;
+  return isIcc ? getNumber(parameters.dict, 'N') : COMPONENT_COUNTS[family.decodeText()];
+}
+
+/** Spot colors are not converted, since they have no exact RGB equivalent. */
+function hasPhotographicColors({ dict }: PDFStream): boolean {
+  const colorSpace = getValue(dict, 'ColorSpace');
+  const [family, baseSpace, highestIndex] = listColorSpaceItems(colorSpace);
+  if (family !== toName('Indexed')) return getComponentCount(colorSpace) !== undefined;
+  const paletteSize = highestIndex instanceof PDFNumber ? highestIndex.asNumber() + 1 : 0;
+  return paletteSize >= MIN_PHOTO_PALETTE_SIZE && getComponentCount(baseSpace) !== undefined;
+}
+
+/** Color-key and premultiplied transparency depend on exact sample values. */
 function canBecomeJpeg(stream: PDFStream): boolean {
   const { dict } = stream;
+  // A JPEG 2000 image can declare its depth and color space in its own data.
   const isJpeg2000 = getFilterNames(stream).includes('JPXDecode');
+  const bitDepth = getNumber(dict, 'BitsPerComponent') ?? (isJpeg2000 ? 8 : 1);
   return (
     stream.getContentsSize() >= MIN_IMAGE_BYTES &&
-    getComponentCount(dict) !== undefined &&
-    (isJpeg2000 || (getNumber(dict, 'BitsPerComponent') ?? 0) >= 8) &&
+    bitDepth >= 8 &&
+    (getValue(dict, 'ColorSpace') ? hasPhotographicColors(stream) : isJpeg2000) &&
     !(getValue(dict, 'Mask') instanceof PDFArray) &&
     !getNumber(dict, 'SMaskInData') &&
     !getValue(getStream(dict, 'SMask')?.dict, 'Matte')

@@ -9,7 +9,7 @@ import type { Renderer } from '../../services/renderer';
 import { ObjectCopier } from '../assemble/objectCopier';
 import { getFilterNames } from '../filters/decodeStream';
 import { type JpegLayout, parseJpeg } from '../images/jpeg';
-import { getValue, setEntries } from '../objects';
+import { getValue } from '../objects';
 import { addPageResource, appendPageContent } from '../pageContent';
 import { createPdf } from '../pdfFile';
 import { writePdf } from '../writer/writePdf';
@@ -43,8 +43,14 @@ function parseJpegBytes(bytes: Uint8Array): JpegLayout {
   return parseJpeg({ size: bytes.length, read, close: () => undefined });
 }
 
+function countComponents({ dict }: PDFStream): number | undefined {
+  return getComponentCount(getValue(dict, 'ColorSpace'));
+}
+
+/** Codecs and PDF readers disagree on the colors of a CMYK JPEG, so it is not plain. */
 function isPlainJpeg(stream: PDFStream): boolean {
   return (
+    countComponents(stream) !== 4 &&
     getFilterNames(stream).join() === 'DCTDecode' &&
     !getValue(stream.dict, 'Decode') &&
     !getValue(stream.dict, 'DecodeParms')
@@ -95,7 +101,7 @@ export class ImageEncoder {
       if (bytes.length > image.stream.getContentsSize() * MAX_SIZE_RATIO) return null;
       const layout = parseJpegBytes(bytes);
       const keepsColorSpace =
-        isExtracted && layout.componentCount === getComponentCount(image.stream.dict);
+        isExtracted && layout.componentCount === countComponents(image.stream);
       return { ...layout, uri, sizeBytes: bytes.length, keepsColorSpace };
     } catch (error) {
       if (hasErrorCode(error, 'unreadableImage', 'damagedPdf')) return null;
@@ -129,7 +135,7 @@ export class ImageEncoder {
     const bytes = stream.getContents();
     const layout = parseJpegBytes(bytes);
     if (layout.widthPx !== sizePx.width || layout.heightPx !== sizePx.height) return false;
-    if (layout.componentCount !== getComponentCount(stream.dict)) return false;
+    if (layout.componentCount !== countComponents(stream)) return false;
     await withSink(this.services.fileSystem, uri, async (sink) => {
       for (const range of readRanges(bytes, layout)) sink.write(range);
     });

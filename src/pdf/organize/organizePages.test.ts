@@ -156,6 +156,21 @@ test("keeps the page's resources that a form without its own uses", async () => 
   expect(renderPage(await keepPages(input, [0]), 0).getPixel(100, 100)).toEqual([0, 0, 0]);
 });
 
+test('a link that gives a page number follows its page', async () => {
+  const link = '<< /Subtype /Link /Rect [0 0 9 9] /Dest [1 /Fit] >>';
+  const input = buildTwoPagePdf('', ['/Annots [5 0 R]', ''], [link]);
+  expect(readStructure(await keepPages(input, [1, 0])).linkTargets).toEqual([[], [0]]);
+});
+
+test('refuses when damaged content hides which shared images a page uses', async () => {
+  const input = buildTwoPagePdf(
+    '',
+    ['/Contents 5 0 R /Resources << /XObject << /Im 6 0 R >> >>', ''],
+    [formatRawStream('\xff\xff\xff\xff', '/Filter /FlateDecode'), formatRawStream('image')],
+  );
+  await expect(keepPages(input, [0])).rejects.toMatchObject({ code: 'damagedPdf' });
+});
+
 test('repairs an outline that contains a cycle', async () => {
   const input = buildTwoPagePdf(
     '/Outlines << /First 5 0 R >>',

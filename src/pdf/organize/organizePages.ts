@@ -2,11 +2,14 @@ import { AppError } from '../../core/errors';
 import { normalizeRotation, type Rotation } from '../../core/geometry';
 import type { Task } from '../../core/task';
 import { assemblePages, PRESENTATION_KEYS } from '../assemble/assemblePages';
+import { getLocalDestination, indexDestinations } from '../assemble/destinations';
+import { listDicts } from '../assemble/keyedTrees';
+import { indexOutline } from '../assemble/outline';
 import { createPageLabelTree, readPageLabels } from '../assemble/pageLabels';
 import { indexSource } from '../assemble/sourceIndex';
 import { decodeBinaryText, encodeBinaryText } from '../binaryText';
 import { decodeStream } from '../filters/decodeStream';
-import { getNumber, getStream, setEntries } from '../objects';
+import { getNumber, getStream, getValue, setEntries } from '../objects';
 import type { PdfFile, PdfPage } from '../pdfFile';
 
 export interface PagePlacement {
@@ -46,7 +49,21 @@ async function keepPages(pdf: PdfFile, pageIndices: number[], task: Task): Promi
   removeMetadataThumbnails(pdf);
 }
 
-function reorderPages(pdf: PdfFile, pageIndices: number[]): void {
+/** Resolving a destination ties it to its page, even if it gave only the page's number. */
+async function resolveDestinations(pdf: PdfFile, task: Task): Promise<void> {
+  const pages = pdf.getPages();
+  const pageIndices = new Map(pages.map(({ dict }, pageIndex) => [dict, pageIndex]));
+  const destinations = await indexDestinations(pdf, pageIndices, task);
+  await indexOutline(pdf.catalog, destinations, task);
+  destinations.resolve(getValue(pdf.catalog, 'OpenAction'));
+  for (const { dict } of pages) {
+    for (const link of listDicts(dict, 'Annots')) destinations.resolve(getLocalDestination(link));
+    if (task.isCheckpointDue()) await task.checkpoint();
+  }
+}
+
+async function reorderPages(pdf: PdfFile, pageIndices: number[], task: Task): Promise<void> {
+  await resolveDestinations(pdf, task);
   const labels = readPageLabels(pdf);
   const reorderedLabels = pageIndices.map((pageIndex) => labels[pageIndex]);
   setEntries(pdf.catalog, { PageLabels: createPageLabelTree(pdf.context, reorderedLabels) });
@@ -73,6 +90,6 @@ export async function organizePages(
   }
   if (pageIndices.length < pdf.getPages().length) await keepPages(pdf, pageIndices, task);
   else if (pageIndices.some((pageIndex, index) => pageIndex !== index)) {
-    reorderPages(pdf, pageIndices);
+    await reorderPages(pdf, pageIndices, task);
   }
 }
