@@ -129,6 +129,18 @@ describe('labels', () => {
     expect(getLabels(fields, createWords('Amount', 30, 8))).toEqual(['Amount', 'Amount (2)']);
   });
 
+  test('on a page turned clockwise, the label and its box are found above the field', () => {
+    const words = createWords('Name', 0, 2).map((word) => ({
+      ...word,
+      quad: mapQuad(word.quad, ({ x, y }) => ({ x: 100 - y, y: x })),
+    }));
+
+    const [field] = arrangeFields([createField('f1', 86, 30, { width: 14, height: 100 })], words);
+
+    expect(field.label).toBe('Name');
+    expect(field.labelRect).toMatchObject({ x: expect.closeTo(88), height: expect.closeTo(20) });
+  });
+
   test('a label that wraps is joined', () => {
     const lines = [createWords('Number of days', 0, 0), createWords('worked abroad', 0, 11)];
 

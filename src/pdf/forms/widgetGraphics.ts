@@ -1,5 +1,5 @@
 import type { Rect } from '../../core/geometry';
-import { formatNumber, formatNumbers } from '../objects';
+import { formatNumber, formatNumbers } from '../numberFormat';
 import type { Border, DeviceColor, WidgetStyle } from './widgetStyle';
 
 // Content stream fragments in an appearance's space: the origin is at the bottom left.

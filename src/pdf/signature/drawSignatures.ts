@@ -5,7 +5,7 @@ import { isOverlapping } from '../../core/overlap';
 import type { Task } from '../../core/task';
 import { readPageWidgets } from '../forms/widgets';
 import { formatMatrix, type Matrix, multiplyMatrices } from '../matrix';
-import { formatNumbers } from '../objects';
+import { formatNumbers } from '../numberFormat';
 import { addPageResource, appendPageContent } from '../pageContent';
 import { getPageTransform } from '../pageTransform';
 import type { PdfFile } from '../pdfFile';

@@ -23,8 +23,9 @@ export interface Ink {
 /** Widens `stroke` as a pen would, thinner where the finger moved faster, and rounds its edge. */
 export function traceStroke(stroke: Point[]): Outline {
   const vertices = getStroke(stroke, PEN_OPTIONS).map(([x, y]) => ({ x, y }));
+  const getVertex = (index: number) => vertices[(index + vertices.length) % vertices.length]!;
   const getEdgeMidpoint = (index: number) =>
-    interpolatePoint(vertices.at(index - 1)!, vertices[index % vertices.length]!, 1 / 2);
+    interpolatePoint(getVertex(index - 1), getVertex(index), 1 / 2);
   // Each vertex is the control point of a quadratic curve between the midpoints of its edges.
   const curves = vertices.map((vertex, index): Curve => {
     const start = getEdgeMidpoint(index);
