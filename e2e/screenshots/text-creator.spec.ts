@@ -38,8 +38,14 @@ test('lists and right-to-left text', async ({ page }) => {
   await capture(page, 'text-discard');
 });
 
-test('refused exports', async ({ page }) => {
-  await openTextCreator(page);
+test('failures', async ({ page }) => {
+  await openApp(page);
+  await page.context().route(/editor.*\.html/, (route) => route.abort(), { times: 1 });
+  await tapButton(page, 'Text');
+  await page.getByText('The editor could not open').waitFor();
+  await capture(page, 'text-editor-failed');
+  await tapButton(page, 'Try again');
+  await getEditorBody(page).waitFor();
   await tapButton(page, 'Export PDF');
   await capture(page, 'text-empty-export');
   await typeInEditor(page, 'Hello ሰላም');

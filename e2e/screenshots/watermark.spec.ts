@@ -17,6 +17,7 @@ test('watermark @main', async ({ page }) => {
   await capture(page, 'watermark');
   await page.getByRole('radio', { name: 'Page range' }).tap();
   await page.getByRole('textbox', { name: 'To page' }).fill('9');
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
   await capture(page, 'watermark-invalid-range');
   await tapButton(page, 'Back');
   await capture(page, 'watermark-discard');

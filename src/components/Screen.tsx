@@ -53,7 +53,7 @@ export function Screen({
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={spacing.xl}
+          bottomOffset={2 * spacing.xl}
           keyboardShouldPersistTaps="handled"
           style={styles.body}
           contentContainerStyle={[styles.scrollContent, styles.padded]}

@@ -55,6 +55,8 @@ export function PageRangeFields({ input, result, pageCount, onChange }: PageRang
                 value={input[field]}
                 inputMode="numeric"
                 returnKeyType="done"
+                // Focus scrolls the new fields into view.
+                autoFocus={field === 'pageFrom'}
                 selectTextOnFocus
                 error={
                   'problem' in result && result.field === field

@@ -1,6 +1,6 @@
 import Stamp from 'lucide-react-native/icons/stamp';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { DocumentStatus } from '../../components/page-list/DocumentStatus';
@@ -124,7 +124,7 @@ export function WatermarkScreen({ route }: ScreenProps<'Watermark'>) {
               )
             }
           />
-          <Card isPadded style={{ gap: spacing.sm }}>
+          <Card isPadded style={styles.controls}>
             <TextField
               label="Text"
               value={text}
@@ -170,3 +170,5 @@ export function WatermarkScreen({ route }: ScreenProps<'Watermark'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ controls: { gap: spacing.md } });

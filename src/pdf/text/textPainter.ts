@@ -1,7 +1,8 @@
 import type { PDFContext, PDFRef } from '@cantoo/pdf-lib';
 
 import type { FontName } from '../../services/assetLoader';
-import { formatNumber, formatNumbers, toName } from '../objects';
+import { formatNumber, formatNumbers } from '../numberFormat';
+import { toName } from '../objects';
 import { FontSubset } from './fontSubset';
 import { type Cluster, type GlyphRun, type StyledFont, type TextLine, UNITS_PER_EM } from './model';
 import type { Typeface } from './typeface';
