@@ -12,6 +12,8 @@ export interface ObjectLoader {
 export interface LazyContext extends PDFContext {
   /** Tells whether `ref` has a target, without loading it. */
   hasObject(ref: PDFRef): boolean;
+  /** Like `lookup`, but an object that it has to load is not kept, nor is any change to it. */
+  peek(ref: PDFRef): PDFObject | undefined;
 }
 
 /**
@@ -25,10 +27,13 @@ export function createLazyContext(loader?: ObjectLoader): LazyContext {
   /** Undefined marks a deleted object. */
   const objects = new Map<PDFRef, PDFObject | undefined>();
 
+  function peek(ref: PDFRef): PDFObject | undefined {
+    return objects.has(ref) ? objects.get(ref) : loader?.loadObject(ref.objectNumber);
+  }
+
   function resolve(value: PDFObject | undefined): PDFObject | undefined {
     if (!(value instanceof PDFRef)) return value;
-    if (objects.has(value)) return objects.get(value);
-    const object = loader?.loadObject(value.objectNumber);
+    const object = peek(value);
     if (object) objects.set(value, object);
     return object;
   }
@@ -42,6 +47,7 @@ export function createLazyContext(loader?: ObjectLoader): LazyContext {
       lookupMaybe(resolve(value), ...types),
     assign: (ref: PDFRef, object: PDFObject) => void objects.set(ref, object),
     delete: (ref: PDFRef) => Boolean(objects.set(ref, undefined)),
+    peek,
     hasObject: (ref: PDFRef) =>
       objects.has(ref)
         ? objects.get(ref) !== undefined

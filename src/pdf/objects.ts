@@ -126,5 +126,3 @@ export function setEntries(dict: PDFDict, entries: Entries): void {
     if (entries[key] === undefined) dict.delete(toName(key));
   }
 }
-
-export { formatNumber, formatNumbers } from './numberFormat';

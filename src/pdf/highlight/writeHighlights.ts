@@ -9,7 +9,8 @@ import {
 } from '@cantoo/pdf-lib';
 
 import { getBoundingRect, mapQuad, type Quad } from '../../core/geometry';
-import { formatNumbers, getArray, getDict, setEntries } from '../objects';
+import { formatNumbers } from '../numberFormat';
+import { getArray, getDict, setEntries } from '../objects';
 import { getPageTransform } from '../pageTransform';
 import type { PdfFile, PdfPage } from '../pdfFile';
 import { applyHighlightEdits, type HighlightEdit } from './highlightEdits';
@@ -99,7 +100,7 @@ function writePageEdits(pdf: PdfFile, pageIndex: number, edits: readonly Highlig
     else if (colour !== highlight.colour) paintAnnotation(annotation, colour);
     unsaved.delete(highlight.id);
   }
-  const added = [...unsaved.values()].filter((highlight) => highlight.pageIndex === pageIndex);
+  const added = [...unsaved.values()];
   if (removed.size === 0 && added.length === 0) return;
 
   const entries = getArray(page.dict, 'Annots')?.asArray() ?? [];
@@ -118,6 +119,10 @@ function writePageEdits(pdf: PdfFile, pageIndex: number, edits: readonly Highlig
 
 /** Adds, recolours and removes Highlight annotations. Other annotations are left as they are. */
 export function writeHighlightEdits(pdf: PdfFile, edits: readonly HighlightEdit[]): void {
-  const pageIndexes = new Set(edits.map((edit) => edit.highlight.pageIndex));
-  for (const pageIndex of pageIndexes) writePageEdits(pdf, pageIndex, edits);
+  const editsByPage = new Map<number, HighlightEdit[]>();
+  for (const edit of edits) {
+    const { pageIndex } = edit.highlight;
+    editsByPage.set(pageIndex, [...(editsByPage.get(pageIndex) ?? []), edit]);
+  }
+  editsByPage.forEach((pageEdits, pageIndex) => writePageEdits(pdf, pageIndex, pageEdits));
 }

@@ -11,33 +11,12 @@ import { SourceStream } from '../streams';
 import { IndirectObjectReader, type ObjectHeader } from './indirectObjectReader';
 import { scanObjects, type ScannedXref } from './objectScan';
 import { decodeObjectStream, parseCompressedObject, type ObjectStream } from './objectStream';
+import { ReadBudget } from './readBudget';
 import type { SourceReader } from './sourceReader';
 import { checkObjectCount, readXref, type Xref } from './xref';
 
 /** A stream's /Length can be in an object stream, whose own /Length can be indirect. */
 const MAX_LOAD_DEPTH = 8;
-
-/** Counts for each array or dictionary, which takes far more memory than its text. */
-const CONTAINER_BYTES = 32;
-
-/** Object streams of real files expand by 5 to 30 times, and are counted again when parsed. */
-const MAX_EXPANSION_RATIO = 100;
-const MIN_EXPANSION_BYTES = 4_000_000;
-const MAX_EXPANSION_BYTES = 128_000_000;
-
-/** A repair can load each object twice. */
-const MAX_READ_RATIO = 3;
-
-interface Budget {
-  remainingBytes: number;
-}
-
-function spendBytes(budget: Budget, byteCount: number): void {
-  budget.remainingBytes -= byteCount;
-  if (budget.remainingBytes < 0) {
-    throw new AppError('tooComplex', 'objects expand to many times the size of the file');
-  }
-}
 
 /** Finds, parses and decrypts the objects of one file. */
 export class FileObjects implements ObjectLoader {
@@ -53,21 +32,19 @@ export class FileObjects implements ObjectLoader {
   private entries: Xref['entries'] = new Map();
   private scannedObjectStreams: ScannedXref['objectStreams'] = [];
   private loadDepth = 0;
-  /** Limits the reading of objects that overlap, each of which could span the whole file. */
-  private readonly fileBudget: Budget;
-  /** Limits what object streams expand to. */
-  private readonly expansionBudget: Budget;
+  private readonly budget: ReadBudget;
 
   constructor(source: SourceReader) {
     this.reader = new IndirectObjectReader(source, this.context);
-    const expansionBytes = MIN_EXPANSION_BYTES + source.size * MAX_EXPANSION_RATIO;
-    this.expansionBudget = { remainingBytes: Math.min(expansionBytes, MAX_EXPANSION_BYTES) };
-    this.fileBudget = { remainingBytes: source.size * MAX_READ_RATIO };
+    this.budget = new ReadBudget(source.size);
   }
 
   get usesObjectStreams(): boolean {
     if (this.scannedObjectStreams.length > 0) return true;
-    return [...this.entries.values()].some((entry) => entry && 'objectStreamNumber' in entry);
+    for (const entry of this.entries.values()) {
+      if (entry && 'objectStreamNumber' in entry) return true;
+    }
+    return false;
   }
 
   async readIndex(task: Task): Promise<void> {
@@ -122,10 +99,7 @@ export class FileObjects implements ObjectLoader {
       if ('offset' in entry) return this.readObject(this.readHeader(objectNumber, entry.offset));
       const objectStream = this.getObjectStream(entry.objectStreamNumber);
       const object = parseCompressedObject(objectStream, objectNumber, this.parser);
-      spendBytes(
-        this.expansionBudget,
-        this.parser.position + this.parser.containerCount * CONTAINER_BYTES,
-      );
+      this.budget.countCompressedObject(objectNumber, this.parser);
       return object;
     } finally {
       this.loadDepth -= 1;
@@ -146,13 +120,17 @@ export class FileObjects implements ObjectLoader {
   private readObject(header: ObjectHeader): PDFObject {
     const { security } = this;
     const body = this.reader.readBody(header.bodyOffset);
-    spendBytes(this.fileBudget, body.endOffset - header.bodyOffset);
+
     const stringCipher = security?.getStringCipher(header);
     const object = stringCipher ? decryptStrings(body.object, stringCipher) : body.object;
-    if (!body.isStream || !(object instanceof PDFDict)) return object;
+    const textLength = body.endOffset - header.bodyOffset;
+    if (!body.isStream || !(object instanceof PDFDict)) {
+      this.budget.countStoredObject(header.objectNumber, textLength);
+      return object;
+    }
 
     const data = this.reader.findStreamData(body.endOffset, getNumber(object, 'Length'));
-    spendBytes(this.fileBudget, data.length);
+    this.budget.countStoredObject(header.objectNumber, textLength + data.length);
     object.delete(toName('Length'));
     const cipher = security?.getStreamCipher(header, object, takeCryptFilterName(object));
     return new SourceStream(object, data, cipher ?? null);
@@ -165,8 +143,8 @@ export class FileObjects implements ObjectLoader {
       if (!(stream instanceof PDFStream)) {
         throw new AppError('damagedPdf', `object ${objectNumber} is not an object stream`);
       }
-      objectStream = decodeObjectStream(stream, this.expansionBudget.remainingBytes);
-      spendBytes(this.expansionBudget, objectStream.text.length);
+      objectStream = decodeObjectStream(stream, this.budget.expansionBytes);
+      this.budget.countExpansion(objectStream.text.length);
       this.objectStreams.set(objectNumber, objectStream);
     }
     return objectStream;

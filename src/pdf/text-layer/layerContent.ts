@@ -6,7 +6,8 @@ import { needsSpaceBetween, RIGHT_TO_LEFT_CHARACTER } from '../../core/scripts';
 import { formatHex } from '../cidFont';
 import { parseContentStream } from '../contentStream';
 import { IDENTITY_MATRIX, invertMatrix, type Matrix, transformPoint } from '../matrix';
-import { formatNumber, formatNumbers, getBoolean, getNumber, isString } from '../objects';
+import { formatNumber, formatNumbers } from '../numberFormat';
+import { getBoolean, getNumber, isString } from '../objects';
 import { measureText } from './glyphlessFont';
 import { ASCENT, DESCENT, groupWords, type LayerWord } from './model';
 

@@ -52,6 +52,13 @@ test.each(['disable', 'generate'])(
   },
 );
 
+test('an opened file can be written many times', async () => {
+  const pdf = await openBytes(buildTextPdf(['x'.repeat(10_000)]));
+  const sizes = new Set();
+  for (let count = 0; count < 10; count++) sizes.add((await writeBytes(pdf)).length);
+  expect(sizes.size).toBe(1);
+});
+
 test('a page that nothing refers to is not written', async () => {
   const output = await editBytes(buildTextPdf(['kept', 'secret']), (pdf) =>
     pdf.setPages([pdf.getPage(0)]),

@@ -47,7 +47,7 @@ async function writeReachableObjects(pdf: PdfFile, writer: ObjectWriter, task: T
   while (objectIndex < referencedObjects.length || streamIndex < streams.length) {
     if (objectIndex < referencedObjects.length) {
       const { ref, objectNumber } = referencedObjects[objectIndex++]!;
-      const object = pdf.context.lookup(ref) ?? PDFNull;
+      const object = pdf.context.peek(ref) ?? PDFNull;
       if (object instanceof PDFStream) {
         const weight = getStreamWeight(object);
         streams.push({ objectNumber, stream: object, weight });
