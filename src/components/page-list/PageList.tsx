@@ -8,7 +8,7 @@ import { PageViewport } from './PageViewport';
 import type { PageListProps } from './types';
 
 export type { PagePosition } from './pageLayout';
-export type { DragHandler, OverlayInfo, PageListHandle } from './types';
+export type { DragHandler, DragStart, OverlayInfo, PageListHandle } from './types';
 
 /** A virtualized column of pages with zoom and an overlay on each page. It fills its parent. */
 export function PageList({ initialPageIndex = 0, onPageChange, ...props }: PageListProps) {

@@ -1,8 +1,10 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Search from 'lucide-react-native/icons/search';
 import SquareDashedText from 'lucide-react-native/icons/square-dashed-text';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Pressable } from '../../components/Pressable';
 import { Text } from '../../components/Text';
@@ -38,9 +40,17 @@ export function ViewerHeader({ title, controls }: ViewerHeaderProps) {
         </Text>
         {controls && (
           <>
-            <Text variant="metadata" color="textSecondary" numberOfLines={1} isCentered>
-              {controls.pageLabel}
-            </Text>
+            <View style={styles.pageLabel}>
+              <Text
+                variant="metadata"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.shrinking}
+              >
+                {controls.pageLabel}
+              </Text>
+              <Icon icon={ChevronDown} color="textSecondary" size={14} />
+            </View>
             <Pressable
               accessibilityLabel="Go to page"
               onPress={controls.onGoToPage}
@@ -69,6 +79,8 @@ const styles = StyleSheet.create({
   // The sides share the free width, which centres the title for as long as it fits.
   side: { flexGrow: 1, flexBasis: 0, minWidth: sizes.touchTarget },
   actions: { flexDirection: 'row', justifyContent: 'flex-end', minWidth: sizes.touchTarget * 2 },
+  pageLabel: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
+  shrinking: { flexShrink: 1 },
   titles: {
     flexShrink: 1,
     minHeight: sizes.touchTarget,

@@ -11,24 +11,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Toolbar, ToolbarButton } from '../../components/Toolbar';
-import { radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
-const SCREEN_TOOLS = [
-  { label: 'Highlight', icon: Highlighter, route: 'Highlight' },
-  { label: 'Sign', icon: Signature, route: 'Sign' },
-  { label: 'Fill', icon: TextCursorInput, route: 'FormFill' },
-  { label: 'Watermark', icon: Stamp, route: 'Watermark' },
-  { label: 'Pages', icon: LayoutGrid, route: 'PageOrganizer' },
-] as const;
-
-const SHEET_TOOLS = [
-  { label: 'Protect', icon: Lock, sheet: 'protect' },
-  { label: 'Compress', icon: Minimize2, sheet: 'compress' },
-  { label: 'OCR', icon: ScanText, sheet: 'ocr' },
-] as const;
-
-export type ToolRoute = (typeof SCREEN_TOOLS)[number]['route'];
-export type ToolSheet = (typeof SHEET_TOOLS)[number]['sheet'];
+export type ToolRoute = 'Highlight' | 'Sign' | 'FormFill' | 'Watermark' | 'PageOrganizer';
+export type ToolSheet = 'protect' | 'compress' | 'ocr';
 
 export interface ViewerToolbarProps {
   onOpenScreen: (route: ToolRoute) => void;
@@ -36,41 +22,49 @@ export interface ViewerToolbarProps {
   onShare: () => void;
 }
 
+/** Laid out by column, so that the two rows stay aligned and each label gets the width it needs. */
 export function ViewerToolbar({ onOpenScreen, onOpenSheet, onShare }: ViewerToolbarProps) {
   return (
     <Toolbar style={styles.toolbar}>
-      <View style={styles.row}>
-        {SCREEN_TOOLS.map(({ route, ...tool }) => (
-          <ToolbarButton
-            key={route}
-            {...tool}
-            onPress={() => onOpenScreen(route)}
-            style={styles.tool}
-          />
-        ))}
+      <View style={styles.column}>
+        <ToolbarButton
+          label="Highlight"
+          icon={Highlighter}
+          onPress={() => onOpenScreen('Highlight')}
+        />
+        <ToolbarButton label="Protect" icon={Lock} onPress={() => onOpenSheet('protect')} />
       </View>
-      <View style={styles.row}>
-        {SHEET_TOOLS.map(({ sheet, ...tool }) => (
+      <View style={styles.column}>
+        <ToolbarButton label="Sign" icon={Signature} onPress={() => onOpenScreen('Sign')} />
+        <ToolbarButton label="Compress" icon={Minimize2} onPress={() => onOpenSheet('compress')} />
+      </View>
+      <View style={styles.column}>
+        <ToolbarButton
+          label="Fill"
+          icon={TextCursorInput}
+          onPress={() => onOpenScreen('FormFill')}
+        />
+        <ToolbarButton label="OCR" icon={ScanText} onPress={() => onOpenSheet('ocr')} />
+      </View>
+      <View style={styles.doubleColumn}>
+        <View style={styles.row}>
+          <ToolbarButton label="Watermark" icon={Stamp} onPress={() => onOpenScreen('Watermark')} />
           <ToolbarButton
-            key={sheet}
-            {...tool}
-            onPress={() => onOpenSheet(sheet)}
-            style={styles.tool}
+            label="Pages"
+            icon={LayoutGrid}
+            onPress={() => onOpenScreen('PageOrganizer')}
           />
-        ))}
-        <View style={styles.shareCell}>
-          <Button label="Share" icon={Share} size="small" onPress={onShare} style={styles.share} />
         </View>
+        <Button label="Share" icon={Share} size="small" onPress={onShare} style={styles.share} />
       </View>
     </Toolbar>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'column', alignItems: 'stretch' },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  // Five equal columns, in which a label that is too wide takes room from its neighbours.
-  tool: { flexGrow: 1, flexBasis: 0, minWidth: 'auto' },
-  shareCell: { flexGrow: 2, flexBasis: 0 },
-  share: { marginHorizontal: spacing.xs, borderRadius: radii.control },
+  toolbar: { flexWrap: 'wrap' },
+  column: { flexGrow: 1 },
+  doubleColumn: { flexGrow: 2 },
+  row: { flexDirection: 'row' },
+  share: { margin: spacing.xs },
 });

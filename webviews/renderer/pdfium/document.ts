@@ -63,7 +63,7 @@ function describePage(pdfium: Pdfium, handle: number, formHandle: number): Pdfiu
   };
   const deviceWidth = Math.round(size.width * DEVICE_UNITS_PER_POINT);
   const deviceHeight = Math.round(size.height * DEVICE_UNITS_PER_POINT);
-  const convertToDisplayed = ({ x, y }: Point) =>
+  const callPageToDevice = (x: number, y: number) =>
     withMemory(pdfium, 8, (output) => {
       pdfium.FPDF_PageToDevice(
         handle,
@@ -82,6 +82,21 @@ function describePage(pdfium: Pdfium, handle: number, formHandle: number): Pdfiu
         y: readValue(pdfium, output, 'i32', 1) / DEVICE_UNITS_PER_POINT,
       };
     });
+  // The mapping is a quarter turn, a flip and a translation, which three points determine.
+  const [origin, xUnit, yUnit] = [
+    callPageToDevice(0, 0),
+    callPageToDevice(1, 0),
+    callPageToDevice(0, 1),
+  ];
+  const getCoordinate = ({ x, y }: Point, axis: keyof Point) => {
+    const offset =
+      x * Math.round(xUnit[axis] - origin[axis]) + y * Math.round(yUnit[axis] - origin[axis]);
+    return Math.round((origin[axis] + offset) * DEVICE_UNITS_PER_POINT) / DEVICE_UNITS_PER_POINT;
+  };
+  const convertToDisplayed = (point: Point) => ({
+    x: getCoordinate(point, 'x'),
+    y: getCoordinate(point, 'y'),
+  });
   return { pdfium, handle, formHandle, size, convertToDisplayed };
 }
 

@@ -1,9 +1,9 @@
-import { mapQuad, normalizeRotation } from '../../../src/core/geometry';
+import { normalizeRotation } from '../../../src/core/geometry';
 import type { PageWord } from '../../../src/core/pageWords';
 import type { PdfiumPage } from './document';
 import { type Pdfium, readValue, withMemory } from './library';
 import { isWatermarkObject } from './watermark';
-import { groupWords, type PageCharacter } from './wordGrouping';
+import { getCellSize, groupWords, type PageCharacter } from './wordGrouping';
 
 /** Room for an FS_MATRIX, the largest output struct. */
 const OUTPUT_BYTE_COUNT = 24;
@@ -11,37 +11,65 @@ const WHITESPACE = /\s/;
 const LINE_BREAK = /[\r\n]/;
 const CONTROL_CHARACTER = /[\p{Cc}\ufffe\uffff]/u;
 
-function readGeometry(pdfium: Pdfium, textPage: number, index: number, output: number) {
-  const readFloat = (fieldIndex: number) => readValue(pdfium, output, 'float', fieldIndex);
-  pdfium.FPDFText_GetLooseCharBox(textPage, index, output);
-  const [left, top, right, bottom] = [readFloat(0), readFloat(1), readFloat(2), readFloat(3)];
-  pdfium.FPDFText_GetMatrix(textPage, index, output);
-  const angle = Math.atan2(readFloat(1), readFloat(0));
-  pdfium.FPDFText_GetCharOrigin(textPage, index, output, output + 8);
-  return {
-    center: { x: (left + right) / 2, y: (top + bottom) / 2 },
-    boundingSize: { width: Math.abs(right - left), height: Math.abs(top - bottom) },
-    origin: { x: readValue(pdfium, output, 'double'), y: readValue(pdfium, output, 'double', 1) },
-    angle,
-  };
-}
+/** The package's wrappers cost ten times as much as these functions, which run per character. */
+type TextExports = Pick<
+  Pdfium,
+  | 'FPDFText_GetCharOrigin'
+  | 'FPDFText_GetLooseCharBox'
+  | 'FPDFText_GetMatrix'
+  | 'FPDFText_GetTextObject'
+  | 'FPDFText_GetUnicode'
+  | 'FPDFText_IsHyphen'
+>;
 
 function readCharacters(pdfium: Pdfium, textPage: number, output: number): PageCharacter[] {
+  const wasm = pdfium.pdfium.wasmExports as unknown as TextExports;
+  const readFloat = (fieldIndex: number) => readValue(pdfium, output, 'float', fieldIndex);
+
+  function readText(index: number): string {
+    // PDFium replaces a hyphen at the end of a line with a control character.
+    if (wasm.FPDFText_IsHyphen(textPage, index) === 1) return '-';
+    return String.fromCodePoint(
+      Math.min(wasm.FPDFText_GetUnicode(textPage, index) >>> 0, 0x10ffff),
+    );
+  }
+
+  function readCharacter(index: number, text: string, hasSpaceBefore: boolean): PageCharacter {
+    wasm.FPDFText_GetLooseCharBox(textPage, index, output);
+    const [left, top, right, bottom] = [readFloat(0), readFloat(1), readFloat(2), readFloat(3)];
+    wasm.FPDFText_GetMatrix(textPage, index, output);
+    const angle = Math.atan2(readFloat(1), readFloat(0));
+    wasm.FPDFText_GetCharOrigin(textPage, index, output, output + 8);
+    const origin = {
+      x: readValue(pdfium, output, 'double'),
+      y: readValue(pdfium, output, 'double', 1),
+    };
+    const center = { x: (left + right) / 2, y: (top + bottom) / 2 };
+    const boundingSize = { width: Math.abs(right - left), height: Math.abs(top - bottom) };
+    return {
+      text,
+      hasSpaceBefore,
+      angle,
+      center,
+      size: getCellSize(boundingSize, center, origin, angle),
+    };
+  }
+
   const characters: PageCharacter[] = [];
   const characterCount = pdfium.FPDFText_CountChars(textPage);
+  const watermarkFlags = new Map<number, boolean>();
   let hasSpaceBefore = false;
   for (let index = 0; index < characterCount; index++) {
-    // PDFium replaces a hyphen at the end of a line with a control character.
-    const text =
-      pdfium.FPDFText_IsHyphen(textPage, index) === 1
-        ? '-'
-        : String.fromCodePoint(Math.min(pdfium.FPDFText_GetUnicode(textPage, index), 0x10ffff));
-    if (isWatermarkObject(pdfium, pdfium.FPDFText_GetTextObject(textPage, index))) continue;
+    const textObject = wasm.FPDFText_GetTextObject(textPage, index);
+    if (!watermarkFlags.has(textObject))
+      watermarkFlags.set(textObject, isWatermarkObject(pdfium, textObject));
+    if (watermarkFlags.get(textObject)) continue;
+    const text = readText(index);
     if (WHITESPACE.test(text)) {
       // PDFium also generates line breaks inside rotated lines, so geometry decides those.
       hasSpaceBefore ||= !LINE_BREAK.test(text);
     } else if (!CONTROL_CHARACTER.test(text)) {
-      characters.push({ text, hasSpaceBefore, ...readGeometry(pdfium, textPage, index, output) });
+      characters.push(readCharacter(index, text, hasSpaceBefore));
       hasSpaceBefore = false;
     }
   }
@@ -84,7 +112,7 @@ function loadCharactersInReadingOrder(page: PdfiumPage): PageCharacter[] {
 /** Returns the words inside the page's CropBox, except watermarks, in displayed coordinates. */
 export function readPageWords(page: PdfiumPage): PageWord[] {
   const { width, height } = page.size;
-  return groupWords(loadCharactersInReadingOrder(page))
-    .map((word) => ({ ...word, quad: mapQuad(word.quad, page.convertToDisplayed) }))
-    .filter(({ quad }) => quad.some(({ x, y }) => x >= 0 && x <= width && y >= 0 && y <= height));
+  return groupWords(loadCharactersInReadingOrder(page), page.convertToDisplayed).filter(
+    ({ quad }) => quad.some(({ x, y }) => x >= 0 && x <= width && y >= 0 && y <= height),
+  );
 }

@@ -7,13 +7,11 @@ import { hasMixedDirections, sortInReadingOrder } from './bidiOrder';
 export interface PageCharacter {
   text: string;
   hasSpaceBefore: boolean;
-  /** Start of the character on its baseline. */
-  origin: Point;
   /** Direction of the baseline, in radians. */
   angle: number;
-  /** Centre and size of the axis-aligned box around the character's cell. */
+  /** The character's cell: its advance by its line height. */
   center: Point;
-  boundingSize: Size;
+  size: Size;
 }
 
 /** A box in a frame whose x axis is the baseline. */
@@ -39,8 +37,8 @@ const MIN_COLUMN_GAP = 3;
 const MAX_BASELINE_SHIFT = 0.5;
 const MAX_ANGLE_CHANGE = Math.PI / 12;
 
-/** Recovers a character's own cell from the axis-aligned box around it. */
-function getCell({ origin, angle, center, boundingSize }: PageCharacter, frameAngle: number): Cell {
+/** Recovers a character's cell from the axis-aligned box around it. `origin` is on the baseline. */
+export function getCellSize(boundingSize: Size, center: Point, origin: Point, angle: number): Size {
   const [cosine, sine] = [Math.abs(Math.cos(angle)), Math.abs(Math.sin(angle))];
   const determinant = cosine * cosine - sine * sine;
   // Near 45 degrees the box is square for any cell, and the origin gives the width instead.
@@ -48,7 +46,10 @@ function getCell({ origin, angle, center, boundingSize }: PageCharacter, frameAn
     Math.abs(determinant) > 0.5
       ? (boundingSize.width * cosine - boundingSize.height * sine) / determinant
       : 2 * Math.abs(rotatePoint({ x: center.x - origin.x, y: center.y - origin.y }, -angle).x);
-  const height = (boundingSize.width + boundingSize.height) / (cosine + sine) - width;
+  return { width, height: (boundingSize.width + boundingSize.height) / (cosine + sine) - width };
+}
+
+function getCell({ center, size: { width, height } }: PageCharacter, frameAngle: number): Cell {
   const { x, y } = rotatePoint(center, -frameAngle);
   return { left: x - width / 2, right: x + width / 2, bottom: y - height / 2, top: y + height / 2 };
 }
@@ -72,24 +73,24 @@ function createWord(
   angle: number,
   boundaryAfter: Boundary,
 ): BaselineWord {
-  const cells = characters.map((character) => ({
-    ...getCell(character, angle),
-    unitCount: character.text.length,
-  }));
-  const { left, right, bottom, top } = cells.reduce<Cell>(
-    (union, cell) => ({
-      left: Math.min(union.left, cell.left),
-      right: Math.max(union.right, cell.right),
-      bottom: Math.min(union.bottom, cell.bottom),
-      top: Math.max(union.top, cell.top),
-    }),
-    { left: Infinity, right: -Infinity, bottom: Infinity, top: -Infinity },
-  );
+  const cells = characters.map((character) => getCell(character, angle));
+  let [left, right, bottom, top] = [Infinity, -Infinity, Infinity, -Infinity];
+  for (const cell of cells) {
+    left = Math.min(left, cell.left);
+    right = Math.max(right, cell.right);
+    bottom = Math.min(bottom, cell.bottom);
+    top = Math.max(top, cell.top);
+  }
   const isRightToLeft = (cells.at(-1)?.right ?? 0) < (cells[0]?.right ?? 0);
   const getFraction = (x: number) => Math.round(((x - left) / (right - left || 1)) * 100) / 100;
-  const startEdges = cells.flatMap((cell) =>
-    Array<number>(cell.unitCount).fill(getFraction(isRightToLeft ? cell.right : cell.left)),
-  );
+  const characterEdges: number[] = [];
+  cells.forEach((cell, index) => {
+    const edge = getFraction(isRightToLeft ? cell.right : cell.left);
+    characterEdges.push(edge);
+    const isSurrogatePair = characters[index]?.text.length === 2;
+    if (isSurrogatePair) characterEdges.push(edge);
+  });
+  characterEdges.push(isRightToLeft ? 0 : 1);
   return {
     text: characters.map(({ text }) => text).join(''),
     quad: mapQuad(
@@ -101,7 +102,7 @@ function createWord(
       ],
       (corner) => rotatePoint(corner, angle),
     ),
-    characterEdges: [...startEdges, isRightToLeft ? 0 : 1],
+    characterEdges,
     left,
     boundaryAfter,
   };
@@ -130,8 +131,11 @@ function reorderMixedLine(words: readonly BaselineWord[]): BaselineWord[] {
   }));
 }
 
-/** Groups characters into words and lines. The quads are in user space. */
-export function groupWords(characters: readonly PageCharacter[]): PageWord[] {
+/** Groups characters into words and lines. `convertPoint` is applied to the corners of each quad. */
+export function groupWords(
+  characters: readonly PageCharacter[],
+  convertPoint: (point: Point) => Point,
+): PageWord[] {
   let nextLineIndex = 0;
   return splitBaselines(characters)
     .flatMap((words) => (hasMixedDirections(words) ? reorderMixedLine(words) : words))
@@ -140,7 +144,7 @@ export function groupWords(characters: readonly PageCharacter[]): PageWord[] {
       if (boundaryAfter === 'column' || boundaryAfter === 'baseline') nextLineIndex++;
       return {
         text,
-        quad,
+        quad: mapQuad(quad, convertPoint),
         characterEdges,
         lineIndex,
         hasSpaceAfter: boundaryAfter !== 'character',

@@ -1,8 +1,9 @@
 import ScanText from 'lucide-react-native/icons/scan-text';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
 import type { RenderedDocument } from '../../../services/renderer';
-import { createThemedStyles, floatingShadow, spacing } from '../../../theme';
+import { floatingShadow, spacing } from '../../../theme';
 import { usePageWords } from './usePageWords';
 
 interface NoTextBannerProps {
@@ -13,20 +14,19 @@ interface NoTextBannerProps {
 
 /** Offers recognition on a page without words. It floats, so that the pages do not shift. */
 export function NoTextBanner({ renderedDocument, pageIndex, onRunOcr }: NoTextBannerProps) {
-  const styles = useStyles();
   if (usePageWords(renderedDocument, pageIndex)?.length !== 0) return null;
   return (
     <Banner
       chip={{ icon: ScanText, color: 'violet' }}
       title="No text on this page"
-      message="Recognise its words first"
+      message="Recognise it first"
       action={{ label: 'Run OCR', onPress: onRunOcr }}
       style={styles.banner}
     />
   );
 }
 
-const useStyles = createThemedStyles(() => ({
+const styles = StyleSheet.create({
   banner: {
     ...floatingShadow,
     position: 'absolute',
@@ -34,4 +34,4 @@ const useStyles = createThemedStyles(() => ({
     right: spacing.gutter,
     bottom: spacing.gutter,
   },
-}));
+});

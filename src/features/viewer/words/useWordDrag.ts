@@ -1,8 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import { useRef } from 'react';
 
-import type { DragHandler, PagePosition } from '../../../components/page-list/PageList';
-import type { DragStart } from '../../../components/page-list/types';
+import type { DragHandler, DragStart, PagePosition } from '../../../components/page-list/PageList';
 import { type Point, rotatePoint } from '../../../core/geometry';
 import type { RenderedDocument } from '../../../services/renderer';
 import { getTextAngle } from './quads';
@@ -17,7 +16,7 @@ import {
 } from './wordSelection';
 
 /** How far from a word a finger may land, in density-independent pixels. */
-export const TOUCH_TOLERANCE = 14;
+const TOUCH_TOLERANCE = 14;
 /** A drag that leaves the line more steeply than this scrolls. */
 const MAX_SELECTION_SLOPE = 1.5;
 
