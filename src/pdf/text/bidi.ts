@@ -4,7 +4,8 @@ import type { GlyphRun } from './model';
 
 const bidi = createBidi();
 
-const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff\u200f\u202b\u202e\u2067\ufb1d-\ufdff\ufe70-\ufefc]/;
+/** Right-to-left letters, Arabic digits and the controls that start right-to-left text. */
+const MAY_REORDER = /[\u0590-\u08ff\u200f\u202b\u202e\u2067\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 /**
  * bidi-js reads UTF-16 code units, so it takes the surrogates of emoji for left-to-right letters.
@@ -19,7 +20,7 @@ export interface BidiParagraph {
 }
 
 export function resolveLevels(text: string): BidiParagraph {
-  if (!RIGHT_TO_LEFT_CHARACTER.test(text)) return { isRightToLeft: false, levels: null };
+  if (!MAY_REORDER.test(text)) return { isRightToLeft: false, levels: null };
   const { levels, paragraphs } = bidi.getEmbeddingLevels(
     text.replace(NEUTRAL_CODE_UNITS, (match) => '*'.repeat(match.length)),
   );
