@@ -107,7 +107,10 @@ test('crossed corners cannot be saved', async ({ page }) => {
   await handle.hover();
   const opposite = await getCenter(getButton(page, 'Bottom right corner'));
 
-  await dragTouch(page, [await getCenter(handle), { x: opposite.x - 30, y: opposite.y - 30 }]);
+  await dragTouch(page, [await getCenter(handle), { x: opposite.x - 30, y: opposite.y - 30 }], {
+    // A finger that lifts while moving starts a fling, and Chromium drops the tap that ends it.
+    beforeRelease: () => page.waitForTimeout(300),
+  });
 
   await expect(page.getByRole('alert')).toContainText('The corners cross');
   await expect(getButton(page, 'Done')).toBeDisabled();

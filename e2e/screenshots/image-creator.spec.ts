@@ -77,3 +77,19 @@ test('camera denied', async ({ page, context }) => {
   await expect(getButton(page, 'Open Settings')).toBeVisible();
   await capture(page, 'camera-denied');
 });
+
+test('camera unavailable', async ({ page, context }) => {
+  await context.grantPermissions(['camera']);
+  await page.evaluate(() => {
+    const { mediaDevices } = navigator;
+    const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
+    // The permission request asks for any video; the viewfinder asks for a particular camera.
+    mediaDevices.getUserMedia = (constraints) =>
+      constraints.video === true
+        ? getUserMedia(constraints)
+        : Promise.reject(new DOMException('Device in use', 'NotReadableError'));
+  });
+  await tapButton(page, 'Camera');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await capture(page, 'camera-unavailable');
+});

@@ -7,7 +7,7 @@ import { Banner } from '../../components/Banner';
 import { formatCount, formatFileSize } from '../../core/format';
 import { MAX_EDITABLE_BYTES } from '../../core/limits';
 import { updateSettings } from '../../documents/settings';
-import { exceedsSizeLimit } from '../../pdf/images/sizeLimit';
+import { MAX_IMAGE_DATA_BYTES } from '../../pdf/images/sizeLimit';
 import { createThemedStyles, floatingShadow } from '../../theme';
 import { isReadable } from './batchImage';
 import { useImageBatch } from './useImageBatch';
@@ -16,6 +16,7 @@ export function BatchNotices() {
   const batch = useImageBatch();
   const images = useStore(batch.store, (state) => state.images);
   const unreadableIds = images.filter((image) => !isReadable(image)).map(({ id }) => id);
+  const sizeBytes = images.filter(isReadable).reduce((sum, image) => sum + image.sizeBytes, 0);
   return (
     <>
       {unreadableIds.length > 0 && (
@@ -30,7 +31,7 @@ export function BatchNotices() {
           }}
         />
       )}
-      {exceedsSizeLimit(images.flatMap(({ file }) => file ?? [])) && (
+      {sizeBytes > MAX_IMAGE_DATA_BYTES && (
         <Banner
           chip={{ icon: Minimize2, color: 'orange' }}
           title="Large photos will be reduced"

@@ -16,7 +16,7 @@ export function CameraScreen({ navigation }: ScreenProps<'Camera'>) {
   const [permission, , refreshPermission] = useCameraPermissions({ request: true });
   const [isUnavailable, setIsUnavailable] = useState(false);
   const { openSystemSettings } = useServices();
-  const { pickPhotos } = usePhotoPicker();
+  const { pickPhotos, isPicking } = usePhotoPicker();
 
   // The user may come back from the system's settings with the permission granted.
   useEffect(() => {
@@ -33,33 +33,31 @@ export function CameraScreen({ navigation }: ScreenProps<'Camera'>) {
   const choosePhotos = {
     label: 'Choose photos instead',
     icon: Images,
-    onPress: () => {
-      pickPhotos();
-      navigation.goBack();
-    },
+    onPress: () => void pickPhotos().then(() => navigation.isFocused() && navigation.goBack()),
   };
-  return (
-    <Screen header={<ScreenHeader title="Camera" />}>
-      {!permission && <LoadingState label="Starting the camera" />}
-      {permission && !permission.granted && (
-        <EmptyState
-          icon={CameraOff}
-          title="Camera access is off"
-          message="Allow the camera in Settings to photograph pages. Photos you take stay on this phone."
-          action={{ label: 'Open Settings', onPress: () => void openSystemSettings() }}
-          secondaryAction={choosePhotos}
-        />
-      )}
-      {permission?.granted && (
-        <EmptyState
-          isError
-          icon={CameraOff}
-          title="The camera could not start"
-          message="Another app may be using it."
-          action={{ label: 'Try again', onPress: () => setIsUnavailable(false) }}
-          secondaryAction={choosePhotos}
-        />
-      )}
-    </Screen>
-  );
+
+  function renderStatus() {
+    if (isPicking) return <LoadingState label="Adding photos" />;
+    if (!permission) return <LoadingState label="Starting the camera" />;
+    return permission.granted ? (
+      <EmptyState
+        isError
+        icon={CameraOff}
+        title="The camera could not start"
+        message="Another app may be using it."
+        action={{ label: 'Try again', onPress: () => setIsUnavailable(false) }}
+        secondaryAction={choosePhotos}
+      />
+    ) : (
+      <EmptyState
+        icon={CameraOff}
+        title="Camera access is off"
+        message="Allow the camera in Settings to photograph pages. Photos you take stay on this phone."
+        action={{ label: 'Open Settings', onPress: openSystemSettings }}
+        secondaryAction={choosePhotos}
+      />
+    );
+  }
+
+  return <Screen header={<ScreenHeader title="Camera" />}>{renderStatus()}</Screen>;
 }

@@ -29,8 +29,8 @@ import { useCreatePdf } from './useCreatePdf';
 import { useImageBatch } from './useImageBatch';
 import { usePhotoPicker } from './usePhotoPicker';
 
-/** With more images than this, the options below the grid are out of view. */
-const MAX_VISIBLE_IMAGE_COUNT = 6;
+/** With more images than this, the options below the grid can be out of view. */
+const MAX_VISIBLE_IMAGE_COUNT = 3;
 
 function describeBatch({ images, isCleanupEnabled }: BatchState): string {
   const count = `${images.length} of ${MAX_BATCH_IMAGE_COUNT}`;
@@ -76,7 +76,8 @@ export function ImageCreatorScreen({ navigation }: ScreenProps<'ImageCreator'>) 
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const optionsTop = useRef(0);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const showOptions = () => scrollRef.current?.scrollTo({ y: optionsTop.current - spacing.md });
+  const showName = () => scrollRef.current?.scrollTo({ y: optionsTop.current - spacing.md });
+  const showOptions = () => scrollRef.current?.scrollToEnd();
 
   async function createAndOpenPdf() {
     const document = await createPdf(name.trim() || defaultName, pageSize);
@@ -114,7 +115,7 @@ export function ImageCreatorScreen({ navigation }: ScreenProps<'ImageCreator'>) 
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         // The keyboard shrinks this view, and the name is its only input.
-        onLayout={() => isKeyboardVisible && showOptions()}
+        onLayout={() => isKeyboardVisible && showName()}
       >
         <View style={styles.sources}>
           <Button
@@ -122,7 +123,7 @@ export function ImageCreatorScreen({ navigation }: ScreenProps<'ImageCreator'>) 
             icon={Images}
             variant="secondary"
             disabled={!canAdd}
-            onPress={pickPhotos}
+            onPress={() => void pickPhotos()}
             style={styles.source}
           />
           <Button

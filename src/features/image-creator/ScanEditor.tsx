@@ -7,6 +7,7 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -39,7 +40,14 @@ export function ScanEditor({ image, source }: { image: BatchImage; source: Edito
   const styles = useStyles();
   const navigation = useAppNavigation();
   const batch = useImageBatch();
-  const { images, isCleanupEnabled } = useStore(batch.store);
+  const { pageIndex, pageCount, isCleanupEnabled } = useStore(
+    batch.store,
+    useShallow((state) => ({
+      pageIndex: state.images.findIndex(({ id }) => id === image.id),
+      pageCount: state.images.length,
+      isCleanupEnabled: state.isCleanupEnabled,
+    })),
+  );
   const { workingCopy, detectedCorners } = source;
 
   const [changes, setChanges] = useState<Partial<ScanSettings>>({});
@@ -69,13 +77,13 @@ export function ScanEditor({ image, source }: { image: BatchImage; source: Edito
 
   function applyFilterToAll() {
     batch.setFilterOfAll(settings.filter);
-    showToast(`Filter applied to all ${images.length} images`);
+    showToast(`Filter applied to all ${pageCount} images`);
     saveChanges();
   }
 
   const header = (
     <ScreenHeader
-      title={`Page ${images.indexOf(image) + 1} of ${images.length}`}
+      title={`Page ${pageIndex + 1} of ${pageCount}`}
       subtitle={isPreviewShown ? 'Preview' : 'Drag the corners'}
       action={{ label: 'Done', disabled: !isValid, onPress: saveChanges }}
     />
@@ -96,7 +104,7 @@ export function ScanEditor({ image, source }: { image: BatchImage; source: Edito
           changeSettings({ rotation: normalizeRotation(settings.rotation + 90) }, 'preview')
         }
       />
-      {images.length > 1 && (
+      {pageCount > 1 && (
         <ToolbarButton icon={Move} label="Move" onPress={() => setIsMoveOpen(true)} />
       )}
       <ToolbarButton
@@ -139,7 +147,7 @@ export function ScanEditor({ image, source }: { image: BatchImage; source: Edito
           <Text variant="label" color="textSecondary">
             Filter
           </Text>
-          {images.length > 1 && (
+          {pageCount > 1 && (
             <Button
               label="Apply to all"
               variant="plain"
@@ -158,7 +166,7 @@ export function ScanEditor({ image, source }: { image: BatchImage; source: Edito
       </View>
       <MoveSheet
         isOpen={isMoveOpen}
-        pageCount={images.length}
+        pageCount={pageCount}
         selectedCount={1}
         onClose={() => setIsMoveOpen(false)}
         onMove={(toIndex) => {

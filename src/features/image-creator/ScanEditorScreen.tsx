@@ -10,13 +10,16 @@ import type { ScreenProps } from '../routes';
 import { type EditorSource, ScanEditor } from './ScanEditor';
 import { useImageBatch } from './useImageBatch';
 
-export function ScanEditorScreen({ route }: ScreenProps<'ScanEditor'>) {
+export function ScanEditorScreen({ navigation, route }: ScreenProps<'ScanEditor'>) {
   const image = useStore(useImageBatch().store, ({ images }) =>
     images.find(({ id }) => id === route.params.imageId),
   );
   const photo = image?.photo;
   const [source, setSource] = useState<EditorSource | null>(null);
   const [failure, setFailure] = useState<ErrorDescription | null>(null);
+
+  // Dragging a corner near the left edge would otherwise start iOS's swipe to go back.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
   useEffect(() => {
     if (!photo || failure) return;

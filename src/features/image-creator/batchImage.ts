@@ -1,5 +1,4 @@
 import type { Quad } from '../../core/geometry';
-import type { EmbeddableImage } from '../../pdf/images/embeddableImage';
 import { type ScanSettings, UNCHANGED_SETTINGS } from '../../services/scanImageCalls';
 import type { Photo } from './photo';
 
@@ -8,8 +7,8 @@ export interface BatchImage {
   photo: Photo;
   /** What the user changed in the page editor. It takes precedence over the automatic cleanup. */
   edits: Partial<ScanSettings>;
-  /** Undefined until the photo has been read. */
-  file?: EmbeddableImage;
+  /** What the photo takes in a PDF, or the size that the picker gave until it has been read. */
+  sizeBytes: number;
   /** Undefined until detection has run; null if it found no page. */
   detectedCorners?: Quad | null;
   thumbnail?: { uri: string; settings: ScanSettings };

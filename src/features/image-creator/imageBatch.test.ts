@@ -22,7 +22,10 @@ async function createBatch(overrides = {}) {
     batch,
     getImages,
     waitUntil,
-    addFiles: async (files) => batch.add(await Promise.all(files.map(context.writePickedFile))),
+    async addFiles(files) {
+      const uris = await Promise.all(files.map(context.writePickedFile));
+      return batch.add(uris.map((uri) => ({ uri })));
+    },
     waitUntilPrepared: () =>
       waitUntil(({ images, isCleanupEnabled }) =>
         images.every((image) => !isPending(image, isCleanupEnabled)),

@@ -3,12 +3,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { hasErrorCode } from '../../core/errors';
 import { MAX_BATCH_IMAGE_COUNT } from '../../core/limits';
+import { getEmbeddedLength } from '../../pdf/images/embeddableImage';
 import type { ImageServices } from '../../pdf/images/imageConverter';
 import type { ScanFilter, ScanSettings } from '../../services/scanImageCalls';
 import { type BatchImage, getScanSettings, isPending } from './batchImage';
 import { createPhoto } from './photo';
 
 const THUMBNAIL_SIDE_PX = 420;
+const FIRST_SCREEN_IMAGE_COUNT = 12;
 
 export interface BatchState {
   images: BatchImage[];
@@ -20,8 +22,8 @@ export interface BatchState {
 /** The images of one PDF. It owns their files, and makes their thumbnails one at a time. */
 export interface ImageBatch {
   store: StoreApi<BatchState>;
-  /** Returns how many of `uris` were refused, and deleted, because the batch is full. */
-  add(uris: readonly string[]): number;
+  /** Returns how many of `files` were refused, and deleted, because the batch is full. */
+  add(files: readonly { uri: string; fileSize?: number }[]): number;
   remove(ids: readonly string[]): Promise<void>;
   move(id: string, toIndex: number): void;
   edit(id: string, edits: Partial<ScanSettings>): void;
@@ -34,10 +36,15 @@ export interface ImageBatch {
 
 function findNextImage({ images, isCleanupEnabled, isPaused }: BatchState): BatchImage | undefined {
   if (isPaused) return undefined;
-  const pendingImage = images.find((image) => isPending(image, isCleanupEnabled));
   // One detected page is enough for the screen to offer the cleanup.
-  if (pendingImage || images.some((image) => image.detectedCorners)) return pendingImage;
-  return images.find((image) => !image.failure && image.detectedCorners === undefined);
+  const hasDetectedPage = images.some((image) => image.detectedCorners);
+  const findWork = (candidates: BatchImage[]) =>
+    candidates.find((image) => isPending(image, isCleanupEnabled)) ??
+    candidates.find(
+      (image) => !hasDetectedPage && !image.failure && image.detectedCorners === undefined,
+    );
+  // The offer does not wait for the thumbnails that are out of view.
+  return findWork(images.slice(0, FIRST_SCREEN_IMAGE_COUNT)) ?? findWork(images);
 }
 
 /** Does the image's next piece of background work, and returns the fields that change. */
@@ -52,7 +59,7 @@ async function advanceImage(
     }
     const settings = getScanSettings(image, isCleanupEnabled);
     const uri = await photo.renderPreview(settings, THUMBNAIL_SIDE_PX);
-    return { file: await photo.load(), thumbnail: { uri, settings } };
+    return { sizeBytes: getEmbeddedLength(await photo.load()), thumbnail: { uri, settings } };
   } catch (error) {
     const isUnreadable = hasErrorCode(error, 'unreadableImage', 'fileMissing');
     return { failure: isUnreadable ? 'unreadable' : 'previewFailed' };
@@ -97,13 +104,17 @@ export function createImageBatch(services: ImageServices): ImageBatch {
   return {
     store,
     remove,
-    add(uris) {
-      const photos = uris.map((uri) => createPhoto(uri, services));
-      const refusedPhotos = photos.splice(MAX_BATCH_IMAGE_COUNT - getImages().length);
-      const addedImages = photos.map((photo) => ({ id: createUuid(), photo, edits: {} }));
+    add(files) {
+      const addedImages = files.map(({ uri, fileSize = 0 }) => ({
+        id: createUuid(),
+        photo: createPhoto(uri, services),
+        sizeBytes: fileSize,
+        edits: {},
+      }));
+      const refusedImages = addedImages.splice(MAX_BATCH_IMAGE_COUNT - getImages().length);
       store.setState({ images: [...getImages(), ...addedImages] });
-      for (const photo of refusedPhotos) void photo.dispose();
-      return refusedPhotos.length;
+      for (const { photo } of refusedImages) void photo.dispose();
+      return refusedImages.length;
     },
     move(id, toIndex) {
       const images = getImages().filter((image) => image.id !== id);

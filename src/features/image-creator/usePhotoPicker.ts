@@ -19,7 +19,7 @@ export function usePhotoPicker() {
       // Android refuses a limit above its own, so the batch enforces ours.
       selectionLimit: 0,
     });
-    const refusedCount = batch.add(assets?.map(({ uri }) => uri) ?? []);
+    const refusedCount = batch.add(assets ?? []);
     if (refusedCount > 0) {
       const limit = `The limit is ${MAX_BATCH_IMAGE_COUNT} images per PDF.`;
       showToast(
@@ -29,9 +29,10 @@ export function usePhotoPicker() {
     }
   }
 
-  function pickPhotos() {
+  /** Never rejects. */
+  function pickPhotos(): Promise<void> {
     setIsPicking(true);
-    addPickedPhotos()
+    return addPickedPhotos()
       .catch(() => showToast('The photos could not be added. Try fewer at a time.', 'error'))
       .finally(() => setIsPicking(false));
   }

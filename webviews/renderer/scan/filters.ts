@@ -13,7 +13,13 @@ const TONE_CURVE = Uint8Array.from({ length: 256 }, (_, level) => {
   const stretched = clamp((level / 255 - BLACK_POINT) / (WHITE_POINT - BLACK_POINT), 0, 1);
   return Math.round(255 * stretched ** INK_GAMMA);
 });
-const BILEVEL_THRESHOLD = 0.76 * 255;
+const STROKE_THRESHOLD = 0.76 * 255;
+/** Paler tones stay white, which keeps text on a tinted box legible. */
+const MAX_HALFTONE_LEVEL = 0.7 * 255;
+/** A 4x4 Bayer matrix. */
+const HALFTONE_THRESHOLDS = [0, 8, 2, 10, 12, 4, 14, 6, 3, 11, 1, 9, 15, 7, 13, 5].map(
+  (rank) => ((rank + 1) / 16) * MAX_HALFTONE_LEVEL,
+);
 
 function whitenPaper(imaging: Imaging, page: Mat): Mat {
   const paper = removePictures(imaging, estimatePaper(imaging, page));
@@ -23,10 +29,16 @@ function whitenPaper(imaging: Imaging, page: Mat): Mat {
   return output;
 }
 
-/** Pictures are flattened like paper here, which keeps their outlines instead of a black patch. */
+/** Strokes become solid black, and the tones of pictures become a halftone. */
 function convertToBilevel(imaging: Imaging, page: Mat): Mat {
+  const toneImage = convertToGray(imaging, whitenPaper(imaging, page));
   const output = flattenShadows(imaging, convertToGray(imaging, page));
-  imaging.cv.threshold(output, output, BILEVEL_THRESHOLD, 255, imaging.cv.THRESH_BINARY);
+  const [levels, tones, width] = [output.data, toneImage.data, output.cols];
+  for (let index = 0; index < levels.length; index++) {
+    const cell = (Math.floor(index / width) % 4) * 4 + ((index % width) % 4);
+    const isInk = levels[index]! < STROKE_THRESHOLD || tones[index]! < HALFTONE_THRESHOLDS[cell]!;
+    levels[index] = isInk ? 0 : 255;
+  }
   return output;
 }
 

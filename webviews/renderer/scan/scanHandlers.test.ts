@@ -70,6 +70,16 @@ test('the black and white filter keeps a shaded stamp and signature', async () =
   expect([getPixel(90, 600)[0], getPixel(450, 600)[0]]).toEqual([0, 0]);
 });
 
+test('the black and white filter shows a gray picture as a halftone', async () => {
+  const { getPixel } = await renderScan(await createPage(), { filter: 'blackAndWhite' });
+
+  const levels = [140, 141, 142, 143].flatMap((y) =>
+    [440, 441, 442, 443].map((x) => getPixel(x, y)[0]),
+  );
+
+  expect(new Set(levels)).toEqual(new Set([0, 255]));
+});
+
 test.each([
   [90, ['blue', 'red', 'yellow', 'green']],
   [180, ['yellow', 'blue', 'green', 'red']],
