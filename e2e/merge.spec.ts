@@ -34,7 +34,7 @@ test('acceptance 5: merges two PDFs in the dragged order', async ({ page }) => {
   expect(await readDocument(page, 'Report.pdf')).toEqual(Buffer.from(report));
 });
 
-test('asks for the password of a protected source and protects the result', async ({ page }) => {
+test('unlocks a protected source for one merge and protects the result', async ({ page }) => {
   const lockedReport = transformWithQpdf(report, ['--encrypt', 'abcd', 'owner', '256', '--']);
   await openApp(page, { documents: { 'Letter.pdf': letter, 'Report.pdf': lockedReport } });
   await openMerge(page, ['Letter', 'Report']);
@@ -51,4 +51,8 @@ test('asks for the password of a protected source and protects the result', asyn
   const output = await readDocument(page, 'Merged PDF.pdf');
   expect(() => checkPdf(output)).toThrow('invalid password');
   expect(readPageTexts(output, { password: 'abcd' })).toHaveLength(5);
+
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Report');
+  await expect(page.getByText('This PDF is protected')).toBeVisible();
 });

@@ -12,7 +12,6 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Size } from '../../core/geometry';
 import type { PagePlacement } from '../../pdf/organize/organizePages';
 import type { RenderedDocument } from '../../services/renderer';
-import { floatingShadow, radii } from '../../theme';
 import {
   computeGridLayout,
   getRevealingOffset,
@@ -110,6 +109,7 @@ function MeasuredPageGrid({
               page={liftedPage}
               size={layout.thumbnail}
               isSelected={selection.has(liftedPage.sourceIndex)}
+              isLifted
             />
           </Animated.View>
         )}
@@ -135,12 +135,5 @@ export function PageGrid(props: PageGridProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  liftedPage: {
-    ...floatingShadow,
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    borderRadius: radii.control,
-    pointerEvents: 'none',
-  },
+  liftedPage: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
 });

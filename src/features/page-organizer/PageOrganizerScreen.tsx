@@ -130,7 +130,7 @@ export function PageOrganizerScreen({ route, navigation }: ScreenProps<'PageOrga
         <>
           <View style={styles.actions}>
             <Button
-              label={isEveryPageSelected(state) ? 'Select none' : 'Select all'}
+              label={isEveryPageSelected(state) ? 'Deselect' : 'Select all'}
               variant="secondary"
               size="small"
               onPress={() => dispatch({ type: 'toggleSelectAll' })}

@@ -29,6 +29,10 @@ test('mounts the visible cells and few others', () => {
   expect(indices.length).toBeLessThan(30);
 });
 
+test('mounts the last cells when the content has shrunk above the scroll offset', () => {
+  expect(listMountedItems({ ...layout, itemCount: 5 }, 100, null)).toHaveLength(5);
+});
+
 test('previews a drag in the order that dropping produces', () => {
   fc.assert(
     fc.property(fc.nat(7), fc.nat(7), (fromIndex, toIndex) => {

@@ -3,7 +3,7 @@ import { clamp, type Point, type Size } from '../../core/geometry';
 const GUTTER = 12;
 const MIN_COLUMN_COUNT = 3;
 const MAX_THUMBNAIL_WIDTH = 180;
-const THUMBNAIL_HEIGHT_RATIO = 1.38;
+const THUMBNAIL_HEIGHT_RATIO = Math.SQRT2;
 /** The space under a thumbnail that holds its page number. */
 const LABEL_HEIGHT = 32;
 const OVERSCAN_ROW_COUNT = 2;
@@ -55,7 +55,10 @@ export function getCellIndex(layout: GridLayout, point: Point): number {
 
 function listCellIndices(layout: GridLayout, firstVisibleRow: number): number[] {
   const visibleRowCount = Math.ceil(layout.viewport.height / layout.rowPitch) + 1;
-  const start = Math.max(0, firstVisibleRow - OVERSCAN_ROW_COUNT) * layout.columnCount;
+  // Deleting pages can leave the scroll offset past the last row until the next scroll event.
+  const rowCount = Math.ceil(layout.itemCount / layout.columnCount);
+  const topRow = Math.min(firstVisibleRow, rowCount - visibleRowCount + 1);
+  const start = Math.max(0, topRow - OVERSCAN_ROW_COUNT) * layout.columnCount;
   const end = (firstVisibleRow + visibleRowCount + OVERSCAN_ROW_COUNT) * layout.columnCount;
   return Array.from({ length: Math.min(end, layout.itemCount) - start }, (_, n) => start + n);
 }

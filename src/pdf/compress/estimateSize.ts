@@ -14,11 +14,14 @@ const SAMPLE_COUNT = 5;
 const DEFLATE_SAVING_RATIO = 0.7;
 /** A photo stored without loss takes about this many times the bytes of a JPEG. */
 const LOSSLESS_SIZE_FACTOR = 6;
+/** A scaled-down JPEG has more detail in each pixel, so it shrinks less than its area does. */
+const SCALE_EXPONENT = 1.7;
 
 export type SizeEstimator = (level: CompressionLevel) => Promise<number>;
 
 interface WeightedImage {
   image: CompressibleImage;
+  sizeBytes: number;
   /** Roughly proportional to the image's size after compression. */
   weight: number;
   density: number;
@@ -32,10 +35,11 @@ function sum(values: number[]): number {
 function weighImage(image: CompressibleImage, level: CompressionLevel): WeightedImage {
   const { stream, sizePx } = image;
   const isLossy = getFilterNames(stream).some((name) => ['DCTDecode', 'JPXDecode'].includes(name));
-  const detailBytes = stream.getContentsSize() / (isLossy ? 1 : LOSSLESS_SIZE_FACTOR);
+  const sizeBytes = stream.getContentsSize();
+  const detailBytes = sizeBytes / (isLossy ? 1 : LOSSLESS_SIZE_FACTOR);
   const scale = getTargetWidth(image, LEVEL_SETTINGS[level].maxDpi) / sizePx.width;
   const density = detailBytes / (sizePx.width * sizePx.height);
-  return { image, weight: detailBytes * scale ** 1.7, density };
+  return { image, sizeBytes, weight: detailBytes * scale ** SCALE_EXPONENT, density };
 }
 
 /** Cuts the images, ordered from plain to detailed, into groups of about equal weight. */
@@ -53,9 +57,9 @@ function stratify(images: WeightedImage[]): WeightedImage[][] {
 }
 
 /** Returns the image at the middle of the stratum's weight. */
-function pickSample(stratum: WeightedImage[], stratumWeight: number): WeightedImage | undefined {
-  let cumulativeWeight = 0;
-  return stratum.find(({ weight }) => (cumulativeWeight += weight) >= stratumWeight / 2);
+function pickSample(stratum: WeightedImage[]): WeightedImage {
+  let remainingWeight = sum(stratum.map(({ weight }) => weight)) / 2;
+  return stratum.find(({ weight }) => (remainingWeight -= weight) <= 0)!;
 }
 
 /**
@@ -69,20 +73,22 @@ export async function createSizeEstimator(
   task: Task,
 ): Promise<SizeEstimator> {
   const images = await listCompressibleImages(pdf, task);
-  const sumSizes = (items: { stream: CompressibleImage['stream'] }[]) =>
-    sum(items.map(({ stream }) => stream.getContentsSize()));
-  const contentSaving = sumSizes(listUncompressedContent(pdf)) * DEFLATE_SAVING_RATIO;
+  const contentBytes = sum(
+    listUncompressedContent(pdf).map(({ stream }) => stream.getContentsSize()),
+  );
+
+  async function estimateSaving(stratum: WeightedImage[], level: CompressionLevel) {
+    const sample = pickSample(stratum);
+    const jpeg = await encoder.encode(sample.image, level, task);
+    const bytesPerWeight = (jpeg?.sizeBytes ?? sample.sizeBytes) / sample.weight;
+    return sum(stratum.map((item) => Math.max(0, item.sizeBytes - item.weight * bytesPerWeight)));
+  }
 
   return async (level) => {
-    let imageSaving = 0;
+    let saving = contentBytes * DEFLATE_SAVING_RATIO;
     for (const stratum of stratify(images.map((image) => weighImage(image, level)))) {
-      const stratumWeight = sum(stratum.map(({ weight }) => weight));
-      const sample = pickSample(stratum, stratumWeight);
-      const jpeg = sample && (await encoder.encode(sample.image, level, task));
-      if (!sample || !jpeg) continue;
-      const encodedBytes = (jpeg.sizeBytes * stratumWeight) / sample.weight;
-      imageSaving += Math.max(0, sumSizes(stratum.map(({ image }) => image)) - encodedBytes);
+      saving += await estimateSaving(stratum, level);
     }
-    return Math.round(sizeBytes - imageSaving - contentSaving);
+    return Math.round(sizeBytes - saving);
   };
 }

@@ -98,7 +98,10 @@ export class ImageEncoder {
       this.uris.add(uri);
 
       const bytes = await fileSystem.readBytes(uri);
-      if (bytes.length > image.stream.getContentsSize() * MAX_SIZE_RATIO) return null;
+      if (bytes.length > image.stream.getContentsSize() * MAX_SIZE_RATIO) {
+        await this.deleteFile(uri);
+        return null;
+      }
       const layout = parseJpegBytes(bytes);
       const keepsColorSpace =
         isExtracted && layout.componentCount === countComponents(image.stream);
