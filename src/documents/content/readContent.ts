@@ -77,7 +77,10 @@ export async function readContent(
       passwords.get(document.id),
       (renderedDocument) => readPages(renderedDocument, document, catalog),
     );
-    const fields = { pageCount, hasTextLayer: pageTexts.some(Boolean) };
+    const fields = {
+      pageCount: document.pageCount || pageCount,
+      hasTextLayer: pageTexts.some(Boolean),
+    };
     if (document.isProtected) return { fields };
     return {
       fields,
