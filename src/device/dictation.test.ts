@@ -16,6 +16,7 @@ jest.mock('expo-speech-recognition', () => ({
       const isIos = require('react-native').Platform.OS === 'ios';
       return { locales, installedLocales: isIos ? locales : ['en-GB'] };
     },
+    getMicrophonePermissionsAsync: jest.fn(),
     requestMicrophonePermissionsAsync: jest.fn(),
     start: jest.fn(),
     stop: jest.fn(),
@@ -44,6 +45,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
   setApiLevel(34);
+  Recognizer.getMicrophonePermissionsAsync.mockResolvedValue({ granted: false });
   Recognizer.requestMicrophonePermissionsAsync.mockResolvedValue({ granted: true });
 });
 
@@ -69,6 +71,31 @@ test('reports a denied permission', async () => {
   Recognizer.requestMicrophonePermissionsAsync.mockResolvedValue({ granted: false });
   const session = await startSession();
   expect(session.store.getState().failure).toBe('permissionDenied');
+});
+
+test('does not request a permission that is already granted', async () => {
+  Recognizer.getMicrophonePermissionsAsync.mockResolvedValue({ granted: true });
+  await startSession();
+  expect(Recognizer.requestMicrophonePermissionsAsync).not.toHaveBeenCalled();
+  expect(Recognizer.start).toHaveBeenCalledTimes(1);
+});
+
+test('starts although the permission prompt put the app in the background', async () => {
+  let answerPrompt;
+  Recognizer.requestMicrophonePermissionsAsync.mockReturnValue(
+    new Promise((resolve) => (answerPrompt = resolve)),
+  );
+  const session = await startSession();
+  session.pause();
+  answerPrompt({ granted: true });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(Recognizer.start).toHaveBeenCalledTimes(1);
+});
+
+test('stops the recognizer on pause', async () => {
+  const session = await startSession();
+  session.pause();
+  expect(Recognizer.stop).toHaveBeenCalledTimes(1);
 });
 
 test('keeps the interim text when stop is answered by the error "client"', async () => {

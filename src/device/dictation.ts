@@ -41,6 +41,12 @@ async function isOfflineAvailable(locale: string): Promise<boolean> {
   return locales.includes(locale) && supportsOnDeviceRecognition(locale);
 }
 
+/** On Android a request pauses the activity even if the permission is already granted. */
+async function ensureMicrophonePermission(): Promise<boolean> {
+  if ((await Recognizer.getMicrophonePermissionsAsync()).granted) return true;
+  return (await Recognizer.requestMicrophonePermissionsAsync()).granted;
+}
+
 async function downloadModel(locale: string): Promise<ModelDownloadResult> {
   const { status } = await Recognizer.androidTriggerOfflineModelDownload({ locale });
   return status === 'download_success' ? 'installed' : 'requested';
@@ -89,8 +95,7 @@ export function createDeviceDictation(): Dictation {
   Recognizer.addListener('end', endSession);
 
   async function findStartFailure(locale: string): Promise<DictationFailure | undefined> {
-    const { granted } = await Recognizer.requestMicrophonePermissionsAsync();
-    if (!granted) return 'permissionDenied';
+    if (!(await ensureMicrophonePermission())) return 'permissionDenied';
     const isAvailable = await isOfflineAvailable(locale).catch(() => false);
     return isAvailable ? undefined : 'languageUnavailable';
   }

@@ -28,10 +28,15 @@ export function createDictationSession(dictation: Dictation) {
   let runStartTime = 0;
   let resultTime = 0;
   let shortRunCount = 0;
+  let isStarting = false;
 
   function startRun() {
     runStartTime = Date.now();
-    dictation.start(locale).catch(() => handleEnd('interrupted'));
+    isStarting = true;
+    dictation
+      .start(locale)
+      .finally(() => (isStarting = false))
+      .catch(() => handleEnd('interrupted'));
   }
 
   function handleEnd(failure: DictationFailure | undefined) {
@@ -83,7 +88,10 @@ export function createDictationSession(dictation: Dictation) {
       store.setState({ status: 'listening', failure: undefined });
       startRun();
     },
-    pause: () => stop('paused'),
+    /** Ignored while starting, because Android's permission prompt puts the app in the background. */
+    pause() {
+      if (!isStarting) stop('paused');
+    },
     finish: () => stop('finished'),
     clearFailure: () => store.setState({ failure: undefined }),
   };
