@@ -37,7 +37,8 @@ export function OperationSheet({
     <>
       {isWorking && !isProgressVisible && (
         <Portal>
-          <View style={StyleSheet.absoluteFill} />
+          {/* A view without content is flattened on a phone, and would let touches through. */}
+          <View collapsable={false} style={StyleSheet.absoluteFill} />
         </Portal>
       )}
       <Sheet

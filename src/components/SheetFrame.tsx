@@ -59,6 +59,8 @@ export function SheetFrame({ id, accessibilityLabel, isOpen, onClose, children }
 
   return (
     <View
+      // A flattened view would reattach its children when `aria-hidden` changes, and inputs would blur.
+      collapsable={false}
       role="dialog"
       aria-modal
       aria-hidden={!isTopmost}

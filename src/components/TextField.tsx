@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../theme';
 import { Text } from './Text';
@@ -28,6 +28,11 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const note = error || hint;
+
+  // VoiceOver and TalkBack do not announce a view with the role `alert`.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
