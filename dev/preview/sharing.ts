@@ -11,7 +11,8 @@ export function createPreviewSharing(): Sharing {
   const printFrame = document.createElement('iframe');
   printFrame.title = 'Printed document';
   printFrame.hidden = true;
-  printFrame.onload = () => printFrame.contentWindow?.print();
+  // A headless browser has no print dialog, and ends the page that asks for one.
+  if (!navigator.webdriver) printFrame.onload = () => printFrame.contentWindow?.print();
 
   return {
     async shareFile({ uri }) {

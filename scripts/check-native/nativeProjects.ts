@@ -71,7 +71,7 @@ export function checkNativeProjects(): void {
     rmSync(directory, { recursive: true });
   }
   assert.match(
-    readFileSync('modules/document-storage/ios/DocumentStorageModule.swift', 'utf8'),
+    readFileSync('modules/document-storage/ios/StorageDirectories.swift', 'utf8'),
     /isExcludedFromBackup = true/,
   );
 }
