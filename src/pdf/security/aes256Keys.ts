@@ -21,11 +21,7 @@ interface HashInput {
 }
 
 /** Algorithm 2.B. */
-export async function hashPassword(
-  input: HashInput,
-  salt: Uint8Array,
-  task: Task,
-): Promise<Uint8Array> {
+async function hashPassword(input: HashInput, salt: Uint8Array, task: Task): Promise<Uint8Array> {
   const password = input.password.subarray(0, MAX_PASSWORD_BYTES);
   let hash = computeHash('sha256', password, salt, input.userHash);
   if (input.revision === 5) return hash;
