@@ -9,12 +9,15 @@ export function createTesseractJsEngine(
 ): TesseractEngine {
   let loaded: { languageKey: string; worker: Promise<Worker> } | undefined;
 
-  async function startWorker(dataNames: readonly string[]): Promise<Worker> {
+  async function startWorker(
+    dataNames: readonly string[],
+    variables: Record<string, string>,
+  ): Promise<Worker> {
     const { createWorker, OEM } = await import('tesseract.js');
     // tesseract.js reports a failure to load a language only through `errorHandler`.
     return new Promise((resolve, reject) => {
       const options = { ...getWorkerOptions(dataNames), cacheMethod: 'none', errorHandler: reject };
-      createWorker([...dataNames], OEM.LSTM_ONLY, options).then(resolve, reject);
+      createWorker([...dataNames], OEM.LSTM_ONLY, options, variables).then(resolve, reject);
     });
   }
 
@@ -28,10 +31,9 @@ export function createTesseractJsEngine(
       const languageKey = dataNames.join('+');
       if (loaded?.languageKey !== languageKey) {
         cancel();
-        loaded = { languageKey, worker: startWorker(dataNames) };
+        loaded = { languageKey, worker: startWorker(dataNames, variables) };
       }
       const worker = await loaded.worker;
-      await worker.setParameters(variables);
       const image = toByteArray(imageBase64) as ImageLike;
       const { data } = await worker.recognize(image, {}, { text: false, hocr: true });
       return data.hocr ?? '';

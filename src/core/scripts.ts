@@ -3,7 +3,8 @@ export const CJK_CHARACTER =
   /[\u2e80-\u312f\u3190-\u9fff\uf900-\ufaff\uff00-\uff9f\u{20000}-\u{3ffff}]/u;
 
 /** Hebrew and Arabic letters. Arabic-Indic digits run from left to right. */
-export const RIGHT_TO_LEFT_CHARACTER = /[\u05d0-\u065f\u066e-\u06ef\u06fa-\u08ff\ufb1d-\ufefc]/;
+export const RIGHT_TO_LEFT_CHARACTER =
+  /[\u05d0-\u065f\u066e-\u06ef\u06fa-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 /** False where both words meet with a CJK character, and after either end of the text. */
 export function needsSpaceBetween(text: string, nextText: string): boolean {

@@ -1,38 +1,46 @@
-import { meanBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math';
 
 import type { ScanWord } from './mosaic';
 
-const MIN_LINE_CONFIDENCE = 0.35;
-const MIN_SHORT_LINE_CONFIDENCE = 0.6;
 const MAX_SHORT_LINE_LENGTH = 3;
+const MIN_SHORT_LINE_CONFIDENCE = 0.6;
 const MIN_SYMBOL_CONFIDENCE = 0.6;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+const LOWERCASE_WORD = /^[a-z]{2}/;
 
-/** Without serifs, the English word "I" is a bare stroke, which engines take for a bar or an l. */
-function restorePronoun(word: ScanWord, nextWord: ScanWord | undefined): ScanWord {
-  const isPronoun = /^[“"‘(]?[|l]$/.test(word.text) && /^[a-z]{2}/.test(nextWord?.text ?? 'at');
-  return isPronoun ? { ...word, text: `${word.text.slice(0, -1)}I` } : word;
-}
+const countCharacters = (words: readonly ScanWord[]) => sumBy(words, ({ text }) => text.length);
 
-/** What an engine makes of pictures, specks and rules has no word that it is confident of. */
-function isNoise(readableWords: readonly ScanWord[]): boolean {
-  const isShort = readableWords.map(({ text }) => text).join('').length <= MAX_SHORT_LINE_LENGTH;
-  const confidence = meanBy(readableWords, (word) => word.confidence) || 0;
+/** The mean over characters, or 0 if there are none. */
+export function getMeanConfidence(words: readonly ScanWord[]): number {
   return (
-    readableWords.every(({ isUncertain }) => isUncertain) &&
-    confidence < (isShort ? MIN_SHORT_LINE_CONFIDENCE : MIN_LINE_CONFIDENCE)
+    sumBy(words, ({ text, confidence }) => text.length * confidence) / countCharacters(words) || 0
   );
 }
 
-/** Drops the noise among the words of one line. */
-export function cleanLine(line: readonly ScanWord[], languages: readonly string[]): ScanWord[] {
-  if (isNoise(line.filter(({ text }) => LETTER_OR_DIGIT.test(text)))) return [];
-  const isEnglishProse =
-    languages[0] === 'en' && line.filter(({ text }) => /^[a-z]{2}/.test(text)).length >= 2;
-  return line
-    .map((word, index) => (isEnglishProse ? restorePronoun(word, line[index + 1]) : word))
-    .filter(
-      ({ text, confidence, isUncertain }) =>
-        LETTER_OR_DIGIT.test(text) || !isUncertain || confidence >= MIN_SYMBOL_CONFIDENCE,
-    );
+/** Drops what the engine made of pictures, specks and rules. */
+export function dropNoise(line: readonly ScanWord[], minConfidence: number): ScanWord[] {
+  const readable = line.filter(({ text }) => LETTER_OR_DIGIT.test(text));
+  const confidence = getMeanConfidence(readable);
+  const isSpeck =
+    countCharacters(readable) <= MAX_SHORT_LINE_LENGTH &&
+    confidence < MIN_SHORT_LINE_CONFIDENCE &&
+    readable.every(({ isUncertain }) => isUncertain);
+  if (isSpeck || confidence < minConfidence) return [];
+  return line.filter(
+    (word) =>
+      readable.includes(word) || !word.isUncertain || word.confidence >= MIN_SYMBOL_CONFIDENCE,
+  );
+}
+
+/** Without serifs, the English word "I" is a bare stroke, which is read as a bar or an l. */
+export function restorePronouns(line: readonly ScanWord[]): readonly ScanWord[] {
+  if (line.filter(({ text }) => LOWERCASE_WORD.test(text)).length < 2) return line;
+  return line.map((word, index) => {
+    const next = line[index + 1];
+    const isPronoun =
+      /^[“"‘(]?[|l[\]]$/.test(word.text) && (!next || LOWERCASE_WORD.test(next.text));
+    // A lone l after a figure is a litre.
+    const isUnit = /\d$/.test(line[index - 1]?.text ?? '') && word.text === 'l';
+    return isPronoun && !isUnit ? { ...word, text: `${word.text.slice(0, -1)}I` } : word;
+  });
 }

@@ -36,7 +36,7 @@ const ROW_GAP_PX = 16;
 export type ScanWord = Omit<OcrWord, 'box'>;
 
 /** Returns the tile with its target relative to the start of its baseline. */
-function createTile({ quad, baseline, letterHeight, stretch, filter }: Strip): Tile {
+function createTile({ quad, baseline, letterHeight, stretch, filter, opensZeros }: Strip): Tile {
   const width = getQuadWidth(quad) * stretch;
   const scale = Math.min(LETTER_HEIGHT_PX / letterHeight, MAX_TILE_WIDTH_PX / width);
   const target = {
@@ -45,7 +45,7 @@ function createTile({ quad, baseline, letterHeight, stretch, filter }: Strip): T
     width: Math.ceil(width * scale),
     height: Math.ceil(getQuadHeight(quad) * scale),
   };
-  return { source: quad, target, filter };
+  return { source: quad, target, filter, opensZeros };
 }
 
 const getRight = ({ target }: Tile) => target.x + target.width;

@@ -13,6 +13,10 @@ const SAMPLE_LENGTH = 16;
 const MIN_LEGIBLE_LETTER_COUNT = 6;
 const ROTATIONS: Rotation[] = [0, 90, 180, 270];
 
+export function selectLongestLines(lines: readonly ScanLine[], count: number): ScanLine[] {
+  return sortBy(lines, [({ blobCount }) => -blobCount]).slice(0, count);
+}
+
 /** Keeps the left end of the scan's line, whichever way up the strip is. */
 function shortenStrip(strip: Strip, isFlipped: boolean): Strip {
   const share = Math.min(1, SAMPLE_LENGTH / getStripLength(strip));
@@ -27,10 +31,7 @@ function shortenStrip(strip: Strip, isFlipped: boolean): Strip {
  * confident only of the upright copies, and Vision reads both in the direction of the print.
  */
 export function selectOrientationSample(lines: readonly ScanLine[]): Strip[] {
-  const longLines = sortBy(lines, [({ blobCount }) => -blobCount]).slice(
-    0,
-    Math.max(SAMPLE_LINE_COUNT, lines.length / 3),
-  );
+  const longLines = selectLongestLines(lines, Math.max(SAMPLE_LINE_COUNT, lines.length / 3));
   const step = Math.ceil(longLines.length / SAMPLE_LINE_COUNT);
   const indexes = longLines
     .filter((_, index) => index % step === 0)
@@ -45,7 +46,7 @@ function countLetters({ text }: ScanWord): number {
   return text.replace(/[^\p{L}\p{N}]/gu, '').length;
 }
 
-export function isLegible(words: readonly ScanWord[]): boolean {
+export function hasLegibleWords(words: readonly ScanWord[]): boolean {
   const certainWords = words.filter((word) => !word.isUncertain && countLetters(word) > 1);
   return sumBy(certainWords, countLetters) >= MIN_LEGIBLE_LETTER_COUNT;
 }

@@ -27,24 +27,29 @@ function precedes(first: TextLine, second: TextLine): boolean {
     : first.left < second.left && sharesRow(first, second);
 }
 
-/** `unread` is sorted from the top down. */
-function chooseNext<Line extends TextLine>(previous: Line | undefined, unread: Line[]): Line {
+function isJustAbove(upper: TextLine, lower: TextLine): boolean {
+  return (
+    sharesColumn(upper, lower) &&
+    upper.centerY < lower.centerY &&
+    getPitch(upper, lower) <= MAX_PARAGRAPH_PITCH
+  );
+}
+
+/** `run` is the latest lines that followed each other closely. `unread` is sorted from the top. */
+function chooseNext<Line extends TextLine>(run: readonly Line[], unread: readonly Line[]): Line {
   const isReady = (line: Line) => !unread.some((other) => precedes(other, line));
+  const previous = run.at(-1);
   const below =
     previous &&
     unread.find((line) => sharesColumn(previous, line) && line.centerY > previous.centerY);
   if (previous && below) {
-    const isJustAbove = (line: Line) =>
-      sharesColumn(line, below) &&
-      line.centerY < below.centerY &&
-      getPitch(line, below) <= MAX_PARAGRAPH_PITCH;
-    const isBesideAndAbove = (line: Line) =>
-      line !== below &&
-      sharesColumn(line, below) &&
-      line.centerY < below.centerY &&
-      line.right - line.left > (previous.right - previous.left) * 0.8;
-    // A paragraph that flows around a picture or a caption is followed to its end.
-    if (isJustAbove(previous) && !unread.some(isJustAbove) && !unread.some(isBesideAndAbove))
+    // Text that flows around a picture or a caption is followed to the end of its column.
+    const isWithinRun = run.some(({ right }) => below.right <= right + 2 * below.height);
+    if (
+      isJustAbove(previous, below) &&
+      isWithinRun &&
+      !unread.some((line) => isJustAbove(line, below))
+    )
       return below;
     const isInColumn =
       getPitch(previous, below) <= MAX_COLUMN_PITCH ||
@@ -56,11 +61,15 @@ function chooseNext<Line extends TextLine>(previous: Line | undefined, unread: L
 
 function orderLines<Line extends TextLine>(lines: readonly Line[]): Line[] {
   const unread = sortBy(lines, [({ centerY }) => centerY, ({ left }) => left]);
-  const ordered: Line[] = [];
+  const runs: Line[][] = [];
   while (unread.length > 0) {
-    ordered.push(...unread.splice(unread.indexOf(chooseNext(ordered.at(-1), unread)), 1));
+    const run = runs.at(-1) ?? [];
+    const next = chooseNext(run, unread);
+    unread.splice(unread.indexOf(next), 1);
+    if (run.length > 0 && isJustAbove(run.at(-1)!, next)) run.push(next);
+    else runs.push([next]);
   }
-  return ordered;
+  return runs.flat();
 }
 
 /**

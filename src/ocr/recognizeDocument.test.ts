@@ -48,7 +48,8 @@ test('only the next page is prepared while one is read', async () => {
   const document = await createNodeRenderer({ readBytes: async () => bytes }).openDocument('input');
   const events = [];
   const call = (name, params, options) => {
-    if (name === 'analyzeScan' && !params.isCrosswise) events.push(`prepare ${params.pageIndex}`);
+    if (name === 'analyzeScan' && params.mode === 'normal')
+      events.push(`prepare ${params.pageIndex}`);
     return document.call(name, params, options);
   };
   const onProgress = ({ pageIndex }) => events.push(`start ${pageIndex}`);

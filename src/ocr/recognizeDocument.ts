@@ -71,8 +71,7 @@ export async function recognizePages(
     turnedPageCount: 0,
   };
   const pageCount = pageIndexes.length;
-  const analyzePage = (pageIndex: number) =>
-    analyzeScan(context, { pageIndex, isCrosswise: false });
+  const analyzePage = (pageIndex: number) => analyzeScan(context, { pageIndex, mode: 'normal' });
   let nextScan: Promise<AnalyzedScan> | undefined;
 
   for (const [index, pageIndex] of pageIndexes.entries()) {

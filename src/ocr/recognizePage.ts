@@ -4,9 +4,14 @@ import { groupWords, type LayerWord } from '../pdf/text-layer/model';
 import type { Ocr, OcrOptions } from '../services/ocr';
 import type { Mosaic, ScanLayout, ScanReference } from '../services/ocrImageCalls';
 import type { RenderedDocument } from '../services/renderer';
-import { cleanLine } from './cleanLine';
+import { dropNoise, restorePronouns } from './cleanLine';
 import { arrangeStrips, arrangeWholeScan, locateWords, type ScanWord } from './mosaic';
-import { findReadingDirection, isLegible, selectOrientationSample } from './orientation';
+import {
+  findReadingDirection,
+  hasLegibleWords,
+  selectLongestLines,
+  selectOrientationSample,
+} from './orientation';
 import { splitParagraphs } from './paragraphs';
 import { orderWords } from './readingOrder';
 import { rereadDoubtfulWords } from './rereading';
@@ -18,6 +23,12 @@ import {
   sortStrips,
   type Strip,
 } from './strips';
+
+const FALLBACK_MODES = ['crosswise', 'blurred'] as const;
+/** An illegible page is probably a picture, whose texture would take a long time to read. */
+const MAX_ILLEGIBLE_LINE_COUNT = 40;
+const MIN_ILLEGIBLE_LINE_CONFIDENCE = 0.65;
+const MIN_LINE_CONFIDENCE = 0.3;
 
 export interface RecognitionContext extends OcrOptions {
   ocr: Ocr;
@@ -58,13 +69,13 @@ export async function analyzeScan(
 /** Returns the words of each tile. `onRendered` runs when only the engine's work remains. */
 async function readMosaics(
   { ocr, renderedDocument, languages, signal }: RecognitionContext,
-  { pageIndex, isCrosswise }: ScanReference,
+  { pageIndex, mode }: ScanReference,
   mosaics: Mosaic[],
   onRendered?: () => void,
 ): Promise<ScanWord[][]> {
   const images = await Promise.all(
     mosaics.map((mosaic) =>
-      renderedDocument.call('renderMosaic', { pageIndex, isCrosswise, ...mosaic }, { signal }),
+      renderedDocument.call('renderMosaic', { pageIndex, mode, ...mosaic }, { signal }),
     ),
   );
   onRendered?.();
@@ -84,38 +95,45 @@ async function sampleScan(context: RecognitionContext, scan: AnalyzedScan): Prom
     scan,
     direction: findReadingDirection(words),
     letterWidth: measureLetterWidth(strips, wordsByStrip),
-    isLegible: isLegible(words),
+    isLegible: hasLegibleWords(words),
   };
 }
 
-/** The columns of a grid of figures can look more like lines than its rows do. */
-async function findOrientation(
+/** Returns the first preparation of the scan that is legible, or else the normal one. */
+async function findLegibleSample(
   context: RecognitionContext,
   scan: AnalyzedScan,
 ): Promise<ScanSample> {
   const sample = await sampleScan(context, scan);
   if (sample.isLegible || scan.layout.lines.length === 0) return sample;
-  const crosswiseScan = await analyzeScan(context, {
-    pageIndex: scan.pageIndex,
-    isCrosswise: true,
-  });
-  const crosswiseSample = await sampleScan(context, crosswiseScan);
-  return crosswiseSample.isLegible ? crosswiseSample : sample;
+  for (const mode of FALLBACK_MODES) {
+    const otherSample = await sampleScan(
+      context,
+      await analyzeScan(context, { pageIndex: scan.pageIndex, mode }),
+    );
+    if (otherSample.isLegible) return otherSample;
+  }
+  return sample;
 }
 
-/** Returns the words of each line, in no particular order. */
-async function readLines(
+/** Returns the words in no particular order. */
+async function readWords(
   context: RecognitionContext,
-  { scan, direction, letterWidth }: ScanSample,
+  { scan, direction, letterWidth, isLegible }: ScanSample,
   onRendered: () => void,
-): Promise<ScanWord[][]> {
+): Promise<ScanWord[]> {
   if (context.ocr.inputLayout === 'page') {
     const mosaic = arrangeWholeScan(scan.layout.size, direction);
-    return groupWords((await readMosaics(context, scan, [mosaic], onRendered)).flat(), 'lineIndex');
+    const words = (await readMosaics(context, scan, [mosaic], onRendered)).flat();
+    // Such an engine has already told text from pictures.
+    return groupWords(words, 'lineIndex').flatMap((line) => dropNoise(line, 0));
   }
   const isFlipped = direction === 180;
+  const lines = isLegible
+    ? scan.layout.lines
+    : selectLongestLines(scan.layout.lines, MAX_ILLEGIBLE_LINE_COUNT);
   const strips = normalizeWidths(
-    sortStrips(createStrips(scan.layout.lines, isFlipped), isFlipped),
+    sortStrips(createStrips(lines, isFlipped), isFlipped),
     letterWidth,
   );
   const wordsByStrip = await readMosaics(
@@ -124,8 +142,13 @@ async function readLines(
     arrangeStrips(narrowProse(strips, letterWidth)),
     onRendered,
   );
-  return rereadDoubtfulWords(strips, wordsByStrip, (others: Strip[]) =>
-    readMosaics(context, scan, arrangeStrips(others)),
+  const readStrips = (others: Strip[]) => readMosaics(context, scan, arrangeStrips(others));
+  const isEnglish = context.languages[0] === 'en';
+  return (await rereadDoubtfulWords(strips, wordsByStrip, readStrips)).flatMap((line) =>
+    dropNoise(
+      isEnglish ? restorePronouns(line) : line,
+      isLegible ? MIN_LINE_CONFIDENCE : MIN_ILLEGIBLE_LINE_CONFIDENCE,
+    ),
   );
 }
 
@@ -158,12 +181,8 @@ export async function recognizePage(
   scan: AnalyzedScan,
   onRendererIdle: () => void,
 ): Promise<RecognizedPage> {
-  const sample = await findOrientation(context, scan);
-  const lines = await readLines(context, sample, onRendererIdle);
-  const words = createLayerWords(
-    lines.flatMap((line) => cleanLine(line, context.languages)),
-    sample,
-  );
+  const sample = await findLegibleSample(context, scan);
+  const words = createLayerWords(await readWords(context, sample, onRendererIdle), sample);
   return {
     pageIndex: scan.pageIndex,
     words,

@@ -3,14 +3,21 @@ import { sumBy } from 'es-toolkit/math';
 
 import { getDistance } from '../core/geometry';
 import { getQuadPoint, getQuadWidth, sliceQuad } from '../core/quads';
+import { CJK_CHARACTER } from '../core/scripts';
+import { splitBetween } from '../core/splitBetween';
+import { getMeanConfidence } from './cleanLine';
 import type { ScanWord } from './mosaic';
 import { getStripLength, type Strip } from './strips';
-import { splitBetween } from '../core/splitBetween';
 
 const MIN_SETTLED_CONFIDENCE = 0.85;
 const MIN_SETTLED_FIGURE_CONFIDENCE = 0.92;
 /** Limits the time spent on a page that is hard to read. In multiples of the letter height. */
 const MAX_TOTAL_LENGTH = 400;
+
+const MIN_AGREED_CONFIDENCE = 0.7;
+const BASE_VOTE_WEIGHT = 0.15;
+/** A space between letters, or punctuation between digits. */
+const INNER_SEPARATOR = /\p{L} (?=\p{L})|\d[.,/:-](?=\d)/gu;
 
 /** Each gives the engine another chance: with wider letters, joined strokes or crisper edges. */
 const VARIANTS: Pick<Strip, 'stretch' | 'filter'>[] = [
@@ -35,6 +42,9 @@ function isConvincing({ text, confidence }: ScanWord): boolean {
 /** Splits a strip into settled passages, and doubtful ones with a word of context on each side. */
 function splitIntoPassages(strip: Strip, words: ScanWord[]): Passage[] {
   if (words.length === 0) return [{ strip, words, isSettled: strip.isDoubtful }];
+  // The boxes of CJK words are too inexact to cut between.
+  if (words.some(({ text }) => CJK_CHARACTER.test(text)))
+    return [{ strip, words, isSettled: true }];
   const isSettled = (index: number) =>
     words.slice(Math.max(0, index - 1), index + 2).every(isConvincing);
   const start = getQuadPoint(strip.quad, { x: 0, y: 0.5 });
@@ -62,14 +72,6 @@ function splitIntoPassages(strip: Strip, words: ScanWord[]): Passage[] {
   });
 }
 
-/** The mean confidence of the characters. */
-function scoreReading(words: readonly ScanWord[]): number {
-  return (
-    sumBy(words, ({ text, confidence }) => text.length * confidence) /
-      sumBy(words, ({ text }) => text.length) || 0
-  );
-}
-
 /** Splits the readings of one passage wherever all of them have a space. */
 function alignReadings(strip: Strip, readings: ScanWord[][]): ScanWord[][][] {
   const start = getQuadPoint(strip.quad, { x: 0, y: 0.5 });
@@ -92,17 +94,28 @@ function alignReadings(strip: Strip, readings: ScanWord[][]): ScanWord[][][] {
   );
 }
 
-/** Chooses the text that the most confidence stands behind. */
-function vote(candidates: ScanWord[][]): ScanWord[] {
-  const getText = (words: ScanWord[]) => words.map(({ text }) => text).join(' ');
-  const getSupport = (words: ScanWord[]) => {
-    const agreeing = candidates.filter((other) => getText(other) === getText(words));
-    return (
-      sumBy(agreeing, (other) => (other.length ? 0.1 + scoreReading(other) ** 2 : 0.2)) +
-      scoreReading(words) / 1000
-    );
-  };
-  return maxBy(candidates, getSupport) ?? [];
+const getText = (words: readonly ScanWord[]) => words.map(({ text }) => text).join(' ');
+
+/**
+ * Chooses the letters and digits that the most confidence stands behind. Among the readings that
+ * agree on them, it prefers the most separators: the engine drops more than it invents.
+ */
+function vote(readings: ScanWord[][]): ScanWord[] {
+  const getKey = (words: ScanWord[]) => getText(words).replace(/[^\p{L}\p{N}]/gu, '');
+  const getWeight = (words: ScanWord[]) => BASE_VOTE_WEIGHT + getMeanConfidence(words) ** 2;
+  const countSeparators = (words: ScanWord[]) => getText(words).match(INNER_SEPARATOR)?.length ?? 0;
+  const groups = [...new Set(readings.map(getKey))].map((key) =>
+    readings.filter((words) => getKey(words) === key),
+  );
+  const winners = maxBy(groups, (group) => sumBy(group, getWeight)) ?? [];
+  const best = maxBy(winners, (words) => countSeparators(words) + getMeanConfidence(words)) ?? [];
+  // Agreement says more about a word than the engine's confidence in any one reading.
+  const agreement = winners.length / readings.length;
+  return best.map((word) => ({
+    ...word,
+    confidence: word.confidence * Math.sqrt(agreement),
+    isUncertain: agreement < 1 || word.confidence < MIN_AGREED_CONFIDENCE,
+  }));
 }
 
 /** Reads the doubtful words again, drawn differently, and keeps the best supported reading. */
@@ -125,7 +138,12 @@ export async function rereadDoubtfulWords(
 
   const readings = await readStrips(
     VARIANTS.flatMap(({ stretch, filter }) =>
-      doubtful.map(({ strip }) => ({ ...strip, stretch: strip.stretch * stretch, filter })),
+      doubtful.map(({ strip, words }) => ({
+        ...strip,
+        stretch: strip.stretch * stretch,
+        filter,
+        opensZeros: words.some(({ text }) => /\d/.test(text)),
+      })),
     ),
   );
   doubtful.forEach((passage, index) => {

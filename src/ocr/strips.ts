@@ -4,7 +4,7 @@ import { median, sumBy } from 'es-toolkit/math';
 import { clamp, type Quad } from '../core/geometry';
 import { getQuadCenter, getQuadHeight, getQuadPoint, getQuadWidth, turnQuad } from '../core/quads';
 import { CJK_CHARACTER } from '../core/scripts';
-import type { ScanLine, TileFilter } from '../services/ocrImageCalls';
+import type { ScanLine, Tile } from '../services/ocrImageCalls';
 import type { ScanWord } from './mosaic';
 import { splitBetween } from '../core/splitBetween';
 
@@ -25,14 +25,13 @@ const MAX_STRETCH = 1.4;
 const MIN_MEASURED_WORD_COUNT = 3;
 
 /** A line of the prepared scan, the right way up, and how to draw it for the engine. */
-export interface Strip {
+export interface Strip extends Pick<Tile, 'filter' | 'opensZeros'> {
   quad: Quad;
   /** The distance from the quad's top. */
   baseline: number;
   letterHeight: number;
   /** Scales the width relative to the height. */
   stretch: number;
-  filter: TileFilter;
   /** It may be a speck or part of a drawing. */
   isDoubtful: boolean;
 }
@@ -55,7 +54,7 @@ export function createStrips(lines: readonly ScanLine[], isFlipped: boolean): St
     quad: isFlipped ? turnQuad(quad, 180) : quad,
     ...(isFlipped ? flippedMetrics : metrics),
     stretch: 1,
-    filter: 'none',
+    filter: 'contrast',
     isDoubtful: blobCount <= MAX_DOUBTFUL_BLOB_COUNT,
   }));
   const bodyHeight = findBodyHeight(strips);

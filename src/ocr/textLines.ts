@@ -4,7 +4,7 @@ import { median, medianBy } from 'es-toolkit/math';
 import type { Quad } from '../core/geometry';
 import { CJK_CHARACTER, RIGHT_TO_LEFT_CHARACTER } from '../core/scripts';
 import { splitBetween } from '../core/splitBetween';
-import { getQuadCenter, getQuadHeight, getQuadWidth } from '../core/quads';
+import { getQuadCenter, getQuadHeight, getQuadPoint } from '../core/quads';
 
 /** Multiples of the height of the text. */
 const MAX_ROW_OFFSET = 0.5;
@@ -30,6 +30,9 @@ export interface TextLine<Word extends PositionedWord = PositionedWord> {
   left: number;
   right: number;
   centerY: number;
+  /** The middle of its left and right ends, which differ if the line slopes or bends. */
+  startY: number;
+  endY: number;
   height: number;
   /** It has wide gaps, like a table's row. */
   isRow: boolean;
@@ -41,12 +44,19 @@ interface Channel {
 }
 
 function createLine<Word extends PositionedWord>(words: Word[], isRow = false): TextLine<Word> {
-  const getEdge = ({ quad }: Word, side: number) =>
-    getQuadCenter(quad).x + (side * getQuadWidth(quad)) / 2;
+  const getEnds = ({ quad }: Word) =>
+    sortBy(
+      [0, 1].map((x) => getQuadPoint(quad, { x, y: 0.5 })),
+      [({ x }) => x],
+    );
+  const start = getEnds(words[0]!)[0]!;
+  const end = getEnds(words.at(-1)!)[1]!;
   return {
     words,
-    left: getEdge(words[0]!, -1),
-    right: getEdge(words.at(-1)!, 1),
+    left: start.x,
+    right: end.x,
+    startY: start.y,
+    endY: end.y,
     centerY: medianBy(words, ({ quad }) => getQuadCenter(quad).y),
     height: medianBy(words, ({ quad }) => getQuadHeight(quad)),
     isRow,
@@ -61,10 +71,10 @@ function chainRows<Word extends PositionedWord>(words: readonly Word[]): TextLin
     [({ left }) => left],
   )) {
     const candidates = rows.filter((row) => {
-      const { centerY, height } = row[row.length - 1]!;
+      const { endY, height } = row[row.length - 1]!;
       const smaller = Math.min(height, cell.height);
       return (
-        Math.abs(centerY - cell.centerY) <= MAX_ROW_OFFSET * smaller &&
+        Math.abs(endY - cell.startY) <= MAX_ROW_OFFSET * smaller &&
         Math.max(height, cell.height) <= MAX_HEIGHT_RATIO * smaller
       );
     });

@@ -11,10 +11,16 @@ export interface PageContent {
   hasInvisibleText: boolean;
 }
 
+/**
+ * The other modes are for a scan that is illegible in the `normal` one.
+ * - `crosswise`: a quarter turn from the direction in which its lines appear to run.
+ * - `blurred`: joins the dots of dot-matrix print and the fragments of worn print.
+ */
+export type PreparationMode = 'normal' | 'crosswise' | 'blurred';
+
 export interface ScanReference {
   pageIndex: number;
-  /** Prepares the scan a quarter turn from the direction in which its lines appear to run. */
-  isCrosswise: boolean;
+  mode: PreparationMode;
 }
 
 export interface LineMetrics {
@@ -45,13 +51,16 @@ export interface ScanLayout {
   lines: ScanLine[];
 }
 
-export type TileFilter = 'none' | 'smooth' | 'sharpen';
+/** All but `none` also stretch the contrast of a line of print. */
+export type TileFilter = 'none' | 'contrast' | 'smooth' | 'sharpen';
 
 /** A part of the prepared scan, and its position on the image that the engine reads. */
 export interface Tile {
   source: Quad;
   target: Rect;
   filter: TileFilter;
+  /** Erases the slash or dot inside zeros. */
+  opensZeros?: boolean;
 }
 
 export interface Mosaic {

@@ -23,11 +23,13 @@ const VARIABLES = {
   // It has also made all text dark on light, so a second, inverted pass would be wasted.
   tessedit_do_invert: '0',
   user_defined_dpi: '300',
+  // The Chinese and Japanese data ask for models of vertical text, which are not bundled.
+  tessedit_load_sublangs: '',
 };
 
 /** Tesseract4Android on the phone, and tesseract.js in the preview and under Node. */
 export interface TesseractEngine {
-  /** Resolves to hOCR. */
+  /** Resolves to hOCR. `variables` take effect when the languages are loaded. */
   recognize(
     imageBase64: string,
     dataNames: readonly string[],

@@ -15,7 +15,8 @@ export function estimatePaper(imaging: Imaging, image: Mat): Mat {
   cv.blur(shrinkToFit(imaging, image, SAMPLE_SIDE_PX), sample, new cv.Size(2, 2));
   const paper = applyMorphology(imaging, sample, cv.MORPH_CLOSE, STROKE_KERNEL_PX);
   cv.blur(paper, paper, new cv.Size(3, 3));
-  return paper;
+  // Erring towards the dark side of a shadow's edge leaves no line there after the division.
+  return applyMorphology(imaging, paper, cv.MORPH_ERODE, 3);
 }
 
 /** Divides `image` by the result of `estimatePaper`, channel by channel. */

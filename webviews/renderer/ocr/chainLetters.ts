@@ -7,7 +7,7 @@ const MAX_LETTER_GAP = 1.3;
 const MIN_OVERLAP = 0.65;
 const MAX_HEIGHT_RATIO = 2.1;
 /** How fast a chain's vertical extent follows its latest letter. */
-const TRACKING_RATE = 0.3;
+const TRACKING_RATE = 0.45;
 
 interface Chain {
   letters: Blob[];

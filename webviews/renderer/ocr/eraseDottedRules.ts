@@ -2,7 +2,7 @@ import { partition, sortBy } from 'es-toolkit/array';
 import { medianBy } from 'es-toolkit/math';
 
 import type { Imaging, Mat } from '../imaging/imaging';
-import { type Blob, getDensity } from './ink';
+import { type Blob, getDensity, MIN_DOT_DENSITY } from './ink';
 
 /** Multiples of the glyph size. */
 const MAX_DOT_THICKNESS = 0.42;
@@ -10,8 +10,6 @@ const MAX_DOT_GAP = 0.9;
 const MAX_DOT_OFFSET = 0.2;
 const MIN_RULE_LENGTH = 5;
 const MIN_DOT_COUNT = 7;
-/** Dots and dashes are solid, unlike the letters of very small print. */
-const MIN_DOT_DENSITY = 0.66;
 const HALO_PX = 1;
 
 /** A blob measured along and across the direction of a rule. */

@@ -8,7 +8,10 @@ import {
   convertToScanLine,
   createLineShape,
   type LineShape,
+  isBent,
+  isNear,
   mergeLineShapes,
+  splitBentLine,
 } from './lineShape';
 
 /** Multiples of the page's glyph size. */
@@ -54,10 +57,13 @@ function joinParts(parts: readonly LineShape[]): LineShape[] {
   for (let line of sortBy(parts, [(part) => -getWidth(part)])) {
     for (let index = lines.length - 1; index >= 0; index--) {
       const other = lines[index]!;
-      if (getWidth(other) > getWidth(line) ? isSameLine(other, line) : isSameLine(line, other)) {
-        line = mergeLineShapes(other, line);
-        lines.splice(index, 1);
-      }
+      if (!isNear(other, line)) continue;
+      const [longer, shorter] = getWidth(other) > getWidth(line) ? [other, line] : [line, other];
+      if (!isSameLine(longer, shorter)) continue;
+      const merged = mergeLineShapes(longer, shorter);
+      if (isBent(merged) && compareLineShapes(longer, shorter).gap > 0) continue;
+      line = merged;
+      lines.splice(index, 1);
     }
     lines.push(line);
   }
@@ -72,11 +78,7 @@ function extendLine(line: LineShape, part: LineShape): void {
 /** Adds an accent or punctuation to the nearest line, and returns whether there is one. */
 function attachMark(lines: readonly LineShape[], mark: LineShape): boolean {
   const candidates = lines.filter((line) => {
-    if (
-      mark.left > line.right + line.bottom - line.top ||
-      mark.right < line.left - line.bottom + line.top
-    )
-      return false;
+    if (!isNear(line, mark)) return false;
     const { gap, overhang, overlap, partHeight } = compareLineShapes(line, mark);
     return (
       gap <= (overlap > 0 ? MAX_MARK_GAP : 0) &&
@@ -97,6 +99,7 @@ function attachMark(lines: readonly LineShape[], mark: LineShape): boolean {
 /** Letters of two lines that touch form one blob. It lengthens both lines, not their height. */
 function attachTouchingLetters(lines: readonly LineShape[], part: LineShape): boolean {
   const touchedLines = lines.filter((line) => {
+    if (!isNear(line, part)) return false;
     const { gap, overlap, partHeight } = compareLineShapes(line, part);
     return gap < 0.3 && overlap > 0.6 && partHeight > 1.3 && partHeight < 3;
   });
@@ -126,9 +129,10 @@ function findLinesOfSize(blobs: readonly Blob[], glyphSize: number): LineShape[]
       (blob.height <= MAX_SPARSE_HEIGHT * glyphSize || getDensity(blob) >= MIN_LETTER_DENSITY),
   );
   const lines: LineShape[] = [];
-  for (const part of sortBy(joinParts(chainLetters(letters).map(createLineShape)), [
-    (line) => -getWidth(line) / (line.bottom - line.top) ** 0.5,
-  ])) {
+  for (const part of sortBy(
+    joinParts(chainLetters(letters).map(createLineShape).flatMap(splitBentLine)),
+    [(line) => -getWidth(line) / (line.bottom - line.top) ** 0.5],
+  )) {
     const isAttached =
       part.letters.length <= 4 && (attachMark(lines, part) || attachTouchingLetters(lines, part));
     if (!isAttached) lines.push(part);

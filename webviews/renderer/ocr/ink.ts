@@ -5,10 +5,15 @@ import { findPercentileLevel } from '../imaging/operations';
 const FAINT_INK_BIAS = 0.25;
 /** Keeps the grain of a blank page from counting as ink. */
 const MIN_INK_CONTRAST = 35;
+const MIN_BLOB_AREA_PX = 3;
 const STATISTIC_COUNT = 5;
+/** Dots and dashes are solid, unlike the letters of very small print. */
+export const MIN_DOT_DENSITY = 0.68;
 
 /** A connected piece of ink. `right` and `bottom` are exclusive. */
 export interface Blob {
+  /** The value of its pixels in the `labels` of `findBlobs`. */
+  label: number;
   left: number;
   top: number;
   right: number;
@@ -38,18 +43,28 @@ export function maskInk({ cv, createMat }: Imaging, image: Mat, threshold: numbe
   return mask;
 }
 
-/** In `labels`, the pixels of `blobs[index]` have the value `index + 1`. */
+/** Leaves out single specks, of which a dithered picture has a million. */
 export function findBlobs({ cv, createMat }: Imaging, mask: Mat): { blobs: Blob[]; labels: Mat } {
   const [labels, statistics] = [createMat(), createMat()];
   const labelCount = cv.connectedComponentsWithStats(mask, labels, statistics, createMat());
   const values: Int32Array = statistics.data32S;
-  const blobs = Array.from({ length: labelCount - 1 }, (_, index) => {
-    const offset = (index + 1) * STATISTIC_COUNT;
-    const [left = 0, top = 0, width = 0, height = 0, area = 0] = values.subarray(
-      offset,
-      offset + STATISTIC_COUNT,
-    );
-    return { left, top, right: left + width, bottom: top + height, width, height, area };
-  });
+  const blobs: Blob[] = [];
+  for (let label = 1; label < labelCount; label++) {
+    const offset = label * STATISTIC_COUNT;
+    const area = values[offset + 4]!;
+    if (area < MIN_BLOB_AREA_PX) continue;
+    const [left, top] = [values[offset]!, values[offset + 1]!];
+    const [width, height] = [values[offset + 2]!, values[offset + 3]!];
+    blobs.push({
+      label,
+      left,
+      top,
+      right: left + width,
+      bottom: top + height,
+      width,
+      height,
+      area,
+    });
+  }
   return { blobs, labels };
 }

@@ -1,16 +1,19 @@
-import { sortBy } from 'es-toolkit/array';
-import { median, medianBy, percentile } from 'es-toolkit/math';
+import { chunk, maxBy, sortBy } from 'es-toolkit/array';
+import { median, medianBy, percentile, range } from 'es-toolkit/math';
 
+import { clamp } from '../../../src/core/geometry';
 import type { ScanLine } from '../../../src/services/ocrImageCalls';
 import type { Blob } from './ink';
 
 const MIN_SLOPE_LETTER_COUNT = 8;
+const BEND_SAMPLE_LETTER_COUNT = 9;
 /** The share of a line's letters that is expected to have ascenders. */
 const ASCENDER_PERCENTILE = 6;
 /** Below the median, because a short line can have more letters with descenders than without. */
 const BASELINE_PERCENTILE = 40;
 /** Multiples of the line's height. */
 const BASELINE_TOLERANCE = 0.1;
+const MAX_BEND = 0.4;
 const VERTICAL_PADDING = 0.1;
 const HORIZONTAL_PADDING = 0.15;
 
@@ -72,6 +75,33 @@ export function createLineShape(unsortedLetters: readonly Blob[]): LineShape {
   };
 }
 
+/** True if part of the line is off the straight baseline, as near the spine of a book. */
+export function isBent({ letters, slope }: LineShape): boolean {
+  if (letters.length < 2 * BEND_SAMPLE_LETTER_COUNT) return false;
+  const baselines = chunk(
+    getEdges(letters, slope, 'bottom'),
+    Math.ceil(letters.length / Math.floor(letters.length / BEND_SAMPLE_LETTER_COUNT)),
+  ).map((bottoms) => percentile(bottoms, BASELINE_PERCENTILE));
+  return (
+    Math.max(...baselines) - Math.min(...baselines) >
+    MAX_BEND * medianBy(letters, ({ height }) => height)
+  );
+}
+
+/** Splits a bent line at its widest spaces until each part is straight. */
+export function splitBentLine(line: LineShape): LineShape[] {
+  if (!isBent(line)) return [line];
+  const { letters } = line;
+  const quarter = Math.floor(letters.length / 4);
+  const index = maxBy(
+    range(quarter, 3 * quarter),
+    (next) => letters[next]!.left - letters[next - 1]!.right,
+  );
+  return [letters.slice(0, index), letters.slice(index)]
+    .map(createLineShape)
+    .flatMap(splitBentLine);
+}
+
 export function mergeLineShapes(first: LineShape, second: LineShape): LineShape {
   return {
     ...createLineShape([...first.letters, ...second.letters]),
@@ -81,10 +111,18 @@ export function mergeLineShapes(first: LineShape, second: LineShape): LineShape 
   };
 }
 
+/** A cheap test that rules out most pairs before `compareLineShapes`. */
+export function isNear(first: LineShape, second: LineShape): boolean {
+  const reach = 2 * Math.max(first.bottom - first.top, second.bottom - second.top);
+  if (first.left > second.right + reach || second.left > first.right + reach) return false;
+  const x = Math.max(first.left, second.left);
+  return Math.abs(first.baseline - second.baseline + (first.slope - second.slope) * x) <= reach;
+}
+
 /** Describes how `part` lies relative to `line`, in multiples of the height of `line`. */
 export function compareLineShapes(line: LineShape, part: LineShape) {
   const height = line.bottom - line.top;
-  const shift = (part.slope - line.slope) * getCenterX(part);
+  const shift = (part.slope - line.slope) * clamp(getCenterX(line), part.left, part.right);
   const [top, bottom] = [part.top + shift, part.bottom + shift];
   return {
     gap: Math.max(part.left - line.right, line.left - part.right) / height,

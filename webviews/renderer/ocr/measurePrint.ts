@@ -1,20 +1,28 @@
 import { maxBy } from 'es-toolkit/array';
 import { range, sumBy } from 'es-toolkit/math';
 
+import { rotatePoint } from '../../../src/core/geometry';
 import type { Imaging, Mat } from '../imaging/imaging';
-import { type Blob, findBlobs } from './ink';
+import { dropTexture } from './dropTexture';
+import { type Blob, findBlobs, getDensity, MIN_DOT_DENSITY } from './ink';
 
 const MIN_GLYPH_SIDE_PX = 4;
 const MAX_GLYPH_SIDE_SHARE = 0.15;
 const MAX_GLYPH_ASPECT_RATIO = 12;
+/** Multiples of the glyph size. */
+const MIN_TEXT_LENGTH = 0.6;
+const MAX_TEXT_THICKNESS = 4;
+
+const MAX_WEIGHT_PX = 40;
 const MAX_POINT_COUNT = 30_000;
 
-/** Each search refines the angle of the one before, with a longer window along the lines. */
+/** Each search refines the angle of the one before. Cell sizes are multiples of the glyph size. */
 const ANGLE_SEARCHES = [
-  { spanDegrees: 90, stepDegrees: 3, windowGlyphs: 8 },
-  { spanDegrees: 4, stepDegrees: 0.5, windowGlyphs: 25 },
-  { spanDegrees: 0.5, stepDegrees: 0.1, windowGlyphs: 50 },
+  { spanDegrees: 90, stepDegrees: 3, cellLength: 9, cellHeight: 0.5 },
+  { spanDegrees: 6, stepDegrees: 0.5, cellLength: 30, cellHeight: 0.25 },
+  { spanDegrees: 1, stepDegrees: 0.1, cellLength: 120, cellHeight: 0.12 },
 ];
+const EDGE_ROW_COUNT = 2;
 
 export interface PrintMeasures {
   /** The typical shorter side of a letter in pixels, which is near the x-height. */
@@ -26,19 +34,25 @@ export interface PrintMeasures {
 const getShorterSide = ({ width, height }: Blob) => Math.min(width, height);
 const getLongerSide = ({ width, height }: Blob) => Math.max(width, height);
 
-/** Weighs each blob by its length, so that specks count for less than letters and words. */
+/** Part of a leader, a halftone picture or a dot-matrix letter. */
+const isDot = (blob: Blob) =>
+  getDensity(blob) >= MIN_DOT_DENSITY && getLongerSide(blob) <= 1.6 * getShorterSide(blob);
+
+/** Specks count for less than letters and words, and one large shape cannot outweigh them. */
 function findTypicalSize(glyphs: readonly Blob[]): number {
+  const getWeight = (blob: Blob) => Math.min(getLongerSide(blob), MAX_WEIGHT_PX);
   const sorted = [...glyphs].sort(
     (first, second) => getShorterSide(first) - getShorterSide(second),
   );
-  let remainingWeight = sumBy(sorted, getLongerSide) / 2;
-  return getShorterSide(sorted.find((blob) => (remainingWeight -= getLongerSide(blob)) <= 0)!);
+  let remainingWeight = sumBy(sorted, getWeight) / 2;
+  return getShorterSide(sorted.find((blob) => (remainingWeight -= getWeight(blob)) <= 0)!);
 }
 
-/** Returns x and y of an even sample of the pixels of the selected blobs. */
-function samplePoints(labels: Mat, blobs: readonly Blob[], isSelected: (blob: Blob) => boolean) {
-  const selection = [false, ...blobs.map(isSelected)];
-  const step = Math.ceil(sumBy(blobs.filter(isSelected), ({ area }) => area) / MAX_POINT_COUNT);
+/** Returns x and y of an even sample of the pixels of `blobs`. */
+function samplePoints(labels: Mat, blobs: readonly Blob[]): number[] {
+  const selection = new Uint8Array(1 + (maxBy(blobs, ({ label }) => label)?.label ?? 0));
+  for (const { label } of blobs) selection[label] = 1;
+  const step = Math.ceil(sumBy(blobs, ({ area }) => area) / MAX_POINT_COUNT);
   const values: Int32Array = labels.data32S;
   const width = labels.cols;
   const points: number[] = [];
@@ -51,57 +65,82 @@ function samplePoints(labels: Mat, blobs: readonly Blob[], isSelected: (blob: Bl
   return points;
 }
 
-/** Ink is concentrated in few cells, and the score high, when the cells lie along the lines. */
-function scoreAngle(
-  points: number[],
-  angleDegrees: number,
-  cellLength: number,
-  cellHeight: number,
-  radius: number,
-) {
-  const angle = (angleDegrees * Math.PI) / 180;
-  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
+/** Cells of a grid that is turned to some angle, in pixels. */
+interface Grid {
+  columnDegrees: number;
+  rowDegrees: number;
+  cellLength: number;
+  cellHeight: number;
+  /** No point is further than this from the origin. */
+  radius: number;
+}
+
+/** The ink count changes most from row to row when the rows lie along the lines of print. */
+function scoreGrid(points: readonly number[], grid: Grid): number {
+  const { cellLength, cellHeight, radius } = grid;
+  const along = rotatePoint({ x: 1, y: 0 }, (grid.columnDegrees * Math.PI) / 180);
+  const across = rotatePoint({ x: 0, y: 1 }, (grid.rowDegrees * Math.PI) / 180);
   const rowCount = Math.ceil((2 * radius) / cellHeight) + 1;
-  const cells = new Uint32Array(rowCount * (Math.ceil((2 * radius) / cellLength) + 1));
-  let score = 0;
+  const cells = new Int32Array(rowCount * (Math.ceil((2 * radius) / cellLength) + 1));
   for (let index = 0; index < points.length; index += 2) {
     const x = points[index]!;
     const y = points[index + 1]!;
-    const column = Math.floor((radius + x * cosine + y * sine) / cellLength);
-    const row = Math.floor((radius + y * cosine - x * sine) / cellHeight);
-    score += cells[column * rowCount + row]!++;
+    const column = Math.floor((radius + x * along.x + y * along.y) / cellLength);
+    const row = Math.floor((radius + x * across.x + y * across.y) / cellHeight);
+    cells[column * rowCount + row]!++;
+  }
+  let score = 0;
+  for (let index = EDGE_ROW_COUNT; index < cells.length; index++) {
+    score += (cells[index]! - cells[index - EDGE_ROW_COUNT]!) ** 2;
   }
   return score;
+}
+
+function findLineAngle(points: readonly number[], glyphSize: number, radius: number): number {
+  let bestDegrees = 0;
+  for (const { spanDegrees, stepDegrees, cellLength, cellHeight } of ANGLE_SEARCHES) {
+    const centerDegrees = bestDegrees;
+    const stepCount = Math.round(spanDegrees / stepDegrees);
+    const angles = range(-stepCount, stepCount + 1).map(
+      (step) => centerDegrees + step * stepDegrees,
+    );
+    const scoreAngle = (rowDegrees: number) =>
+      scoreGrid(points, {
+        // In a narrow search, moving the columns would change the score more than the rows do.
+        columnDegrees: spanDegrees < 45 ? centerDegrees : rowDegrees,
+        rowDegrees,
+        cellLength: cellLength * glyphSize,
+        cellHeight: cellHeight * glyphSize,
+        radius,
+      });
+    bestDegrees = maxBy(angles, scoreAngle)!;
+  }
+  return bestDegrees;
 }
 
 /** Returns null if `inkMask` holds nothing of the size of a letter. */
 export function measurePrint(imaging: Imaging, inkMask: Mat): PrintMeasures | null {
   const { blobs, labels } = findBlobs(imaging, inkMask);
+  const printBlobs = dropTexture(blobs, inkMask.size());
   const radius = Math.hypot(inkMask.cols, inkMask.rows) + 1;
-  const isGlyph = (blob: Blob) =>
-    getShorterSide(blob) >= MIN_GLYPH_SIDE_PX &&
-    getShorterSide(blob) <= MAX_GLYPH_SIDE_SHARE * radius &&
-    getLongerSide(blob) <= MAX_GLYPH_ASPECT_RATIO * getShorterSide(blob);
-  if (!blobs.some(isGlyph)) return null;
+  const glyphs = printBlobs.filter(
+    (blob) =>
+      !isDot(blob) &&
+      getShorterSide(blob) >= MIN_GLYPH_SIDE_PX &&
+      getShorterSide(blob) <= MAX_GLYPH_SIDE_SHARE * radius &&
+      getLongerSide(blob) <= MAX_GLYPH_ASPECT_RATIO * getShorterSide(blob),
+  );
+  if (glyphs.length === 0) return null;
 
-  const glyphSize = findTypicalSize(blobs.filter(isGlyph));
-  const points = samplePoints(labels, blobs, (blob) => {
-    const length = getLongerSide(blob);
-    return (
-      length >= 0.6 * glyphSize &&
-      length <= MAX_GLYPH_ASPECT_RATIO * glyphSize &&
-      getShorterSide(blob) <= 4 * glyphSize
-    );
-  });
-  let angleDegrees = 0;
-  for (const { spanDegrees, stepDegrees, windowGlyphs } of ANGLE_SEARCHES) {
-    const stepCount = Math.round(spanDegrees / stepDegrees);
-    const angles = range(-stepCount, stepCount + 1).map(
-      (step) => angleDegrees + step * stepDegrees,
-    );
-    angleDegrees = maxBy(angles, (angle) =>
-      scoreAngle(points, angle, windowGlyphs * glyphSize, glyphSize / 3, radius),
-    )!;
-  }
-  return { glyphSize, angleDegrees };
+  const glyphSize = findTypicalSize(glyphs);
+  const textBlobs = printBlobs.filter(
+    (blob) =>
+      getLongerSide(blob) >= MIN_TEXT_LENGTH * glyphSize &&
+      getLongerSide(blob) <= MAX_GLYPH_ASPECT_RATIO * glyphSize &&
+      getShorterSide(blob) <= MAX_TEXT_THICKNESS * glyphSize,
+  );
+  return {
+    glyphSize,
+    angleDegrees: findLineAngle(samplePoints(labels, textBlobs), glyphSize, radius),
+  };
 }

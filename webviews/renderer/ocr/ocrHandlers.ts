@@ -16,15 +16,15 @@ const scansByDocument = new WeakMap<PdfiumDocument, { key: string; scan: Prepare
 
 async function getPreparedScan(
   document: PdfiumDocument,
-  { pageIndex, isCrosswise }: ScanReference,
+  { pageIndex, mode }: ScanReference,
 ): Promise<PreparedScan> {
-  const key = `${pageIndex} ${isCrosswise}`;
+  const key = `${pageIndex} ${mode}`;
   const entries = scansByDocument.get(document) ?? [];
   const scan =
     entries.find((entry) => entry.key === key)?.scan ??
     (await runImaging((imaging) => {
       const rendered = document.withPage(pageIndex, (page) => renderScan(imaging, page));
-      return prepareScan(imaging, rendered, isCrosswise);
+      return prepareScan(imaging, rendered, mode);
     }));
   const others = entries.filter((entry) => entry.key !== key);
   scansByDocument.set(document, [...others, { key, scan }].slice(-CACHED_SCAN_COUNT));

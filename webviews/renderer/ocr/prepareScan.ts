@@ -7,13 +7,14 @@ import {
   type Size,
 } from '../../../src/core/geometry';
 import { applyHomography } from '../../../src/core/quads';
-import type { ScanLayout } from '../../../src/services/ocrImageCalls';
+import type { PreparationMode, ScanLayout } from '../../../src/services/ocrImageCalls';
 import { flattenShadows } from '../imaging/flattenShadows';
 import type { Imaging, Mat } from '../imaging/imaging';
-import { findPercentileLevel, shrinkToFit } from '../imaging/operations';
+import { applyMorphology, findPercentileLevel, shrinkToFit } from '../imaging/operations';
 import { detectPage } from '../scan/detectPage';
 import { getFlatPageSize } from '../scan/pageProportions';
 import { getHomography, warpPage } from '../scan/warpPage';
+import { dropTexture } from './dropTexture';
 import { eraseDottedRules } from './eraseDottedRules';
 import { eraseRules } from './eraseRules';
 import { findLines } from './findLines';
@@ -27,6 +28,8 @@ const THUMBNAIL_SIDE_PX = 48;
 /** A scan whose darkest parts are at least this share of its lightest shows no desk. */
 const MIN_FLAT_SCAN_LEVEL = 0.75;
 const TARGET_GLYPH_SIZE_PX = 16;
+/** The widest gap inside a letter, as a share of the page's longer side. */
+const FRAGMENT_GAP_SHARE = 0.0018;
 const MAX_SCALE = 4;
 const MIN_SCALE_CHANGE = 0.2;
 /** A page of large print may also have small print, so it is not reduced further. */
@@ -94,11 +97,18 @@ function straighten(imaging: Imaging, source: PlacedImage, angleDegrees: number)
   });
 }
 
+function joinFragments(imaging: Imaging, image: Mat): void {
+  const { cv } = imaging;
+  const kernelPx = Math.max(3, Math.max(image.cols, image.rows) * FRAGMENT_GAP_SHARE);
+  const joined = applyMorphology(imaging, image, cv.MORPH_OPEN, kernelPx);
+  cv.blur(joined, image, new cv.Size(3, 3));
+}
+
 /** Makes the copy of a scan that the engine reads from, and finds its lines. */
 export function prepareScan(
   imaging: Imaging,
   scan: RenderedScan,
-  isCrosswise: boolean,
+  mode: PreparationMode,
 ): PreparedScan {
   const page = correctPerspective(imaging, {
     image: scan.image,
@@ -106,6 +116,7 @@ export function prepareScan(
   });
   invertDarkPanels(imaging, page.image);
   const flattened = flattenShadows(imaging, page.image);
+  if (mode === 'blurred') joinFragments(imaging, flattened);
 
   const survey = shrinkToFit(imaging, flattened, SURVEY_SIDE_PX);
   const inkThreshold = findInkThreshold(imaging, survey);
@@ -123,13 +134,17 @@ export function prepareScan(
   const glyphSize = sourceGlyphSize * scale;
 
   const scaled = { ...page, image: resize(imaging, flattened, scale) };
-  const prepared = straighten(imaging, scaled, (print?.angleDegrees ?? 0) + (isCrosswise ? 90 : 0));
+  const prepared = straighten(
+    imaging,
+    scaled,
+    (print?.angleDegrees ?? 0) + (mode === 'crosswise' ? 90 : 0),
+  );
   const inkMask = maskInk(imaging, prepared.image, inkThreshold);
   eraseRules(imaging, prepared.image, inkMask, glyphSize);
   const blobs = eraseDottedRules(
     imaging,
     prepared.image,
-    findBlobs(imaging, inkMask).blobs,
+    dropTexture(findBlobs(imaging, inkMask).blobs, inkMask.size()),
     glyphSize,
   );
   const lines = print ? findLines(blobs, glyphSize) : [];

@@ -3,9 +3,12 @@ import type { Mosaic, Tile } from '../../../src/services/ocrImageCalls';
 import type { Imaging, Mat } from '../imaging/imaging';
 import { findPercentileLevel } from '../imaging/operations';
 import { warpPage } from '../scan/warpPage';
+import { openZeros } from './openZeros';
 import type { PreparedScan } from './prepareScan';
 
 const INK_FRACTION = 0.02;
+/** Makes the weak parts of worn letters as black as the rest. */
+const WORN_INK_FRACTION = 0.1;
 const PAPER_FRACTION = 0.6;
 /** Limits the gain, so that the grain of an empty tile is not made into ink. */
 const MIN_LEVEL_RANGE = 70;
@@ -14,16 +17,17 @@ const SHARPENING_SIGMA_PX = 2;
 const SHARPENING_AMOUNT = 1.2;
 
 /** Gives faint and bold lines the same contrast. */
-function stretchContrast(tile: Mat): void {
+function stretchContrast(tile: Mat, inkFraction = INK_FRACTION): void {
   const paperLevel = findPercentileLevel(tile.data, PAPER_FRACTION);
-  const range = Math.max(
-    paperLevel - findPercentileLevel(tile.data, INK_FRACTION),
-    MIN_LEVEL_RANGE,
-  );
+  const range = Math.max(paperLevel - findPercentileLevel(tile.data, inkFraction), MIN_LEVEL_RANGE);
   tile.convertTo(tile, -1, 255 / range, 255 - (255 * paperLevel) / range);
 }
 
-function renderTile(imaging: Imaging, scan: Mat, { source, target, filter }: Tile): Mat {
+function renderTile(
+  imaging: Imaging,
+  scan: Mat,
+  { source, target, filter, opensZeros }: Tile,
+): Mat {
   const { cv, createMat } = imaging;
   // Warping only interpolates, so large print is warped at its own size and then averaged down.
   const factor = Math.max(1, Math.round(getQuadHeight(source) / target.height));
@@ -33,13 +37,17 @@ function renderTile(imaging: Imaging, scan: Mat, { source, target, filter }: Til
   });
   if (factor > 1)
     cv.resize(tile, tile, new cv.Size(target.width, target.height), 0, 0, cv.INTER_AREA);
+  if (filter === 'none') return tile;
+  stretchContrast(tile);
+  if (opensZeros) openZeros(imaging, tile);
   if (filter === 'smooth') cv.GaussianBlur(tile, tile, new cv.Size(0, 0), SMOOTHING_SIGMA_PX);
   if (filter === 'sharpen') {
     const blurred = createMat();
     cv.GaussianBlur(tile, blurred, new cv.Size(0, 0), SHARPENING_SIGMA_PX);
     cv.addWeighted(tile, 1 + SHARPENING_AMOUNT, blurred, -SHARPENING_AMOUNT, 0, tile);
   }
-  stretchContrast(tile);
+  if (filter !== 'contrast')
+    stretchContrast(tile, filter === 'smooth' ? WORN_INK_FRACTION : INK_FRACTION);
   return tile;
 }
 
