@@ -53,7 +53,8 @@ test('page organiser @main', async ({ page }) => {
 
 test('merge @main', async ({ page }) => {
   const documents = {
-    'Lease agreement.pdf': buildLeasePdf(6),
+    'Letter to the bank.pdf': buildLeasePdf(1),
+    [`${LONG_NAME}.pdf`]: buildLeasePdf(3),
     'Tax return.pdf': transformWithQpdf(buildLeasePdf(2), [
       '--encrypt',
       'abcd',
@@ -61,8 +62,7 @@ test('merge @main', async ({ page }) => {
       '256',
       '--',
     ]),
-    [`${LONG_NAME}.pdf`]: buildLeasePdf(3),
-    'Letter to the bank.pdf': buildLeasePdf(1),
+    'Lease agreement.pdf': buildLeasePdf(6),
   };
   await openApp(page, { documents });
   await openMerge(page, ['Lease agreement', 'Tax return', LONG_NAME]);

@@ -32,9 +32,7 @@ export async function dragPage(
 /** Selects the documents in Files, starting with a long press, and opens the Merge screen. */
 export async function openMerge(page: Page, [first, ...others]: [string, ...string[]]) {
   await openTab(page, 'Files');
-  await getButton(page, `Options for ${first}`).evaluate((row) =>
-    row.scrollIntoView({ block: 'center' }),
-  );
+  await getButton(page, `Options for ${first}`).waitFor();
   await dragTouch(page, [await getCenter(getButton(page, first))], { holdMs: HOLD_MS });
   for (const name of others) await getCheckbox(page, name).tap();
   await tapButton(page, 'Merge');

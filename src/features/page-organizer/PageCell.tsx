@@ -58,8 +58,8 @@ export const PageCell = memo(function PageCell({
         onPress={() => onPress(page.sourceIndex)}
         style={styles.content}
       >
-        {/* Unmounting the view that a drag began on would end the drag. */}
-        <View style={isDropTarget && styles.hidden}>
+        {/* Unmounting or unflattening the view that a drag began on would end the drag. */}
+        <View collapsable={false} style={isDropTarget && styles.hidden}>
           <PageThumbnail {...props} size={layout.thumbnail} />
         </View>
         {isDropTarget && <View style={[styles.dropTarget, layout.thumbnail]} />}

@@ -178,8 +178,8 @@ describe('appearance', () => {
         '[/Separation /Gold /DeviceGray << /FunctionType 2 /Domain [0 1] /N 1 >>]',
       ),
     'a 1-bit image': async () => ({
-      bytes: photo.bytes.subarray(0, 10_000),
-      entries: formatImageEntries({ width: 400, height: 200 }, '/DeviceGray', 1),
+      bytes: deflateSync(photo.bytes.subarray(0, 10_000)),
+      entries: `${formatImageEntries({ width: 400, height: 200 }, '/DeviceGray', 1)} /Filter /FlateDecode`,
     }),
     'a photo with a color-key mask': async () => addEntries(photo, '/Mask [0 99 0 99 0 99]'),
     'a truncated JPEG': async () => ({ ...photo, bytes: photo.bytes.subarray(0, 20_000) }),

@@ -1,20 +1,16 @@
-import { PDFStream } from '@cantoo/pdf-lib';
-
 import { AppError } from '../../core/errors';
 import type { Task } from '../../core/task';
-import { getFilterNames } from '../filters/decodeStream';
 import { setEntries } from '../objects';
-import { getContentRefs } from '../pageContent';
 import type { PdfFile } from '../pdfFile';
 import { DeferredStream } from '../streams';
 import { type CompressibleImage, listCompressibleImages } from './compressibleImages';
+import { deflateStreams } from './deflateStreams';
 import type { EncodedJpeg, ImageEncoder } from './imageEncoder';
 import type { CompressionLevel } from './levels';
 
 /** Rewriting any file changes its size a little; a smaller saving is not worth a second file. */
 const MIN_SAVING_RATIO = 0.01;
 const MIN_SAVING_BYTES = 4096;
-const MIN_DEFLATED_BYTES = 256;
 
 export function isSmaller(sizeBytes: number, originalSizeBytes: number): boolean {
   const minSaving = Math.max(MIN_SAVING_BYTES, originalSizeBytes * MIN_SAVING_RATIO);
@@ -26,26 +22,6 @@ export function assertSmaller(sizeBytes: number, originalSizeBytes: number): voi
   if (!isSmaller(sizeBytes, originalSizeBytes)) {
     const message = `sizeBytes ${sizeBytes} is not below originalSizeBytes ${originalSizeBytes}`;
     throw new AppError('alreadyOptimized', message);
-  }
-}
-
-export function listUncompressedContent(pdf: PdfFile) {
-  const refs = new Set(pdf.getPages().flatMap(getContentRefs));
-  return [...refs].flatMap((ref) => {
-    const stream = pdf.context.lookup(ref);
-    const isUncompressed = stream instanceof PDFStream && getFilterNames(stream).length === 0;
-    return isUncompressed && stream.getContentsSize() >= MIN_DEFLATED_BYTES ? { ref, stream } : [];
-  });
-}
-
-async function deflateContent(pdf: PdfFile, task: Task): Promise<void> {
-  for (const { ref, stream } of listUncompressedContent(pdf)) {
-    const deflated = pdf.context.flateStream(stream.getContents());
-    for (const [key, value] of stream.dict.entries()) {
-      if (!deflated.dict.has(key)) deflated.dict.set(key, value);
-    }
-    pdf.context.assign(ref, deflated);
-    await task.checkpoint();
   }
 }
 
@@ -88,6 +64,6 @@ export async function compressPdf(
     if (jpeg) replaceImage(pdf, image, jpeg, encoder);
     await task.checkpoint();
   }
-  await deflateContent(pdf, task);
+  await deflateStreams(pdf, task);
   pdf.usesObjectStreams = true;
 }

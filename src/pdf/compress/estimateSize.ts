@@ -6,12 +6,12 @@ import {
   getTargetWidth,
   listCompressibleImages,
 } from './compressibleImages';
-import { listUncompressedContent } from './compressPdf';
+import { findUncompressedStreams } from './deflateStreams';
 import type { ImageEncoder } from './imageEncoder';
 import { type CompressionLevel, LEVEL_SETTINGS } from './levels';
 
 const SAMPLE_COUNT = 5;
-const DEFLATE_SAVING_RATIO = 0.7;
+const DEFLATE_SAVING_RATIO = 0.6;
 /** A photo stored without loss takes about this many times the bytes of a JPEG. */
 const LOSSLESS_SIZE_FACTOR = 6;
 /** A scaled-down JPEG has more detail in each pixel, so it shrinks less than its area does. */
@@ -73,9 +73,9 @@ export async function createSizeEstimator(
   task: Task,
 ): Promise<SizeEstimator> {
   const images = await listCompressibleImages(pdf, task);
-  const contentBytes = sum(
-    listUncompressedContent(pdf).map(({ stream }) => stream.getContentsSize()),
-  );
+  const otherStreams = await findUncompressedStreams(pdf, task);
+  for (const { ref } of images) otherStreams.delete(ref);
+  const uncompressedBytes = sum([...otherStreams.values()].map((item) => item.storedData.length));
 
   async function estimateSaving(stratum: WeightedImage[], level: CompressionLevel) {
     const sample = pickSample(stratum);
@@ -85,7 +85,7 @@ export async function createSizeEstimator(
   }
 
   return async (level) => {
-    let saving = contentBytes * DEFLATE_SAVING_RATIO;
+    let saving = uncompressedBytes * DEFLATE_SAVING_RATIO;
     for (const stratum of stratify(images.map((image) => weighImage(image, level)))) {
       saving += await estimateSaving(stratum, level);
     }

@@ -1,7 +1,8 @@
 import { buildLinkedPdf } from '../../../test/pages/linkedPdf';
 import { findWords, readStructure } from '../../../test/pages/structure';
+import { buildTextPdf } from '../../../test/pdf/fixtures';
 import { openBytes, writeBytes } from '../../../test/pdf/memoryFiles';
-import { checkPdf, renderPage } from '../../../test/pdf/readers';
+import { checkPdf, readPageTexts, renderPage } from '../../../test/pdf/readers';
 import { createTask } from '../../core/task';
 import { createPageExtractor } from './splitPages';
 
@@ -35,6 +36,14 @@ describe.each(WORDS.map((word, pageIndex) => ({ word, pageIndex })))(
     });
   },
 );
+
+test('compresses what the source stored uncompressed', async () => {
+  const text = Array(40).fill('The same line of text again and again').join('\n');
+  const pdf = await openBytes(buildTextPdf([text, 'Other page']));
+  const output = await writeBytes(await (await createPageExtractor(pdf, createTask()))(0));
+  expect(output.length).toBeLessThan(text.length);
+  expect(readPageTexts(output)).toEqual([text]);
+});
 
 test('extracting a further page reads no more objects of a long file than of a short one', async () => {
   async function countLookups(pageCount) {
