@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import editorPage from '../../../assets/generated/editor.html';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
+import { clamp } from '../../core/geometry';
 import { useServices } from '../../services/context';
 import type { WebViewHandle } from '../../services/webViewHost';
 import { useColors, useThemeName } from '../../theme';
@@ -30,7 +31,8 @@ export function RichTextEditor({ getHtml, onChange, onToolbarState, ref }: RichT
   const [startCount, setStartCount] = useState(0);
   const colors = useColors();
   const scheme = useThemeName();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  // Below 1, iOS would zoom the page on focus, as it does for editable text under 16 px.
+  const fontScale = clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
 
   function send(message: HostMessage) {
     // On Android, the page cannot take the keyboard from the title field by itself.
