@@ -5,9 +5,6 @@ import { DocumentStorage } from '../../modules/document-storage';
 import type { IncomingFile, IncomingFiles } from '../services/incomingFiles';
 import { getFileUri } from './directories';
 
-/** iOS delivers `file:` URLs and Android `content:` URLs. Others are the app's own links. */
-const FILE_URL = /^(file|content):/;
-
 async function receiveFile(openedUrl: string): Promise<IncomingFile> {
   let name = 'PDF';
   try {
@@ -22,19 +19,19 @@ async function receiveFile(openedUrl: string): Promise<IncomingFile> {
   }
 }
 
+/**
+ * The native module queues the URLs, and `Linking` only signals that there are new ones. `Linking`
+ * itself drops a URL that arrives before JavaScript runs, as when the system had ended the process.
+ */
 export function createDeviceIncomingFiles(): IncomingFiles {
-  let hasReadLaunchUrl = false;
   return {
     subscribe(listener) {
-      function handleUrl(url: string | null): void {
-        if (url !== null && FILE_URL.test(url)) void receiveFile(url).then(listener);
+      function receiveOpenedFiles(): void {
+        for (const url of DocumentStorage.takeOpenedUrls()) void receiveFile(url).then(listener);
       }
 
-      if (!hasReadLaunchUrl && !DocumentStorage.isLaunchedFromHistory()) {
-        void Linking.getInitialURL().then(handleUrl);
-      }
-      hasReadLaunchUrl = true;
-      const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
+      const subscription = Linking.addEventListener('url', receiveOpenedFiles);
+      receiveOpenedFiles();
       return () => subscription.remove();
     },
   };

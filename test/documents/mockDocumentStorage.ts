@@ -30,7 +30,7 @@ export const DocumentStorage: typeof NativeDocumentStorage = {
   replaceFile: jest.fn((sourceUri: string, destinationUri: string) =>
     new File(sourceUri).move(new File(destinationUri), { overwrite: true }),
   ),
+  takeOpenedUrls: jest.fn(() => []),
   describeOpenedFile: jest.fn(),
   copyOpenedFile: jest.fn(),
-  isLaunchedFromHistory: jest.fn(),
 };
