@@ -1,6 +1,9 @@
 import { DocumentStorage } from '../../modules/document-storage';
 import type { DirectoryName } from '../services/fileSystem';
 
+/** The cache subdirectory of the exports that other apps may still be reading. */
+export const SHARED_COPIES_CACHE_NAME = 'SharedCopies';
+
 let directoryUris: Record<DirectoryName, string> | undefined;
 
 /** Returns a `file://` URI without a trailing slash. The first call creates the directories. */

@@ -3,7 +3,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { DocumentStorage } from '../../modules/document-storage';
 import { AppError } from '../core/errors';
 import type { ByteSink, ByteSource, FileSystem } from '../services/fileSystem';
-import { getDirectoryUri, getFileUri } from './directories';
+import { getDirectoryUri, getFileUri, SHARED_COPIES_CACHE_NAME } from './directories';
 
 /** File systems refuse writes while they still report some free space. */
 const RESERVED_BYTES = 50_000_000;
@@ -115,7 +115,7 @@ export function createDeviceFileSystem(): FileSystem {
       if (file.exists) file.delete();
     },
     async clearTemporaryFiles() {
-      for (const name of MODULE_CACHE_NAMES) {
+      for (const name of [...MODULE_CACHE_NAMES, SHARED_COPIES_CACHE_NAME]) {
         const directory = new Directory(Paths.cache, name);
         if (directory.exists) directory.delete();
       }

@@ -1,9 +1,14 @@
+import { File } from 'expo-file-system';
 import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Platform } from 'react-native';
 
+import { createDeviceFileSystem } from './fileSystem';
 import { createDeviceSharing } from './sharing';
 
+jest.mock('../../modules/document-storage', () =>
+  jest.requireActual('../../test/documents/mockDocumentStorage'),
+);
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
@@ -48,5 +53,35 @@ if (Platform.OS === 'ios') {
     changeAppState('active');
     await printing;
     expect(printAsync).toHaveBeenCalledWith({ uri: FILE.uri });
+  });
+
+  describe('a temporary export', () => {
+    const fileSystem = createDeviceFileSystem();
+    const getSharedFile = () => new File(shareAsync.mock.lastCall[0]);
+
+    beforeEach(async () => {
+      jest.useFakeTimers();
+      const uri = fileSystem.getUri('temporary', 'Lease [1].zip');
+      await fileSystem.writeBytes(uri, Uint8Array.of(1, 2));
+      await createDeviceSharing().shareFile({ uri, type: 'zip' });
+      await fileSystem.delete(uri);
+    });
+
+    afterEach(() => jest.useRealTimers());
+
+    test('stays readable under its name after the caller deletes it', async () => {
+      expect(getSharedFile().name).toBe('Lease [1].zip');
+      expect([...(await getSharedFile().bytes())]).toEqual([1, 2]);
+    });
+
+    test('is deleted after a timeout', () => {
+      jest.runOnlyPendingTimers();
+      expect(getSharedFile().exists).toBe(false);
+    });
+
+    test('is deleted with the temporary files at the next launch', async () => {
+      await fileSystem.clearTemporaryFiles();
+      expect(getSharedFile().exists).toBe(false);
+    });
   });
 }
