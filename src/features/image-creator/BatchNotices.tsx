@@ -54,8 +54,8 @@ export function CleanupOffer() {
   return (
     <Banner
       chip={{ icon: WandSparkles, color: 'blue' }}
-      title="This looks like a page"
-      message="Crop it and remove shadows"
+      title="Page detected"
+      message="Crop and brighten it"
       action={{ label: 'Clean up', onPress: () => updateSettings({ isScanCleanupEnabled: true }) }}
       style={styles.offer}
     />

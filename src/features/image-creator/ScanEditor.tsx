@@ -138,7 +138,7 @@ export function ScanEditor({ image, source }: { image: BatchImage; source: Edito
             isCentered
             style={styles.problem}
           >
-            The corners cross. Drag them apart, or tap Auto.
+            The corners cross. Drag them apart.
           </Text>
         )}
       </View>
