@@ -139,6 +139,23 @@ describe('difficult scans', () => {
     ]);
   });
 
+  test('entries of a table of contents stay with their page numbers, without the leaders', async () => {
+    const entries = ['Rent 3', 'Deposit 14', 'Repairs 27', 'Notice 40'];
+    const content = entries.map((entry, index) => {
+      const [title, pageNumber] = entry.split(' ');
+      const y = 700 - 20 * index;
+      return (
+        formatText(title, 70, y) +
+        formatText('.'.repeat(90), 120, y) +
+        formatText(pageNumber, 410, y)
+      );
+    });
+
+    expect(
+      await readParagraphs(scanPdf(buildContentPdf([content.join('')]), { dpi: 200 })),
+    ).toEqual(entries);
+  });
+
   test('accents are read in the chosen language', async () => {
     const text = 'Änderung der Öffnungszeiten für die Straße';
 

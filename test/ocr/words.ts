@@ -1,8 +1,9 @@
 import { convertRectToQuad } from '../../src/core/geometry';
+import type { Strip } from '../../src/ocr/strips';
 import type { LayerWord } from '../../src/pdf/text-layer/model';
 
-export const CHARACTER_WIDTH = 5;
-export const TEXT_HEIGHT = 10;
+const CHARACTER_WIDTH = 5;
+const TEXT_HEIGHT = 10;
 export const LINE_PITCH = 13;
 
 /** Sets `text` in fixed-width characters, starting at (`x`, `y`). Runs of spaces become gaps. */
@@ -29,4 +30,21 @@ export function typesetBlock(lines: string[], x = 50, y = 50): LayerWord[] {
   return lines.flatMap((line, lineIndex) =>
     typesetLine(line, x, y + lineIndex * LINE_PITCH).map((word) => ({ ...word, lineIndex })),
   );
+}
+
+/** Returns the strip that shows the result of `typesetLine(text, 0, y)`. */
+export function createStrip(text: string, y = 0): Strip {
+  return {
+    quad: convertRectToQuad({
+      x: 0,
+      y,
+      width: (text.length + 0.4) * CHARACTER_WIDTH,
+      height: TEXT_HEIGHT,
+    }),
+    baseline: 8,
+    letterHeight: 7,
+    stretch: 1,
+    filter: 'contrast',
+    isDoubtful: false,
+  };
 }

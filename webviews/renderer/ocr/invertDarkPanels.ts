@@ -1,5 +1,5 @@
 import type { Imaging, Mat } from '../imaging/imaging';
-import { findPercentileLevel, shrinkToFit } from '../imaging/operations';
+import { applyMorphology, findPercentileLevel, shrinkToFit } from '../imaging/operations';
 import { maskInk } from './ink';
 
 const SAMPLE_SIDE_PX = 800;
@@ -10,6 +10,7 @@ const MIN_PANEL_SIDE_PX = 9;
 const MIN_PANEL_LENGTH_PX = 40;
 /** Excludes the letters of a bold heading, which are dark too. */
 const MIN_RECTANGULARITY = 0.8;
+const OUTLINE_WIDTH_PX = 5;
 const MIN_DARK_SHARE = 0.7;
 const MIN_PRINT_CONTRAST = 35;
 const MIN_PRINT_SHARE = 0.004;
@@ -70,6 +71,10 @@ export function invertDarkPanels(imaging: Imaging, image: Mat): void {
       cv.fillConvexPoly(panels, hull, white);
   }
   if (cv.countNonZero(panels) === 0) return;
-  cv.resize(panels, panels, image.size(), 0, 0, cv.INTER_NEAREST);
+  // The outline of a panel is inexact, and would leave dark slivers that look like letters.
+  const outlines = applyMorphology(imaging, panels, cv.MORPH_GRADIENT, OUTLINE_WIDTH_PX);
+  for (const mask of [panels, outlines])
+    cv.resize(mask, mask, image.size(), 0, 0, cv.INTER_NEAREST);
   cv.bitwise_not(image, image, panels);
+  image.setTo(white, outlines);
 }
