@@ -4,14 +4,26 @@ import { sumBy } from 'es-toolkit/math';
 import { normalizeRotation, type Rotation } from '../core/geometry';
 import { getQuadDegrees, sliceQuad } from '../core/quads';
 import type { ScanLine } from '../services/ocrImageCalls';
-import type { ScanWord } from './mosaic';
-import { createStrips, getStripLength, type Strip } from './strips';
+import { arrangeStrips, type ScanWord } from './mosaic';
+import { openScan, type RecognitionContext, type Scan } from './scan';
+import { createStrips, getStripLength, measureLetterWidth, type Strip } from './strips';
 
 const SAMPLE_LINE_COUNT = 4;
+const LARGE_SAMPLE_LINE_COUNT = 12;
+const FALLBACK_MODES = ['crosswise', 'blurred'] as const;
 /** A multiple of the letter height: about four words. */
 const SAMPLE_LENGTH = 16;
 const MIN_LEGIBLE_LETTER_COUNT = 6;
 const ROTATIONS: Rotation[] = [0, 90, 180, 270];
+
+/** What a few words of a scan show about the rest. */
+export interface ScanSample {
+  scan: Scan;
+  /** The reading direction on the prepared scan. */
+  direction: Rotation;
+  letterWidth: number | null;
+  isLegible: boolean;
+}
 
 export function selectLongestLines(lines: readonly ScanLine[], count: number): ScanLine[] {
   return sortBy(lines, [({ blobCount }) => -blobCount]).slice(0, count);
@@ -30,9 +42,9 @@ function shortenStrip(strip: Strip, isFlipped: boolean): Strip {
  * Returns pieces of a few of the longer lines, then the same pieces upside down. Tesseract is
  * confident only of the upright copies, and Vision reads both in the direction of the print.
  */
-export function selectOrientationSample(lines: readonly ScanLine[]): Strip[] {
-  const longLines = selectLongestLines(lines, Math.max(SAMPLE_LINE_COUNT, lines.length / 3));
-  const step = Math.ceil(longLines.length / SAMPLE_LINE_COUNT);
+function selectSample(lines: readonly ScanLine[], lineCount: number): Strip[] {
+  const longLines = selectLongestLines(lines, Math.max(lineCount, lines.length / 3));
+  const step = Math.ceil(longLines.length / lineCount);
   const indexes = longLines
     .filter((_, index) => index % step === 0)
     .map((line) => lines.indexOf(line));
@@ -59,4 +71,35 @@ export function findReadingDirection(words: readonly ScanWord[]): Rotation {
       (word) => countLetters(word) * word.confidence ** 3,
     );
   return maxBy(ROTATIONS, weighEvidence) ?? 0;
+}
+
+async function sampleScan(scan: Scan, lineCount = SAMPLE_LINE_COUNT): Promise<ScanSample> {
+  const strips = selectSample(scan.layout.lines, lineCount);
+  const wordsByStrip = await scan.readMosaics(arrangeStrips(strips));
+  const words = wordsByStrip.flat();
+  return {
+    scan,
+    direction: findReadingDirection(words),
+    letterWidth: measureLetterWidth(strips, wordsByStrip),
+    isLegible: hasLegibleWords(words),
+  };
+}
+
+/** Tries more lines and then other preparations until a sample is legible, or else keeps `scan`. */
+export async function findLegibleSample(
+  context: RecognitionContext,
+  scan: Scan,
+): Promise<ScanSample> {
+  const lineCount = scan.layout.lines.length;
+  let sample = await sampleScan(scan);
+  if (!sample.isLegible && lineCount > SAMPLE_LINE_COUNT)
+    sample = await sampleScan(scan, LARGE_SAMPLE_LINE_COUNT);
+  if (sample.isLegible || lineCount === 0) return sample;
+  for (const mode of FALLBACK_MODES) {
+    const otherSample = await sampleScan(
+      await openScan(context, { pageIndex: scan.pageIndex, mode }),
+    );
+    if (otherSample.isLegible) return otherSample;
+  }
+  return sample;
 }

@@ -5,9 +5,16 @@ import type { CallOptions, RenderedDocument } from '../services/renderer';
 const MIN_SCAN_COVERAGE = 0.15;
 /** Enough for a page number, a fax header and a stamp together. */
 const MAX_STAMP_WORD_COUNT = 40;
+const MAX_PAGE_NUMBER_WORD_COUNT = 10;
 const MIN_FULL_PAGE_COVERAGE = 0.6;
 
 export type PageKind = 'scan' | 'hasText' | 'hasInvisibleText';
+
+/** The less an image covers, the more likely it is an illustration beside real text. */
+function getMaxStampWordCount(imageCoverage: number): number {
+  if (imageCoverage >= MIN_FULL_PAGE_COVERAGE) return MAX_STAMP_WORD_COUNT;
+  return imageCoverage >= MIN_SCAN_COVERAGE ? MAX_PAGE_NUMBER_WORD_COUNT : 0;
+}
 
 /** A page without any text counts as a scan, since its letters may be outlines. */
 export function classifyPage({
@@ -16,13 +23,7 @@ export function classifyPage({
   hasInvisibleText,
 }: PageContent): PageKind {
   if (hasInvisibleText && imageCoverage >= MIN_SCAN_COVERAGE) return 'hasInvisibleText';
-  const maxWordCount =
-    imageCoverage >= MIN_FULL_PAGE_COVERAGE
-      ? MAX_STAMP_WORD_COUNT
-      : imageCoverage >= MIN_SCAN_COVERAGE
-        ? MAX_STAMP_WORD_COUNT / 4
-        : 0;
-  return distinctWordCount <= maxWordCount ? 'scan' : 'hasText';
+  return distinctWordCount <= getMaxStampWordCount(imageCoverage) ? 'scan' : 'hasText';
 }
 
 /** Looks only at the page's objects, so it is cheap enough to call for each page that is shown. */

@@ -1,9 +1,9 @@
 import { median } from 'es-toolkit/math';
 
-import { joinWordTexts, needsSpaceBetween } from '../core/scripts';
-import { groupWords, type LayerWord } from '../pdf/text-layer/model';
 import { getQuadWidth } from '../core/quads';
+import { joinWordTexts, needsSpaceBetween } from '../core/scripts';
 import { splitBetween } from '../core/splitBetween';
+import { groupWords, type LayerWord } from '../pdf/text-layer/model';
 import type { TextLine } from './textLines';
 
 /** Multiples of the height of the text. */

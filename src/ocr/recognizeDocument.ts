@@ -8,12 +8,8 @@ import { removeInvisibleText } from '../pdf/text-layer/removeInvisibleText';
 import { writeTextLayer } from '../pdf/text-layer/textLayer';
 import type { Ocr } from '../services/ocr';
 import type { RenderedDocument } from '../services/renderer';
-import {
-  type AnalyzedScan,
-  analyzeScan,
-  type RecognizedPage,
-  recognizePage,
-} from './recognizePage';
+import { type RecognizedPage, recognizePage } from './recognizePage';
+import { openScan, type Scan } from './scan';
 
 export interface RecognitionProgress {
   /** The page being read. */
@@ -34,7 +30,7 @@ export interface RecognitionRequest {
 }
 
 export interface RecognitionResult {
-  /** The pages on which text was found. Words are kept as JSON, a fraction of their size as objects. */
+  /** The pages that have text. As JSON, their words take a fraction of the memory. */
   pages: (Omit<RecognizedPage, 'words'> & { wordsJson: string })[];
   /** 0 if no text was found, in which case there is nothing to save. */
   wordCount: number;
@@ -71,8 +67,8 @@ export async function recognizePages(
     turnedPageCount: 0,
   };
   const pageCount = pageIndexes.length;
-  const analyzePage = (pageIndex: number) => analyzeScan(context, { pageIndex, mode: 'normal' });
-  let nextScan: Promise<AnalyzedScan> | undefined;
+  const preparePage = (pageIndex: number) => openScan(context, { pageIndex, mode: 'normal' });
+  let nextScan: Promise<Scan> | undefined;
 
   for (const [index, pageIndex] of pageIndexes.entries()) {
     onProgress?.({ pageIndex, completedPageCount: index, pageCount, wordCount: result.wordCount });
@@ -80,11 +76,11 @@ export async function recognizePages(
       fraction: index / pageCount,
       label: `Page ${index + 1} of ${pageCount}`,
     });
-    const scan = await (nextScan ?? analyzePage(pageIndex));
+    const scan = await (nextScan ?? preparePage(pageIndex));
     nextScan = undefined;
     const prepareNextPage = () => {
       if (index + 1 === pageCount) return;
-      nextScan ??= analyzePage(pageIndexes[index + 1]!);
+      nextScan ??= preparePage(pageIndexes[index + 1]!);
       // Its failure is reported when it is awaited, unless the current page fails first.
       nextScan.catch(() => {});
     };

@@ -1,43 +1,25 @@
 import { mapQuad, normalizeRotation, rotatePoint, type Rotation } from '../core/geometry';
 import { applyHomography } from '../core/quads';
 import { groupWords, type LayerWord } from '../pdf/text-layer/model';
-import type { Ocr, OcrOptions } from '../services/ocr';
-import type { Mosaic, ScanLayout, ScanReference } from '../services/ocrImageCalls';
-import type { RenderedDocument } from '../services/renderer';
 import { dropNoise, restorePronouns } from './cleanLine';
-import { arrangeStrips, arrangeWholeScan, locateWords, type ScanWord } from './mosaic';
+import { arrangeStrips, arrangeWholeScan, type ScanWord } from './mosaic';
 import {
+  findLegibleSample,
   findReadingDirection,
   hasLegibleWords,
+  type ScanSample,
   selectLongestLines,
-  selectOrientationSample,
 } from './orientation';
 import { splitParagraphs } from './paragraphs';
 import { orderWords } from './readingOrder';
 import { rereadDoubtfulWords } from './rereading';
-import {
-  createStrips,
-  measureLetterWidth,
-  narrowProse,
-  normalizeWidths,
-  sortStrips,
-  type Strip,
-} from './strips';
+import type { RecognitionContext, Scan } from './scan';
+import { createStrips, narrowProse, normalizeWidths, sortStrips } from './strips';
 
-const FALLBACK_MODES = ['crosswise', 'blurred'] as const;
+const MIN_LINE_CONFIDENCE = 0.3;
 /** An illegible page is probably a picture, whose texture would take a long time to read. */
 const MAX_ILLEGIBLE_LINE_COUNT = 40;
 const MIN_ILLEGIBLE_LINE_CONFIDENCE = 0.65;
-const MIN_LINE_CONFIDENCE = 0.3;
-
-export interface RecognitionContext extends OcrOptions {
-  ocr: Ocr;
-  renderedDocument: RenderedDocument;
-}
-
-export interface AnalyzedScan extends ScanReference {
-  layout: ScanLayout;
-}
 
 export interface RecognizedPage {
   pageIndex: number;
@@ -47,108 +29,36 @@ export interface RecognizedPage {
   uprightRotation: Rotation;
 }
 
-/** What a few words of a scan show about the rest. */
-interface ScanSample {
-  scan: AnalyzedScan;
-  /** The reading direction on the prepared scan. */
-  direction: Rotation;
-  letterWidth: number | null;
-  isLegible: boolean;
-}
-
-export async function analyzeScan(
-  { renderedDocument, signal }: RecognitionContext,
-  reference: ScanReference,
-): Promise<AnalyzedScan> {
-  return {
-    ...reference,
-    layout: await renderedDocument.call('analyzeScan', reference, { signal }),
-  };
-}
-
-/** Returns the words of each tile. `onRendered` runs when only the engine's work remains. */
-async function readMosaics(
-  { ocr, renderedDocument, languages, signal }: RecognitionContext,
-  { pageIndex, mode }: ScanReference,
-  mosaics: Mosaic[],
-  onRendered?: () => void,
-): Promise<ScanWord[][]> {
-  const images = await Promise.all(
-    mosaics.map((mosaic) =>
-      renderedDocument.call('renderMosaic', { pageIndex, mode, ...mosaic }, { signal }),
-    ),
-  );
-  onRendered?.();
-  const wordsByTile: ScanWord[][] = [];
-  for (const [index, image] of images.entries()) {
-    const { words } = await ocr.recognize(image, { languages, signal });
-    wordsByTile.push(...locateWords(mosaics[index]!, words));
-  }
-  return wordsByTile;
-}
-
-async function sampleScan(context: RecognitionContext, scan: AnalyzedScan): Promise<ScanSample> {
-  const strips = selectOrientationSample(scan.layout.lines);
-  const wordsByStrip = await readMosaics(context, scan, arrangeStrips(strips));
-  const words = wordsByStrip.flat();
-  return {
-    scan,
-    direction: findReadingDirection(words),
-    letterWidth: measureLetterWidth(strips, wordsByStrip),
-    isLegible: hasLegibleWords(words),
-  };
-}
-
-/** Returns the first preparation of the scan that is legible, or else the normal one. */
-async function findLegibleSample(
-  context: RecognitionContext,
-  scan: AnalyzedScan,
-): Promise<ScanSample> {
-  const sample = await sampleScan(context, scan);
-  if (sample.isLegible || scan.layout.lines.length === 0) return sample;
-  for (const mode of FALLBACK_MODES) {
-    const otherSample = await sampleScan(
-      context,
-      await analyzeScan(context, { pageIndex: scan.pageIndex, mode }),
-    );
-    if (otherSample.isLegible) return otherSample;
-  }
-  return sample;
-}
-
-/** Returns the words in no particular order. */
-async function readWords(
-  context: RecognitionContext,
-  { scan, direction, letterWidth, isLegible }: ScanSample,
+async function readWholeScan(
+  { scan, direction }: ScanSample,
   onRendered: () => void,
 ): Promise<ScanWord[]> {
-  if (context.ocr.inputLayout === 'page') {
-    const mosaic = arrangeWholeScan(scan.layout.size, direction);
-    const words = (await readMosaics(context, scan, [mosaic], onRendered)).flat();
-    // Such an engine has already told text from pictures.
-    return groupWords(words, 'lineIndex').flatMap((line) => dropNoise(line, 0));
-  }
+  const mosaic = arrangeWholeScan(scan.layout.size, direction);
+  const words = (await scan.readMosaics([mosaic], onRendered)).flat();
+  // An engine that finds text by itself has already told it from pictures.
+  return groupWords(words, 'lineIndex').flatMap((line) => dropNoise(line, 0));
+}
+
+async function readLineByLine(
+  { scan, direction, letterWidth, isLegible }: ScanSample,
+  languages: readonly string[],
+  onRendered: () => void,
+): Promise<ScanWord[]> {
+  const { lines } = scan.layout;
+  const selectedLines = isLegible ? lines : selectLongestLines(lines, MAX_ILLEGIBLE_LINE_COUNT);
   const isFlipped = direction === 180;
-  const lines = isLegible
-    ? scan.layout.lines
-    : selectLongestLines(scan.layout.lines, MAX_ILLEGIBLE_LINE_COUNT);
-  const strips = normalizeWidths(
-    sortStrips(createStrips(lines, isFlipped), isFlipped),
-    letterWidth,
+  const sortedStrips = sortStrips(createStrips(selectedLines, isFlipped), isFlipped);
+  const strips = normalizeWidths(sortedStrips, letterWidth);
+
+  const mosaics = arrangeStrips(narrowProse(strips, letterWidth));
+  const firstReading = await scan.readMosaics(mosaics, onRendered);
+  const wordsByStrip = await rereadDoubtfulWords(strips, firstReading, (passages) =>
+    scan.readMosaics(arrangeStrips(passages)),
   );
-  const wordsByStrip = await readMosaics(
-    context,
-    scan,
-    arrangeStrips(narrowProse(strips, letterWidth)),
-    onRendered,
-  );
-  const readStrips = (others: Strip[]) => readMosaics(context, scan, arrangeStrips(others));
-  const isEnglish = context.languages[0] === 'en';
-  return (await rereadDoubtfulWords(strips, wordsByStrip, readStrips)).flatMap((line) =>
-    dropNoise(
-      isEnglish ? restorePronouns(line) : line,
-      isLegible ? MIN_LINE_CONFIDENCE : MIN_ILLEGIBLE_LINE_CONFIDENCE,
-    ),
+
+  const minConfidence = isLegible ? MIN_LINE_CONFIDENCE : MIN_ILLEGIBLE_LINE_CONFIDENCE;
+  return wordsByStrip.flatMap((words) =>
+    dropNoise(languages[0] === 'en' ? restorePronouns(words) : words, minConfidence),
   );
 }
 
@@ -178,14 +88,16 @@ function createLayerWords(scanWords: ScanWord[], { scan, direction }: ScanSample
 /** `onRendererIdle` is called when the engine starts on the bulk of the page. */
 export async function recognizePage(
   context: RecognitionContext,
-  scan: AnalyzedScan,
+  scan: Scan,
   onRendererIdle: () => void,
 ): Promise<RecognizedPage> {
   const sample = await findLegibleSample(context, scan);
-  const words = createLayerWords(await readWords(context, sample, onRendererIdle), sample);
-  return {
-    pageIndex: scan.pageIndex,
-    words,
-    uprightRotation: normalizeRotation(-findReadingDirection(words)),
-  };
+  const scanWords =
+    context.ocr.inputLayout === 'page'
+      ? await readWholeScan(sample, onRendererIdle)
+      : await readLineByLine(sample, context.languages, onRendererIdle);
+  const words = createLayerWords(scanWords, sample);
+  // A stray mark on a photo is no reason to turn it.
+  const direction = hasLegibleWords(words) ? findReadingDirection(words) : 0;
+  return { pageIndex: scan.pageIndex, words, uprightRotation: normalizeRotation(-direction) };
 }

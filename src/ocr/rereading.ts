@@ -1,23 +1,16 @@
-import { maxBy, sortBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { sortBy } from 'es-toolkit/array';
 
-import { getDistance } from '../core/geometry';
-import { getQuadPoint, getQuadWidth, sliceQuad } from '../core/quads';
+import { getQuadWidth, sliceQuad } from '../core/quads';
 import { CJK_CHARACTER } from '../core/scripts';
 import { splitBetween } from '../core/splitBetween';
-import { getMeanConfidence } from './cleanLine';
 import type { ScanWord } from './mosaic';
-import { getStripLength, type Strip } from './strips';
+import { getStripLength, getWordOffset, type Strip } from './strips';
+import { mergeReadings } from './voting';
 
 const MIN_SETTLED_CONFIDENCE = 0.85;
 const MIN_SETTLED_FIGURE_CONFIDENCE = 0.92;
 /** Limits the time spent on a page that is hard to read. In multiples of the letter height. */
 const MAX_TOTAL_LENGTH = 400;
-
-const MIN_AGREED_CONFIDENCE = 0.7;
-const BASE_VOTE_WEIGHT = 0.15;
-/** A space between letters, or punctuation between digits. */
-const INNER_SEPARATOR = /\p{L} (?=\p{L})|\d[.,/:-](?=\d)/gu;
 
 /** Each gives the engine another chance: with wider letters, joined strokes or crisper edges. */
 const VARIANTS: Pick<Strip, 'stretch' | 'filter'>[] = [
@@ -43,18 +36,18 @@ function isConvincing({ text, confidence }: ScanWord): boolean {
 function splitIntoPassages(strip: Strip, words: ScanWord[]): Passage[] {
   if (words.length === 0) return [{ strip, words, isSettled: strip.isDoubtful }];
   // The boxes of CJK words are too inexact to cut between.
-  if (words.some(({ text }) => CJK_CHARACTER.test(text)))
+  if (words.some(({ text }) => CJK_CHARACTER.test(text))) {
     return [{ strip, words, isSettled: true }];
+  }
   const isSettled = (index: number) =>
     words.slice(Math.max(0, index - 1), index + 2).every(isConvincing);
-  const start = getQuadPoint(strip.quad, { x: 0, y: 0.5 });
-  const getOffset = ({ quad }: ScanWord, x: number) =>
-    getDistance(start, getQuadPoint(quad, { x, y: 0.5 }));
   /** The middle of the space before a word, as a fraction of the strip's width. */
   const getBoundary = (index: number) => {
     if (index === 0 || index === words.length) return index / words.length;
     return (
-      (getOffset(words[index - 1]!, 1) + getOffset(words[index]!, 0)) / 2 / getQuadWidth(strip.quad)
+      (getWordOffset(strip, words[index - 1]!, 1) + getWordOffset(strip, words[index]!, 0)) /
+      2 /
+      getQuadWidth(strip.quad)
     );
   };
   const runs = splitBetween(
@@ -70,52 +63,6 @@ function splitIntoPassages(strip: Strip, words: ScanWord[]): Passage[] {
       isSettled: isSettled(first) || getBoundary(end) <= getBoundary(first),
     };
   });
-}
-
-/** Splits the readings of one passage wherever all of them have a space. */
-function alignReadings(strip: Strip, readings: ScanWord[][]): ScanWord[][][] {
-  const start = getQuadPoint(strip.quad, { x: 0, y: 0.5 });
-  const spans = readings.flatMap((words, readingIndex) =>
-    words.map((word) => {
-      const getOffset = (x: number) => getDistance(start, getQuadPoint(word.quad, { x, y: 0.5 }));
-      const inset = Math.min(0.3, (0.35 * strip.letterHeight) / getQuadWidth(word.quad));
-      return { word, readingIndex, from: getOffset(inset), to: getOffset(1 - inset) };
-    }),
-  );
-  let reach = 0;
-  const groups = splitBetween(sortBy(spans, [({ from }) => from]), (previous, next) => {
-    reach = Math.max(reach, previous.to);
-    return next.from > reach;
-  });
-  return groups.map((group) =>
-    readings.map((_, index) =>
-      group.filter(({ readingIndex }) => readingIndex === index).map(({ word }) => word),
-    ),
-  );
-}
-
-const getText = (words: readonly ScanWord[]) => words.map(({ text }) => text).join(' ');
-
-/**
- * Chooses the letters and digits that the most confidence stands behind. Among the readings that
- * agree on them, it prefers the most separators: the engine drops more than it invents.
- */
-function vote(readings: ScanWord[][]): ScanWord[] {
-  const getKey = (words: ScanWord[]) => getText(words).replace(/[^\p{L}\p{N}]/gu, '');
-  const getWeight = (words: ScanWord[]) => BASE_VOTE_WEIGHT + getMeanConfidence(words) ** 2;
-  const countSeparators = (words: ScanWord[]) => getText(words).match(INNER_SEPARATOR)?.length ?? 0;
-  const groups = [...new Set(readings.map(getKey))].map((key) =>
-    readings.filter((words) => getKey(words) === key),
-  );
-  const winners = maxBy(groups, (group) => sumBy(group, getWeight)) ?? [];
-  const best = maxBy(winners, (words) => countSeparators(words) + getMeanConfidence(words)) ?? [];
-  // Agreement says more about a word than the engine's confidence in any one reading.
-  const agreement = winners.length / readings.length;
-  return best.map((word) => ({
-    ...word,
-    confidence: word.confidence * Math.sqrt(agreement),
-    isUncertain: agreement < 1 || word.confidence < MIN_AGREED_CONFIDENCE,
-  }));
 }
 
 /** Reads the doubtful words again, drawn differently, and keeps the best supported reading. */
@@ -150,8 +97,7 @@ export async function rereadDoubtfulWords(
     const others = VARIANTS.map(
       (_, variantIndex) => readings[variantIndex * doubtful.length + index] ?? [],
     );
-    const aligned = alignReadings(passage.strip, [passage.words, ...others]);
-    passage.words = aligned.flatMap(vote);
+    passage.words = mergeReadings(passage.strip, [passage.words, ...others]);
   });
   return passagesByStrip.map((passages) => passages.flatMap(({ words }) => words));
 }

@@ -1,12 +1,13 @@
 import { sortBy } from 'es-toolkit/array';
 import { median, sumBy } from 'es-toolkit/math';
 
-import { clamp, type Quad } from '../core/geometry';
+import { clamp, getDistance, type Quad } from '../core/geometry';
 import { getQuadCenter, getQuadHeight, getQuadPoint, getQuadWidth, turnQuad } from '../core/quads';
 import { CJK_CHARACTER } from '../core/scripts';
+import { splitBetween } from '../core/splitBetween';
+import { getWeightedMedian } from '../core/weightedMedian';
 import type { ScanLine, Tile } from '../services/ocrImageCalls';
 import type { ScanWord } from './mosaic';
-import { splitBetween } from '../core/splitBetween';
 
 /** A line's own measure is unreliable, since it may have no ascenders or may have brackets. */
 const MIN_BODY_HEIGHT_RATIO = 0.62;
@@ -20,9 +21,11 @@ const PROSE_LETTER_WIDTH = 0.52;
 /** In multiples of the letter height. */
 const MIN_PROSE_STRIP_LENGTH = 15;
 const MIN_DENSE_PAGE_LENGTH = 700;
-const MIN_STRETCH = 0.62;
+const MIN_PROSE_STRETCH = 0.62;
+const MIN_STRETCH = 0.8;
 const MAX_STRETCH = 1.4;
 const MIN_MEASURED_WORD_COUNT = 3;
+const MIN_MEASURED_CONFIDENCE = 0.5;
 
 /** A line of the prepared scan, the right way up, and how to draw it for the engine. */
 export interface Strip extends Pick<Tile, 'filter' | 'opensZeros'> {
@@ -41,11 +44,12 @@ export function getStripLength({ quad, letterHeight }: Strip): number {
   return getQuadWidth(quad) / letterHeight;
 }
 
-/** Returns the letter height of the strip at the middle of the page's text, by length. */
-function findBodyHeight(strips: readonly Strip[]): number {
-  let remainingLength = sumBy(strips, getStripLength) / 2;
-  const sorted = sortBy(strips, [({ letterHeight }) => letterHeight]);
-  return sorted.find((strip) => (remainingLength -= getStripLength(strip)) <= 0)?.letterHeight ?? 0;
+/** The distance from the strip's start to the point at `fraction` of the word's width. */
+export function getWordOffset(strip: Strip, word: ScanWord, fraction: number): number {
+  return getDistance(
+    getQuadPoint(strip.quad, { x: 0, y: 0.5 }),
+    getQuadPoint(word.quad, { x: fraction, y: 0.5 }),
+  );
 }
 
 /** Returns a strip for each of `lines`, in the same order. */
@@ -57,7 +61,7 @@ export function createStrips(lines: readonly ScanLine[], isFlipped: boolean): St
     filter: 'contrast',
     isDoubtful: blobCount <= MAX_DOUBTFUL_BLOB_COUNT,
   }));
-  const bodyHeight = findBodyHeight(strips);
+  const bodyHeight = getWeightedMedian(strips, ({ letterHeight }) => letterHeight, getStripLength);
   return strips.map((strip) => {
     const ratio = strip.letterHeight / bodyHeight;
     const isBodyText = ratio >= MIN_BODY_HEIGHT_RATIO && ratio <= MAX_BODY_HEIGHT_RATIO;
@@ -94,7 +98,7 @@ export function sortStrips(strips: readonly Strip[], isFlipped: boolean): Strip[
   return sortBy(sorted, [({ isDoubtful }) => Number(isDoubtful)]);
 }
 
-/** Returns the typical width of a letter in letter heights. `wordsByStrip` is a reading of `strips`. */
+/** Returns a letter's typical width in letter heights, given the words read from `strips`. */
 export function measureLetterWidth(
   strips: readonly Strip[],
   wordsByStrip: readonly ScanWord[][],
@@ -102,7 +106,8 @@ export function measureLetterWidth(
   const letterWidths = strips.flatMap(({ letterHeight }, index) =>
     (wordsByStrip[index] ?? [])
       .filter(
-        ({ text, confidence }) => text.length >= 3 && confidence > 0.5 && !CJK_CHARACTER.test(text),
+        ({ text, confidence }) =>
+          text.length >= 3 && confidence > MIN_MEASURED_CONFIDENCE && !CJK_CHARACTER.test(text),
       )
       .map(({ text, quad }) => getQuadWidth(quad) / text.length / letterHeight),
   );
@@ -111,7 +116,9 @@ export function measureLetterWidth(
 
 /** Gives condensed and wide print ordinary proportions. */
 export function normalizeWidths(strips: readonly Strip[], letterWidth: number | null): Strip[] {
-  const stretch = letterWidth ? clamp(ORDINARY_LETTER_WIDTH / letterWidth, 0.8, MAX_STRETCH) : 1;
+  const stretch = letterWidth
+    ? clamp(ORDINARY_LETTER_WIDTH / letterWidth, MIN_STRETCH, MAX_STRETCH)
+    : 1;
   return strips.map((strip) => ({ ...strip, stretch }));
 }
 
@@ -124,7 +131,7 @@ export function narrowProse(
   letterWidth: number | null,
 ): readonly Strip[] {
   if (!letterWidth || sumBy(strips, getStripLength) < MIN_DENSE_PAGE_LENGTH) return strips;
-  const stretch = clamp(PROSE_LETTER_WIDTH / letterWidth, MIN_STRETCH, 1);
+  const stretch = clamp(PROSE_LETTER_WIDTH / letterWidth, MIN_PROSE_STRETCH, 1);
   return strips.map((strip) =>
     getStripLength(strip) >= MIN_PROSE_STRIP_LENGTH ? { ...strip, stretch } : strip,
   );

@@ -2,9 +2,9 @@ import { minBy, sortBy } from 'es-toolkit/array';
 import { median, medianBy } from 'es-toolkit/math';
 
 import type { Quad } from '../core/geometry';
+import { getQuadCenter, getQuadHeight, getQuadPoint } from '../core/quads';
 import { CJK_CHARACTER, RIGHT_TO_LEFT_CHARACTER } from '../core/scripts';
 import { splitBetween } from '../core/splitBetween';
-import { getQuadCenter, getQuadHeight, getQuadPoint } from '../core/quads';
 
 /** Multiples of the height of the text. */
 const MAX_ROW_OFFSET = 0.5;
@@ -17,6 +17,8 @@ const MAX_HEIGHT_RATIO = 2;
 /** A wide gap is also this many times the page's usual space, which is large in monospaced text. */
 const MIN_WIDE_GAP_SPACES = 1.7;
 const MIN_PROSE_PHRASE_COUNT = 2;
+const MIN_BORDERING_PHRASE_COUNT = 6;
+const MIN_CELL_GAP_RATIO = 3;
 const MIN_LOWERCASE_START_SHARE = 0.25;
 
 export interface PositionedWord {
@@ -66,10 +68,8 @@ function createLine<Word extends PositionedWord>(words: Word[], isRow = false): 
 /** Chains words from left to right, however far apart, so a row can cross several columns. */
 function chainRows<Word extends PositionedWord>(words: readonly Word[]): TextLine<Word>[][] {
   const rows: TextLine<Word>[][] = [];
-  for (const cell of sortBy(
-    words.map((word) => createLine([word])),
-    [({ left }) => left],
-  )) {
+  const cells = words.map((word) => createLine([word]));
+  for (const cell of sortBy(cells, [({ left }) => left])) {
     const candidates = rows.filter((row) => {
       const { endY, height } = row[row.length - 1]!;
       const smaller = Math.min(height, cell.height);
@@ -103,20 +103,22 @@ function followChannel(gap: Channel, phrases: readonly TextLine[], minWidth: num
     if (phrase.right > left && phrase.left < right) {
       if (phrase.left - left > right - phrase.right) right = phrase.left;
       else left = phrase.right;
-      if (right - left < minWidth)
+      if (right - left < minWidth) {
+        // The row that closes the channel is not beside it.
         return passed.filter(
           ({ centerY, height }) => Math.abs(centerY - phrase.centerY) > height / 2,
         );
+      }
     }
     passed.push(phrase);
   }
   return passed;
 }
 
-/** Returns the phrase nearest to `x` of each row, among `phrases`, which all lie on one side. */
+/** Returns the phrase nearest to `x` of each row. `phrases` lie on one side, from the top down. */
 function selectBordering(phrases: readonly TextLine[], x: number): TextLine[] {
   const rows = splitBetween(
-    sortBy(phrases, [({ centerY }) => centerY]),
+    phrases,
     (previous, next) => next.centerY - previous.centerY > MAX_ROW_OFFSET * next.height,
   );
   return rows.map((row) => minBy(row, ({ left, right }) => Math.abs((left + right) / 2 - x))!);
@@ -151,7 +153,7 @@ function isGutter(
   const index = near.indexOf(first);
   const minWidth = wideGap * first.height;
   const passed = [
-    ...followChannel(gap, near.slice(0, index).reverse(), minWidth),
+    ...followChannel(gap, near.slice(0, index).reverse(), minWidth).reverse(),
     ...followChannel(gap, near.slice(index), minWidth),
   ];
   const x = (gap.left + gap.right) / 2;
@@ -162,7 +164,9 @@ function isGutter(
     x,
   );
   return (
-    leftSide.length + rightSide.length > 5 && isRunningText(leftSide) && isRunningText(rightSide)
+    leftSide.length + rightSide.length >= MIN_BORDERING_PHRASE_COUNT &&
+    isRunningText(leftSide) &&
+    isRunningText(rightSide)
   );
 }
 
@@ -186,7 +190,10 @@ export function findTextLines<Word extends PositionedWord>(
     splitBetween(row, (first, second) => isGutter(first, second, phrases, wideGap)).map((parts) =>
       mergeLines(
         parts,
-        parts.some((part, index) => index > 0 && getGap(parts[index - 1]!, part) > 3 * wideGap),
+        parts.some(
+          (part, index) =>
+            index > 0 && getGap(parts[index - 1]!, part) > MIN_CELL_GAP_RATIO * wideGap,
+        ),
       ),
     ),
   );

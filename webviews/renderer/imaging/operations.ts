@@ -29,15 +29,18 @@ export function convertToGray({ cv, createMat }: Imaging, image: Mat): Mat {
   return gray;
 }
 
-/** Returns `image` itself if neither side exceeds `maxSidePx`. */
-export function shrinkToFit({ cv, createMat }: Imaging, image: Mat, maxSidePx: number): Mat {
-  const scale = maxSidePx / Math.max(image.cols, image.rows);
-  if (scale >= 1) return image;
+export function scaleImage({ cv, createMat }: Imaging, image: Mat, scale: number): Mat {
   const scaleSide = (side: number) => Math.max(1, Math.round(side * scale));
   const output = createMat();
   const size = new cv.Size(scaleSide(image.cols), scaleSide(image.rows));
-  cv.resize(image, output, size, 0, 0, cv.INTER_AREA);
+  cv.resize(image, output, size, 0, 0, scale < 1 ? cv.INTER_AREA : cv.INTER_CUBIC);
   return output;
+}
+
+/** Returns `image` itself if neither side exceeds `maxSidePx`. */
+export function shrinkToFit(imaging: Imaging, image: Mat, maxSidePx: number): Mat {
+  const scale = maxSidePx / Math.max(image.cols, image.rows);
+  return scale < 1 ? scaleImage(imaging, image, scale) : image;
 }
 
 /** Applies `operation`, such as `cv.MORPH_CLOSE`, with a rectangular kernel of odd size. */

@@ -32,6 +32,12 @@ const MAX_BASELINE_OFFSET = 0.2;
 const MAX_MARK_GAP = 0.6;
 const MAX_MARK_HEIGHT = 0.65;
 const MAX_MARK_OVERHANG = 0.45;
+const MIN_INSIDE_OVERLAP = 0.8;
+const MIN_ALIGNED_OVERLAP = 0.5;
+const MIN_UNALIGNED_OVERLAP = 0.7;
+const TOUCHING_LETTERS = { maxGap: 0.3, minOverlap: 0.6, minHeight: 1.3, maxHeight: 3 };
+
+const MAX_ATTACHED_LETTER_COUNT = 4;
 
 /** A picture breaks up into a few large blobs among many specks. */
 const MAX_MARKS_PER_HEIGHT = 3;
@@ -44,11 +50,12 @@ const getWidth = ({ left, right }: LineShape) => right - left;
 
 function isSameLine(line: LineShape, part: LineShape): boolean {
   const { gap, overlap, partHeight, baselineOffset } = compareLineShapes(line, part);
-  if (gap < 0 && overlap >= 0.8 * partHeight && partHeight > MAX_MARK_HEIGHT) return true;
-  if (overlap < 0.5 * Math.max(1, partHeight)) return false;
+  const isInside = gap < 0 && overlap >= MIN_INSIDE_OVERLAP * partHeight;
+  if (isInside && partHeight > MAX_MARK_HEIGHT) return true;
+  const sharedHeight = overlap / Math.max(1, partHeight);
   return baselineOffset <= MAX_BASELINE_OFFSET
-    ? gap <= MAX_ALIGNED_GAP
-    : gap <= MAX_MARK_GAP && overlap > 0.7 * Math.max(1, partHeight);
+    ? gap <= MAX_ALIGNED_GAP && sharedHeight >= MIN_ALIGNED_OVERLAP
+    : gap <= MAX_MARK_GAP && sharedHeight > MIN_UNALIGNED_OVERLAP;
 }
 
 /** Joins the parts that wide spaces, punctuation or odd letters have separated. */
@@ -101,7 +108,8 @@ function attachTouchingLetters(lines: readonly LineShape[], part: LineShape): bo
   const touchedLines = lines.filter((line) => {
     if (!isNear(line, part)) return false;
     const { gap, overlap, partHeight } = compareLineShapes(line, part);
-    return gap < 0.3 && overlap > 0.6 && partHeight > 1.3 && partHeight < 3;
+    const { maxGap, minOverlap, minHeight, maxHeight } = TOUCHING_LETTERS;
+    return gap < maxGap && overlap > minOverlap && partHeight > minHeight && partHeight < maxHeight;
   });
   for (const line of touchedLines) extendLine(line, part);
   return touchedLines.length > 0;
@@ -128,13 +136,14 @@ function findLinesOfSize(blobs: readonly Blob[], glyphSize: number): LineShape[]
       blob.height <= MAX_LETTER_HEIGHT * glyphSize &&
       (blob.height <= MAX_SPARSE_HEIGHT * glyphSize || getDensity(blob) >= MIN_LETTER_DENSITY),
   );
+  const parts = joinParts(chainLetters(letters).map(createLineShape).flatMap(splitBentLine));
+  // Long, low parts come first, so that a short or tall one finds the line that it belongs to.
+  const getRank = (part: LineShape) => -getWidth(part) / Math.sqrt(part.bottom - part.top);
   const lines: LineShape[] = [];
-  for (const part of sortBy(
-    joinParts(chainLetters(letters).map(createLineShape).flatMap(splitBentLine)),
-    [(line) => -getWidth(line) / (line.bottom - line.top) ** 0.5],
-  )) {
+  for (const part of sortBy(parts, [getRank])) {
     const isAttached =
-      part.letters.length <= 4 && (attachMark(lines, part) || attachTouchingLetters(lines, part));
+      part.letters.length <= MAX_ATTACHED_LETTER_COUNT &&
+      (attachMark(lines, part) || attachTouchingLetters(lines, part));
     if (!isAttached) lines.push(part);
   }
 

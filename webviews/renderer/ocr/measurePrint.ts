@@ -2,6 +2,7 @@ import { maxBy } from 'es-toolkit/array';
 import { range, sumBy } from 'es-toolkit/math';
 
 import { rotatePoint } from '../../../src/core/geometry';
+import { getWeightedMedian } from '../../../src/core/weightedMedian';
 import type { Imaging, Mat } from '../imaging/imaging';
 import { dropTexture } from './dropTexture';
 import { type Blob, findBlobs, getDensity, MIN_DOT_DENSITY } from './ink';
@@ -9,6 +10,7 @@ import { type Blob, findBlobs, getDensity, MIN_DOT_DENSITY } from './ink';
 const MIN_GLYPH_SIDE_PX = 4;
 const MAX_GLYPH_SIDE_SHARE = 0.15;
 const MAX_GLYPH_ASPECT_RATIO = 12;
+const MAX_DOT_ASPECT_RATIO = 1.6;
 /** Multiples of the glyph size. */
 const MIN_TEXT_LENGTH = 0.6;
 const MAX_TEXT_THICKNESS = 4;
@@ -36,17 +38,11 @@ const getLongerSide = ({ width, height }: Blob) => Math.max(width, height);
 
 /** Part of a leader, a halftone picture or a dot-matrix letter. */
 const isDot = (blob: Blob) =>
-  getDensity(blob) >= MIN_DOT_DENSITY && getLongerSide(blob) <= 1.6 * getShorterSide(blob);
+  getDensity(blob) >= MIN_DOT_DENSITY &&
+  getLongerSide(blob) <= MAX_DOT_ASPECT_RATIO * getShorterSide(blob);
 
 /** Specks count for less than letters and words, and one large shape cannot outweigh them. */
-function findTypicalSize(glyphs: readonly Blob[]): number {
-  const getWeight = (blob: Blob) => Math.min(getLongerSide(blob), MAX_WEIGHT_PX);
-  const sorted = [...glyphs].sort(
-    (first, second) => getShorterSide(first) - getShorterSide(second),
-  );
-  let remainingWeight = sumBy(sorted, getWeight) / 2;
-  return getShorterSide(sorted.find((blob) => (remainingWeight -= getWeight(blob)) <= 0)!);
-}
+const getWeight = (blob: Blob) => Math.min(getLongerSide(blob), MAX_WEIGHT_PX);
 
 /** Returns x and y of an even sample of the pixels of `blobs`. */
 function samplePoints(labels: Mat, blobs: readonly Blob[]): number[] {
@@ -132,7 +128,7 @@ export function measurePrint(imaging: Imaging, inkMask: Mat): PrintMeasures | nu
   );
   if (glyphs.length === 0) return null;
 
-  const glyphSize = findTypicalSize(glyphs);
+  const glyphSize = getWeightedMedian(glyphs, getShorterSide, getWeight);
   const textBlobs = printBlobs.filter(
     (blob) =>
       getLongerSide(blob) >= MIN_TEXT_LENGTH * glyphSize &&

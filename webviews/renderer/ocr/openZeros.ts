@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit/math';
 
 import type { Imaging, Mat } from '../imaging/imaging';
+import { scaleImage } from '../imaging/operations';
 import { type Blob, findBlobs, getDensity, maskInk } from './ink';
 
 /** Outlines are traced on an enlarged copy, because the waist of an 8 is about a pixel deep. */
@@ -54,9 +55,8 @@ function isFilledOval(blob: Blob, labels: Mat): boolean {
  * reads them as 8 or 6.
  */
 export function openZeros(imaging: Imaging, tile: Mat): void {
-  const { cv, createMat } = imaging;
-  const enlarged = createMat();
-  cv.resize(tile, enlarged, new cv.Size(0, 0), ENLARGEMENT, ENLARGEMENT, cv.INTER_CUBIC);
+  const { cv } = imaging;
+  const enlarged = scaleImage(imaging, tile, ENLARGEMENT);
   const { blobs, labels } = findBlobs(imaging, maskInk(imaging, enlarged, INK_LEVEL));
   const zeros = blobs.filter(
     (blob) =>

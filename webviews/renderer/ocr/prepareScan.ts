@@ -10,7 +10,12 @@ import { applyHomography } from '../../../src/core/quads';
 import type { PreparationMode, ScanLayout } from '../../../src/services/ocrImageCalls';
 import { flattenShadows } from '../imaging/flattenShadows';
 import type { Imaging, Mat } from '../imaging/imaging';
-import { applyMorphology, findPercentileLevel, shrinkToFit } from '../imaging/operations';
+import {
+  applyMorphology,
+  findPercentileLevel,
+  scaleImage,
+  shrinkToFit,
+} from '../imaging/operations';
 import { detectPage } from '../scan/detectPage';
 import { getFlatPageSize } from '../scan/pageProportions';
 import { getHomography, warpPage } from '../scan/warpPage';
@@ -72,12 +77,12 @@ function correctPerspective(imaging: Imaging, photo: PlacedImage): PlacedImage {
   return page ? cropToQuad(imaging, photo, page, getFlatPageSize(page, photo.image.size())) : photo;
 }
 
-function resize({ cv, createMat }: Imaging, image: Mat, scale: number): Mat {
-  const output = createMat();
-  const scaleSide = (side: number) => Math.max(1, Math.round(side * scale));
-  const size = new cv.Size(scaleSide(image.cols), scaleSide(image.rows));
-  cv.resize(image, output, size, 0, 0, scale < 1 ? cv.INTER_AREA : cv.INTER_CUBIC);
-  return output;
+/** Brings the print to the size at which its lines are found best. */
+function chooseScale({ width, height }: Size, glyphSize: number): number {
+  const minScale = Math.min(1, MIN_REDUCED_SIDE_PX / Math.max(width, height));
+  const maxScale = Math.min(MAX_SCALE, Math.sqrt(MAX_PIXEL_COUNT / (width * height)));
+  const scale = Math.max(TARGET_GLYPH_SIZE_PX / glyphSize, minScale);
+  return Math.min(Math.abs(scale - 1) < MIN_SCALE_CHANGE ? 1 : scale, maxScale);
 }
 
 /** Turns the image so that the direction `angleDegrees` becomes horizontal. */
@@ -124,16 +129,10 @@ export function prepareScan(
   const sourceGlyphSize = print
     ? (print.glyphSize * flattened.cols) / survey.cols
     : TARGET_GLYPH_SIZE_PX;
-  const maxScale = Math.min(
-    MAX_SCALE,
-    Math.sqrt(MAX_PIXEL_COUNT / (flattened.cols * flattened.rows)),
-  );
-  const minScale = Math.min(1, MIN_REDUCED_SIDE_PX / Math.max(flattened.cols, flattened.rows));
-  const idealScale = Math.max(TARGET_GLYPH_SIZE_PX / sourceGlyphSize, minScale);
-  const scale = Math.min(Math.abs(idealScale - 1) < MIN_SCALE_CHANGE ? 1 : idealScale, maxScale);
+  const scale = chooseScale(flattened.size(), sourceGlyphSize);
   const glyphSize = sourceGlyphSize * scale;
 
-  const scaled = { ...page, image: resize(imaging, flattened, scale) };
+  const scaled = { ...page, image: scaleImage(imaging, flattened, scale) };
   const prepared = straighten(
     imaging,
     scaled,
