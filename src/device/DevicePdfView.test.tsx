@@ -6,7 +6,7 @@ import { DevicePdfView } from './DevicePdfView';
 jest.mock('react-native-blob-util', () => ({ fs: { dirs: {}, unlink: async () => {} } }));
 
 /** Renders the real library down to its native view. */
-function renderView(props = {}) {
+function mountView(props = {}) {
   const allProps = {
     uri: 'file:///Documents/Lease.pdf',
     pageIndex: 0,
@@ -24,6 +24,25 @@ function renderView(props = {}) {
 const getNativeView = () => screen.UNSAFE_root.findByType('RNPDFPdfView');
 const emitNativeMessage = (message) =>
   act(() => getNativeView().props.onChange({ nativeEvent: { message } }));
+
+function renderView(props = {}) {
+  const view = mountView(props);
+  emitNativeMessage('loadComplete|6|595|842|[]');
+  return view;
+}
+
+if (Platform.OS === 'ios') {
+  test("the props that a resize applies again are the library's defaults", () => {
+    mountView({ pageIndex: 2 });
+    expect(getNativeView().props).toMatchObject({ page: 1, fitPolicy: 2, maxScale: 3 });
+  });
+
+  test('the page shown before the view is configured is not reported', () => {
+    const { onPageChange } = mountView({ pageIndex: 2 });
+    emitNativeMessage('pageChanged|1|6');
+    expect(onPageChange).not.toHaveBeenCalled();
+  });
+}
 
 test('opens at the given page with the password', () => {
   renderView({ pageIndex: 2, password: 'abcd' });

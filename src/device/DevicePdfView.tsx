@@ -27,15 +27,33 @@ function openLink(url: string): void {
   Linking.openURL(url).catch(() => showToast('No app can open this link', 'error'));
 }
 
-export function DevicePdfView({
-  uri,
-  password,
-  pageIndex,
-  onPageChange,
-  onTap,
-  onError,
-}: PdfViewProps) {
+/** A native view that opens at `pageIndex`, which must not change afterwards. */
+function NativePdfView({ uri, password, pageIndex, onPageChange, onTap, onError }: PdfViewProps) {
   const styles = useStyles();
+  // At every change of its size, the iOS view applies its first props again, which would reset the
+  // page and the zoom. So it starts with the library's defaults and is configured once it has loaded.
+  const [isConfigured, setIsConfigured] = useState(Platform.OS !== 'ios');
+  const configuration = { page: pageIndex + 1, fitPolicy: FIT_WIDTH, maxScale: MAX_ZOOM } as const;
+
+  return (
+    <Pdf
+      {...(isConfigured && configuration)}
+      source={{ uri: getSourceUri(uri) }}
+      password={password}
+      spacing={PAGE_MARGIN}
+      trustAllCerts={false}
+      style={[styles.view, !isConfigured && styles.hidden]}
+      renderActivityIndicator={() => <LoadingState label="Opening PDF" />}
+      onLoadComplete={() => setIsConfigured(true)}
+      onPageChanged={(pageNumber) => isConfigured && onPageChange(pageNumber - 1)}
+      onPageSingleTap={() => onTap()}
+      onPressLink={openLink}
+      onError={(error) => onError(convertError(error))}
+    />
+  );
+}
+
+export function DevicePdfView({ pageIndex, onPageChange, ...props }: PdfViewProps) {
   const shownPageIndex = useRef(pageIndex);
   const [start, setStart] = useState({ pageIndex, key: 0 });
 
@@ -47,28 +65,19 @@ export function DevicePdfView({
   }, [pageIndex]);
 
   return (
-    <Pdf
+    <NativePdfView
       key={start.key}
-      source={{ uri: getSourceUri(uri) }}
-      password={password}
-      page={start.pageIndex + 1}
-      fitPolicy={FIT_WIDTH}
-      maxScale={MAX_ZOOM}
-      spacing={PAGE_MARGIN}
-      trustAllCerts={false}
-      style={styles.view}
-      renderActivityIndicator={() => <LoadingState label="Opening PDF" />}
-      onPageChanged={(pageNumber) => {
-        shownPageIndex.current = pageNumber - 1;
-        onPageChange(pageNumber - 1);
+      {...props}
+      pageIndex={start.pageIndex}
+      onPageChange={(newPageIndex) => {
+        shownPageIndex.current = newPageIndex;
+        onPageChange(newPageIndex);
       }}
-      onPageSingleTap={() => onTap()}
-      onPressLink={openLink}
-      onError={(error) => onError(convertError(error))}
     />
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   view: { flex: 1, backgroundColor: colors.viewerBackground },
+  hidden: { opacity: 0 },
 }));
