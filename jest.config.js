@@ -17,6 +17,11 @@ const UNTRANSPILED_PACKAGES = [
   'htmlparser2',
   'dom(elementtype|handler|utils|-serializer)',
   'entities',
+  'fontkit',
+  'restructure',
+  'dfa',
+  'linebreak',
+  'unicode-(trie|properties)',
 ];
 
 function createExpoProject(platform, testMatch) {
