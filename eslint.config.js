@@ -40,7 +40,7 @@ const DEVICE_ONLY_PACKAGES = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['build', 'ios', 'android', 'test-results', '**/.expo', '**/generated']),
+  globalIgnores(['**/build', 'ios', 'android', 'test-results', '**/.expo', '**/generated']),
   expoConfig,
   prettierConfig,
   {

@@ -33,7 +33,7 @@ export default defineConfig({
   webServer: previewUrl
     ? undefined
     : {
-        command: `npm run build:preview && sirv build/preview --port ${PORT} --host localhost --quiet`,
+        command: `npm run build:preview && sirv dev/build --port ${PORT} --host localhost --quiet`,
         port: PORT,
         timeout: 900_000,
       },

@@ -7,6 +7,9 @@ export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error') console.error(`console.error in the app: ${message.text()}`);
+    });
     await runTest(page);
     expect(errors).toEqual([]);
   },
