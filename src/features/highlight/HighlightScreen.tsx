@@ -8,7 +8,8 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { showToast } from '../../components/Toast';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
-import { useOpenDocument } from '../../documents/useOpenDocument';
+import { useDocumentData } from '../../documents/useDocumentData';
+import { readPageHighlights } from '../../pdf/highlight/readHighlights';
 import { writeHighlightEdits } from '../../pdf/highlight/writeHighlights';
 import { spacing } from '../../theme';
 import { OcrSheet } from '../ocr/OcrSheet';
@@ -18,19 +19,20 @@ import { NoTextBanner } from '../viewer/words/NoTextBanner';
 import { HighlightPages } from './HighlightPages';
 import { HighlightToolbar } from './HighlightToolbar';
 import { useHighlightEditor } from './useHighlightEditor';
-import { useSavedHighlights } from './useSavedHighlights';
 
 export function HighlightScreen({ route }: ScreenProps<'Highlight'>) {
   const { documentId } = route.params;
-  const { document, renderedDocument, error, pageIndex, setPageIndex, retry } =
-    useOpenDocument(documentId);
-  const saved = useSavedHighlights(documentId, renderedDocument);
-  const editor = useHighlightEditor(saved.highlights);
+  const { data: savedHighlights, ...openDocument } = useDocumentData(
+    documentId,
+    readPageHighlights,
+  );
+  const { document, renderedDocument, error, pageIndex, setPageIndex, retry } = openDocument;
+  const editor = useHighlightEditor(savedHighlights);
   const documentEditor = useDocumentEditor(documentId);
   const hasChanges = editor.edits.length > 0;
   const leaveGuard = useLeaveGuard(hasChanges);
   const [isOcrOpen, setIsOcrOpen] = useState(false);
-  const isReady = renderedDocument !== null && saved.highlights !== undefined;
+  const isReady = renderedDocument !== null && savedHighlights !== undefined;
 
   async function saveHighlights() {
     const savedDocument = await documentEditor.save('Saving highlights', {
@@ -75,7 +77,7 @@ export function HighlightScreen({ route }: ScreenProps<'Highlight'>) {
           />
         </View>
       ) : (
-        <DocumentStatus error={error ?? saved.error} onRetry={retry} />
+        <DocumentStatus error={error} onRetry={retry} />
       )}
       {document && (
         <OcrSheet document={document} isOpen={isOcrOpen} onClose={() => setIsOcrOpen(false)} />
