@@ -39,7 +39,7 @@ export function HighlightPages({
   pageIndex,
   onPageChange,
 }: HighlightPagesProps) {
-  const { highlights, selectedHighlight, nextColour } = editor;
+  const { highlights, selectedHighlight, nextColor } = editor;
   const [draggedSelection, setDraggedSelection] = useState<WordSelection>();
   const dragHandler = useWordDrag(renderedDocument, {
     onChange(selection) {
@@ -74,7 +74,7 @@ export function HighlightPages({
           <QuadMarks
             {...markProps}
             quads={getLineQuads(getSelectedWords(draggedSelection))}
-            color={nextColour}
+            color={nextColor}
           />
         )}
         {selectedHighlight?.pageIndex === page.pageIndex &&

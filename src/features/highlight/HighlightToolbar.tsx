@@ -8,7 +8,7 @@ import type { HighlightEditor } from './useHighlightEditor';
 
 export function HighlightToolbar({ editor }: { editor: HighlightEditor }) {
   const styles = useStyles();
-  const shownColour = editor.selectedHighlight?.colour ?? editor.nextColour;
+  const shownColor = editor.selectedHighlight?.colour ?? editor.nextColor;
   return (
     <Toolbar>
       <View role="radiogroup" aria-label="Highlight colour" style={styles.swatches}>
@@ -17,9 +17,9 @@ export function HighlightToolbar({ editor }: { editor: HighlightEditor }) {
             key={name}
             role="radio"
             accessibilityLabel={name}
-            aria-checked={colour === shownColour}
-            onPress={() => editor.chooseColour(colour)}
-            style={[styles.ring, colour === shownColour && styles.chosenRing]}
+            aria-checked={colour === shownColor}
+            onPress={() => editor.chooseColor(colour)}
+            style={[styles.ring, colour === shownColor && styles.chosenRing]}
           >
             <View style={[styles.swatch, { backgroundColor: colour }]} />
           </Pressable>

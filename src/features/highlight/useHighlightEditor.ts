@@ -12,7 +12,7 @@ import { getLineQuads, getSelectedWords, type WordSelection } from '../viewer/wo
 export function useHighlightEditor(savedHighlights: readonly PageHighlight[] | undefined) {
   const [edits, setEdits] = useState<readonly HighlightEdit[]>([]);
   const [selectedId, setSelectedId] = useState<string>();
-  const [nextColour, setNextColour] = useState(highlightColors.Yellow);
+  const [nextColor, setNextColor] = useState(highlightColors.Yellow);
   const highlights = useMemo(
     () => applyHighlightEdits(savedHighlights ?? [], edits),
     [savedHighlights, edits],
@@ -24,7 +24,7 @@ export function useHighlightEditor(savedHighlights: readonly PageHighlight[] | u
     edits,
     highlights,
     selectedHighlight,
-    nextColour,
+    nextColor,
     selectHighlight: (highlight: PageHighlight | undefined) => setSelectedId(highlight?.id),
     addHighlight(selection: WordSelection) {
       const words = getSelectedWords(selection);
@@ -33,15 +33,15 @@ export function useHighlightEditor(savedHighlights: readonly PageHighlight[] | u
         pageIndex: selection.pageIndex,
         quads: getLineQuads(words),
         text: unwrapLines(joinWords(words)),
-        colour: nextColour,
+        colour: nextColor,
       };
       addEdit({ type: 'add', highlight });
       setSelectedId(highlight.id);
     },
-    chooseColour(colour: string) {
-      setNextColour(colour);
+    chooseColor(colour: string) {
+      setNextColor(colour);
       if (selectedHighlight && selectedHighlight.colour !== colour) {
-        addEdit({ type: 'recolour', highlight: { ...selectedHighlight, colour } });
+        addEdit({ type: 'recolor', highlight: { ...selectedHighlight, colour } });
       }
     },
     removeSelectedHighlight() {

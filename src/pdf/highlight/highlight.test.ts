@@ -118,7 +118,7 @@ describe("another app's highlight", () => {
   test('keeps its note when it is recoloured', async () => {
     const [highlight] = await readSaved(annotatedPdf);
     const bytes = await saveEdits(annotatedPdf, [
-      { type: 'recolour', highlight: { ...highlight, colour: '#00C853' } },
+      { type: 'recolor', highlight: { ...highlight, colour: '#00C853' } },
     ]);
     expectColor(renderPage(bytes, 0, { dpi: 72 }).getPixel(140, 210), [153, 233, 186]);
     expect(readHighlightAnnotations(bytes)).toMatchObject([{ '/Contents': 'u:Check this' }]);
@@ -138,7 +138,7 @@ test('the saved file holds what the screen showed, after any sequence of edits',
   const saved = await readSaved(original);
   const steps = fc.array(
     fc.record({
-      type: fc.constantFrom('add', 'recolour', 'remove'),
+      type: fc.constantFrom('add', 'recolor', 'remove'),
       choice: fc.nat(50),
       colour: fc.constantFrom('#00C853', '#2979FF', '#FF4081'),
     }),

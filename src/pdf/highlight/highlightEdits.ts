@@ -1,8 +1,8 @@
 import type { PageHighlight } from './model';
 
-/** `recolour` carries the highlight with its new colour. */
+/** `recolor` carries the highlight with its new colour. */
 export interface HighlightEdit {
-  type: 'add' | 'recolour' | 'remove';
+  type: 'add' | 'recolor' | 'remove';
   highlight: PageHighlight;
 }
 

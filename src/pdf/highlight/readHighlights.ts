@@ -35,7 +35,7 @@ function convertToRgb(components: number[]): number[] {
   return components.slice(0, 3).map((ink) => 1 - ink - black);
 }
 
-function readColour(annotation: PDFDict): string {
+function readColor(annotation: PDFDict): string {
   const digits = convertToRgb(getNumbers(annotation, 'C') ?? []).map((component) =>
     Math.round(clamp(component, 0, 1) * 255)
       .toString(16)
@@ -56,7 +56,7 @@ export function findHighlightAnnotations(page: PdfPage, pageIndex: number) {
       pageIndex,
       quads: readUserSpaceQuads(annotation).map((quad) => mapQuad(quad, toDisplayed)),
       text: getText(annotation, TEXT_KEY) ?? getText(annotation, 'Contents') ?? '',
-      colour: readColour(annotation),
+      colour: readColor(annotation),
     };
     return [{ annotation, highlight }];
   });
