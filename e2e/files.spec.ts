@@ -1,5 +1,6 @@
-import { buildLetterPdf, buildNumberedPdf, encryptPdf } from '../test/documents/fixtures';
+import { buildLetterPdf, buildNumberedPdf } from '../test/documents/fixtures';
 import { buildTextPdf } from '../test/pdf/fixtures';
+import { encryptWithQpdf } from '../test/pdf/readers';
 import { getButton, openApp, openTab, pickFiles, setAppState, tapButton } from './support/app';
 import { deleteDocument, listFiles, readDocument, writeDocument } from './support/storage';
 import { expect, test } from './support/test';
@@ -105,7 +106,7 @@ test('finds text in unprotected documents and opens at the match', async ({ page
   const lease = buildTextPdf(['Cover', 'Terms', 'The tenant pays a deposit']);
   await openFiles(page, {
     'Lease.pdf': lease,
-    'Locked.pdf': encryptPdf(lease, 'abcd'),
+    'Locked.pdf': encryptWithQpdf(lease, 'abcd'),
     'Other.pdf': PDF,
   });
   await page.getByRole('searchbox').fill('DEPOSIT');

@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 
-import { buildNumberedPdf, encryptPdf } from '../test/documents/fixtures';
-import { readPageTexts, readPdfInfo } from '../test/pdf/readers';
+import { buildNumberedPdf } from '../test/documents/fixtures';
+import { encryptWithQpdf, readPageTexts, readPdfInfo } from '../test/pdf/readers';
 import { openAppWithDocument, tapButton } from './support/app';
 import { listFiles } from './support/storage';
 import { expect, test } from './support/test';
@@ -17,7 +17,7 @@ async function download(page, buttonLabel) {
 }
 
 test('a protected PDF is shared protected and printed decrypted', async ({ page }) => {
-  const protectedPdf = encryptPdf(PDF, 'abcd');
+  const protectedPdf = encryptWithQpdf(PDF, 'abcd');
   await openAppWithDocument(page, 'Lease', protectedPdf);
   await page.getByLabel('Password', { exact: true }).fill('abcd');
   await page.keyboard.press('Enter');

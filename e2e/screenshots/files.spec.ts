@@ -1,4 +1,5 @@
-import { buildDrawingPdf, buildLetterPdf, encryptPdf } from '../../test/documents/fixtures';
+import { buildDrawingPdf, buildLetterPdf } from '../../test/documents/fixtures';
+import { encryptWithQpdf } from '../../test/pdf/readers';
 import { getButton, openApp, openTab, pickFiles, tapButton } from '../support/app';
 import { capture } from '../support/capture';
 import { test } from '../support/test';
@@ -14,7 +15,7 @@ async function openFiles(page) {
     'Old download.pdf': Buffer.from('%PDF-1.7 cut short'),
     [`${LONG_NAME}.pdf`]: buildLetterPdf('Minutes', 14),
     'Warranty card.pdf': buildDrawingPdf(),
-    'Tax return.pdf': encryptPdf(buildLetterPdf('Tax return', 12), 'abcd'),
+    'Tax return.pdf': encryptWithQpdf(buildLetterPdf('Tax return', 12), 'abcd'),
     'Letter to the bank.pdf': buildLetterPdf('Letter to the bank', 1),
     'Lease agreement.pdf': buildLetterPdf('Lease agreement', 6),
   };

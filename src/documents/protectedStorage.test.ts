@@ -1,9 +1,9 @@
 import * as fs from 'node:fs';
 import * as path from 'node:path';
 
-import { encryptPdf } from '../../test/documents/fixtures';
 import { createTestLibrary } from '../../test/documents/testLibrary';
 import { buildTextPdf } from '../../test/pdf/fixtures';
+import { encryptWithQpdf } from '../../test/pdf/readers';
 import { createTask } from '../core/task';
 import { createSecurity } from '../pdf/security/security';
 
@@ -61,7 +61,7 @@ test('protecting a document erases its text, highlights and thumbnail before it 
 
 test('a document that another app protected is erased at the next scan', async () => {
   const testLibrary = await createIndexedLibrary();
-  await testLibrary.addPdf('Account', encryptPdf(SECRET_PDF, PASSWORD));
+  await testLibrary.addPdf('Account', encryptWithQpdf(SECRET_PDF, PASSWORD));
   expect(findLeaks(testLibrary)).toEqual([]);
 });
 
@@ -90,7 +90,7 @@ test('a deleted draft leaves no text', async () => {
 test('unlocking, editing and copying a protected document store nothing of it', async () => {
   const testLibrary = await createTestLibrary();
   const { library, addPdf } = testLibrary;
-  const { id } = await addPdf('Account', encryptPdf(SECRET_PDF, PASSWORD));
+  const { id } = await addPdf('Account', encryptWithQpdf(SECRET_PDF, PASSWORD));
   await library.unlockDocument(id, PASSWORD);
   await library.editDocument(id, { apply() {} }, createTask());
   await library.editDocument(
@@ -128,7 +128,7 @@ test('text and a thumbnail that were being read while the document was protected
 
 test('a wrong password is refused and not kept', async () => {
   const { library, addPdf } = await createTestLibrary();
-  const { id } = await addPdf('Account', encryptPdf(SECRET_PDF, 'abcd'));
+  const { id } = await addPdf('Account', encryptWithQpdf(SECRET_PDF, 'abcd'));
   await expect(library.unlockDocument(id, 'abce')).rejects.toMatchObject({
     code: 'incorrectPassword',
   });

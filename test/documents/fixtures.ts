@@ -1,5 +1,4 @@
 import { buildContentPdf, buildTextPdf } from '../pdf/fixtures';
-import { transformWithQpdf } from '../pdf/readers';
 
 const SENTENCES = [
   'The tenant agrees to pay a deposit of 1,200 before moving in.',
@@ -7,11 +6,6 @@ const SENTENCES = [
   "Repairs to the roof, heating and plumbing are the landlord's cost.",
   'Either party may end this agreement with two months of notice.',
 ];
-
-/** Encrypts with AES-256. An empty `password` gives a file that has only an owner password. */
-export function encryptPdf(bytes: Uint8Array, password: string, ...options: string[]): Uint8Array {
-  return transformWithQpdf(bytes, [...options, '--encrypt', password, 'owner', '256', '--']);
-}
 
 export function buildNumberedPdf(pageCount: number): Uint8Array {
   return buildTextPdf(Array.from({ length: pageCount }, (_, index) => `Page ${index + 1}`));

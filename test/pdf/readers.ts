@@ -124,6 +124,7 @@ interface EncryptOptions {
   otherArguments?: string[];
 }
 
+/** An empty `userPassword` gives a file that has only an owner password. */
 export function encryptWithQpdf(
   bytes: Uint8Array,
   userPassword: string,

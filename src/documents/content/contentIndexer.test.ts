@@ -1,7 +1,8 @@
 import { createNodeRenderer } from '../../../dev/node/renderer';
-import { buildDrawingPdf, encryptPdf } from '../../../test/documents/fixtures';
+import { buildDrawingPdf } from '../../../test/documents/fixtures';
 import { createTestLibrary } from '../../../test/documents/testLibrary';
 import { buildTextPdf } from '../../../test/pdf/fixtures';
+import { encryptWithQpdf } from '../../../test/pdf/readers';
 import { AppError } from '../../core/errors';
 import { createTask } from '../../core/task';
 
@@ -81,7 +82,8 @@ test('continues past a renderer failure, and retries that file at the next refre
 
 test('learns the hidden page count of a protected file once it is unlocked', async () => {
   const { library, addPdf } = await createTestLibrary();
-  const document = await addPdf('Locked', encryptPdf(LEASE, 'abcd', '--object-streams=generate'));
+  const otherArguments = ['--object-streams=generate'];
+  const document = await addPdf('Locked', encryptWithQpdf(LEASE, 'abcd', { otherArguments }));
   expect(document).toMatchObject({ pageCount: 0, hasTextLayer: false });
   await library.unlockDocument(document.id, 'abcd');
   await library.waitUntilIdle();

@@ -1,9 +1,10 @@
 import * as fs from 'node:fs';
 
 import { createFakeRenderer } from '../../../test/documents/fakeRenderer';
-import { buildNumberedPdf, encryptPdf } from '../../../test/documents/fixtures';
+import { buildNumberedPdf } from '../../../test/documents/fixtures';
 import { createTestLibrary } from '../../../test/documents/testLibrary';
 import { openBytes } from '../../../test/pdf/memoryFiles';
+import { encryptWithQpdf } from '../../../test/pdf/readers';
 import { createTask } from '../../core/task';
 import { getRevision, isDamaged } from '../model';
 
@@ -78,7 +79,10 @@ test('lists damaged files beside the others', async () => {
 });
 
 test('marks a file as protected only if it needs a password to open', async () => {
-  const files = { 'user.pdf': encryptPdf(ONE_PAGE, 'abcd'), 'owner.pdf': encryptPdf(ONE_PAGE, '') };
+  const files = {
+    'user.pdf': encryptWithQpdf(ONE_PAGE, 'abcd'),
+    'owner.pdf': encryptWithQpdf(ONE_PAGE, ''),
+  };
   const { getDocument } = await createTestLibrary({ files });
   expect([getDocument('user').isProtected, getDocument('owner').isProtected]).toEqual([
     true,

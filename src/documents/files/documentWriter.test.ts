@@ -1,9 +1,9 @@
 import * as fs from 'node:fs';
 
-import { buildNumberedPdf, encryptPdf } from '../../../test/documents/fixtures';
+import { buildNumberedPdf } from '../../../test/documents/fixtures';
 import { createTestLibrary } from '../../../test/documents/testLibrary';
 import { openBytes } from '../../../test/pdf/memoryFiles';
-import { checkPdf, readPageTexts, readPdfInfo } from '../../../test/pdf/readers';
+import { checkPdf, encryptWithQpdf, readPageTexts, readPdfInfo } from '../../../test/pdf/readers';
 import { createTask } from '../../core/task';
 import { getRevision } from '../model';
 
@@ -134,7 +134,7 @@ test('saves nothing if verifySize throws', async () => {
 });
 
 test('edits a protected file only once it is unlocked, and keeps its encryption', async () => {
-  const { library, id, readPdf } = await createLibraryWith(encryptPdf(THREE_PAGES, 'abcd'));
+  const { library, id, readPdf } = await createLibraryWith(encryptWithQpdf(THREE_PAGES, 'abcd'));
   const edit = () => library.editDocument(id, { apply: removeFirstPage }, task);
   await expect(edit()).rejects.toMatchObject({ code: 'passwordRequired' });
   await library.unlockDocument(id, 'abcd');

@@ -1,5 +1,6 @@
-import { buildNumberedPdf, encryptPdf } from '../../../test/documents/fixtures';
+import { buildNumberedPdf } from '../../../test/documents/fixtures';
 import { createTestLibrary } from '../../../test/documents/testLibrary';
+import { encryptWithQpdf } from '../../../test/pdf/readers';
 import { createTask } from '../../core/task';
 
 const PDF = buildNumberedPdf(2);
@@ -27,7 +28,7 @@ test('imports a PDF byte for byte and deletes the picked copy', async () => {
 test.each([
   ['bytes before %PDF', Buffer.concat([Buffer.from('HTTP/1.1 200 OK\r\n\r\n'), PDF])],
   ['no cross-reference table', PDF.subarray(0, Buffer.from(PDF).indexOf('xref'))],
-  ['a password', encryptPdf(PDF, 'abcd')],
+  ['a password', encryptWithQpdf(PDF, 'abcd')],
 ])('imports a PDF with %s', async (_, bytes) => {
   const { pendingResult } = await importBytes({ 'a.pdf': bytes });
   expect(await pendingResult).toMatchObject({ documents: [{ pageCount: 2 }], failures: [] });

@@ -1,6 +1,6 @@
-import { buildNumberedPdf, encryptPdf } from '../../../test/documents/fixtures';
+import { buildNumberedPdf } from '../../../test/documents/fixtures';
 import { createTestLibrary } from '../../../test/documents/testLibrary';
-import { checkPdf, readPageTexts, readPdfInfo } from '../../../test/pdf/readers';
+import { checkPdf, encryptWithQpdf, readPageTexts, readPdfInfo } from '../../../test/pdf/readers';
 import { createTask } from '../../core/task';
 import { createPrintCopy } from './printCopy';
 
@@ -21,14 +21,14 @@ test.each([
   ['a protected file', 'abcd'],
   ['a file with only an owner password', ''],
 ])('decrypts %s for the print service', async (_, password) => {
-  const bytes = await readPrintCopy(encryptPdf(PDF, password), password);
+  const bytes = await readPrintCopy(encryptWithQpdf(PDF, password), password);
   checkPdf(bytes);
   expect(readPdfInfo(bytes).Encrypted).toBe('no');
   expect(readPageTexts(bytes)).toEqual(['Page 1', 'Page 2']);
 });
 
 test('makes no copy of a file that is still locked', async () => {
-  await expect(readPrintCopy(encryptPdf(PDF, 'abcd'))).rejects.toMatchObject({
+  await expect(readPrintCopy(encryptWithQpdf(PDF, 'abcd'))).rejects.toMatchObject({
     code: 'passwordRequired',
   });
 });
