@@ -39,6 +39,14 @@ export function normalizeRotation(degrees: number): Rotation {
   return ((((Math.round(degrees / 90) % 4) + 4) % 4) * 90) as Rotation;
 }
 
+export function convertToRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+export function convertToDegrees(radians: number): number {
+  return (radians * 180) / Math.PI;
+}
+
 export function mapQuad(quad: Quad, transform: (point: Point) => Point): Quad {
   return [transform(quad[0]), transform(quad[1]), transform(quad[2]), transform(quad[3])];
 }
@@ -50,6 +58,10 @@ export function convertRectToQuad({ x, y, width, height }: Rect): Quad {
     { x: x + width, y: y + height },
     { x, y: y + height },
   ];
+}
+
+export function getRectCenter({ x, y, width, height }: Rect): Point {
+  return { x: x + width / 2, y: y + height / 2 };
 }
 
 export function getBoundingRect(points: readonly Point[]): Rect {

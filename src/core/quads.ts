@@ -1,4 +1,11 @@
-import { getDistance, interpolatePoint, type Point, type Quad, type Rotation } from './geometry';
+import {
+  convertToDegrees,
+  getDistance,
+  interpolatePoint,
+  type Point,
+  type Quad,
+  type Rotation,
+} from './geometry';
 
 export const getQuadWidth = (quad: Quad) => getDistance(quad[0], quad[1]);
 export const getQuadHeight = (quad: Quad) => getDistance(quad[0], quad[3]);
@@ -6,7 +13,17 @@ export const getQuadCenter = (quad: Quad) => interpolatePoint(quad[0], quad[2], 
 
 /** The reading direction, clockwise from the x axis. */
 export function getQuadDegrees([topLeft, topRight]: Quad): number {
-  return (Math.atan2(topRight.y - topLeft.y, topRight.x - topLeft.x) * 180) / Math.PI;
+  return convertToDegrees(Math.atan2(topRight.y - topLeft.y, topRight.x - topLeft.x));
+}
+
+/** The direction of the text in `quads`, in radians. Longer quads count for more. */
+export function getTextAngle(quads: readonly Quad[]): number {
+  let [x, y] = [0, 0];
+  for (const [topLeft, topRight] of quads) {
+    x += topRight.x - topLeft.x;
+    y += topRight.y - topLeft.y;
+  }
+  return Math.atan2(y, x);
 }
 
 /** Returns the point at fractions `x` of the quad's width and `y` of its height. */

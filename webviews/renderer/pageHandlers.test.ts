@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createNodeWorkerContext } from '../../dev/node/renderer';
 import { getImageBytes } from '../../src/core/encodedImage';
-import { getBoundingRect, getDistance } from '../../src/core/geometry';
+import { convertToRadians, getBoundingRect, getDistance } from '../../src/core/geometry';
 import {
   buildContentPdf,
   buildRawPdf,
@@ -170,7 +170,7 @@ describe('getPageWords', () => {
     const helveticaWidthOfDeposit = 63.38;
     await fc.assert(
       fc.asyncProperty(fc.integer({ min: -179, max: 180 }), async (degrees) => {
-        const angle = (degrees * Math.PI) / 180;
+        const angle = convertToRadians(degrees);
         const [cosine, sine] = [Math.cos(angle).toFixed(5), Math.sin(angle).toFixed(5)];
         const matrix = `${cosine} ${sine} ${-sine} ${cosine} 300 400`;
         const bytes = buildContentPdf([`BT /F1 20 Tf ${matrix} Tm (the deposit) Tj ET`]);

@@ -8,10 +8,6 @@ const INITIAL_HEIGHT_FRACTION = 0.16;
 /** The smallest length of a signature's longer side, as a share of the page's shorter side. */
 const MIN_LENGTH_FRACTION = 0.04;
 
-export function getCenter({ x, y, width, height }: Rect): Point {
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
 export function moveRect(rect: Rect, offset: Point, page: Size): Rect {
   return {
     ...rect,

@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { PagePosition } from '../../components/page-list/pageLayout';
-import type { Point, Rect, Size } from '../../core/geometry';
+import { getRectCenter, type Point, type Rect, type Size } from '../../core/geometry';
 import type { SignaturePlacement } from '../../pdf/signature/drawSignatures';
 import type { Ink } from '../../pdf/signature/ink';
-import { centerRect, dragCorner, getCenter, getInitialSize, moveRect } from './placement';
+import { centerRect, dragCorner, getInitialSize, moveRect } from './placement';
 
 /** How far from its target a touch still counts, in density-independent pixels. */
 const HANDLE_HIT_RADIUS = 24;
@@ -38,7 +38,7 @@ interface PlacementState {
 export type PlacementStore = StoreApi<PlacementState>;
 
 function containsPoint(rect: Rect, point: Point, margin: number): boolean {
-  const center = getCenter(rect);
+  const center = getRectCenter(rect);
   return (
     Math.abs(point.x - center.x) <= rect.width / 2 + margin &&
     Math.abs(point.y - center.y) <= rect.height / 2 + margin
@@ -55,7 +55,7 @@ function isOnHandle({ x, y, width, height }: Rect, point: Point, scale: number):
 function avoidStacking(rect: Rect, neighbors: Placement[], pageSize: Size): Rect {
   return neighbors.reduce(
     (current, neighbor) =>
-      containsPoint(neighbor.rect, getCenter(current), 0)
+      containsPoint(neighbor.rect, getRectCenter(current), 0)
         ? moveRect(current, { x: 0, y: neighbor.rect.height }, pageSize)
         : current,
     rect,

@@ -1,4 +1,5 @@
 import { convertRectToQuad, getBoundingRect, type Rect, rotatePoint } from '../../core/geometry';
+import { getTextAngle } from '../../core/quads';
 import type { PageWord } from '../../services/renderer';
 import { isDescriptive, isIdentifier, tidyFieldName, tidyLabel } from './labelText';
 import type { ChoiceField, FormField } from './model';
@@ -21,12 +22,9 @@ function rotateRect(rect: Rect, angle: number): Rect {
 }
 
 /** Returns the quarter turn, in radians, at which the page's text is displayed. */
-function getTextAngle(words: readonly PageWord[]): number {
-  const direction = words.reduce(
-    (sum, { quad: [start, end] }) => ({ x: sum.x + end.x - start.x, y: sum.y + end.y - start.y }),
-    { x: 0, y: 0 },
-  );
-  return Math.round(Math.atan2(direction.y, direction.x) / QUARTER_TURN) * QUARTER_TURN;
+function getPageTextAngle(words: readonly PageWord[]): number {
+  const angle = getTextAngle(words.map(({ quad }) => quad));
+  return Math.round(angle / QUARTER_TURN) * QUARTER_TURN;
 }
 
 function isRadioGroup(field: FormField): field is ChoiceField {
@@ -61,7 +59,7 @@ export function arrangeFields(
   fields: readonly FormField[],
   words: readonly PageWord[],
 ): LabeledField[] {
-  const textAngle = getTextAngle(words);
+  const textAngle = getPageTextAngle(words);
   const getUprightRect = (rect: Rect) => rotateRect(rect, -textAngle);
   const attachLabel = (field: FormField, phrase: Phrase | undefined): LabeledField => ({
     ...field,

@@ -1,5 +1,5 @@
 import { AppError } from '../../core/errors';
-import type { Size } from '../../core/geometry';
+import { convertToRadians, type Size } from '../../core/geometry';
 import type { Task } from '../../core/task';
 import { type Matrix, multiplyMatrices } from '../matrix';
 import { layOutLines } from '../text/layOutLines';
@@ -45,8 +45,8 @@ export function fitWatermark(
   rotationDeg: number,
   pageSize: Size,
 ): Matrix {
-  const cos = Math.cos((rotationDeg * Math.PI) / 180);
-  const sin = Math.sin((rotationDeg * Math.PI) / 180);
+  const cos = Math.cos(convertToRadians(rotationDeg));
+  const sin = Math.sin(convertToRadians(rotationDeg));
   const rotatedWidth = Math.abs(bounds.width * cos) + Math.abs(bounds.height * sin);
   const rotatedHeight = Math.abs(bounds.width * sin) + Math.abs(bounds.height * cos);
   const scale = Math.min(

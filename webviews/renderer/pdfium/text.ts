@@ -1,4 +1,4 @@
-import { normalizeRotation } from '../../../src/core/geometry';
+import { convertToDegrees, normalizeRotation } from '../../../src/core/geometry';
 import type { PageWord } from '../../../src/core/pageWords';
 import type { PdfiumPage } from './document';
 import { type Pdfium, readValue, withMemory } from './library';
@@ -89,7 +89,7 @@ function loadCharacters({ pdfium, handle }: PdfiumPage): PageCharacter[] {
 
 /** Returns the page rotation, in quarter turns, that makes most of the characters upright. */
 function findUprightRotation(characters: readonly PageCharacter[]): number {
-  const rotations = characters.map(({ angle }) => normalizeRotation((angle * 180) / Math.PI) / 90);
+  const rotations = characters.map(({ angle }) => normalizeRotation(convertToDegrees(angle)) / 90);
   const counts = [0, 1, 2, 3].map((turns) => rotations.filter((other) => other === turns).length);
   return counts.indexOf(Math.max(...counts));
 }

@@ -6,17 +6,7 @@ import {
   type Quad,
   rotatePoint,
 } from '../../../core/geometry';
-import { getQuadCenter, getQuadHeight, getQuadWidth } from '../../../core/quads';
-
-/** The direction of the text in `quads`, in radians. Longer quads count for more. */
-export function getTextAngle(quads: readonly Quad[]): number {
-  let [x, y] = [0, 0];
-  for (const [topLeft, topRight] of quads) {
-    x += topRight.x - topLeft.x;
-    y += topRight.y - topLeft.y;
-  }
-  return Math.atan2(y, x);
-}
+import { getQuadCenter, getQuadHeight, getQuadWidth, getTextAngle } from '../../../core/quads';
 
 /** Returns the smallest rectangle in the text's direction that contains `quads`. */
 export function mergeQuads(quads: readonly Quad[]): Quad {

@@ -3,8 +3,8 @@ import { useRef } from 'react';
 
 import type { DragHandler, DragStart, PagePosition } from '../../../components/page-list/PageList';
 import { type Point, rotatePoint } from '../../../core/geometry';
+import { getTextAngle } from '../../../core/quads';
 import type { RenderedDocument } from '../../../services/renderer';
-import { getTextAngle } from './quads';
 import { peekPageWords } from './usePageWords';
 import {
   findDragTargetIndex,

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { layOutWords } from '../../../../test/viewer/words';
-import { getBoundingRect, mapQuad, rotatePoint } from '../../../core/geometry';
+import { convertToRadians, getBoundingRect, mapQuad, rotatePoint } from '../../../core/geometry';
 import { joinWords } from '../../../core/pageWords';
 import { getQuadCenter } from '../../../core/quads';
 import {
@@ -55,7 +55,7 @@ test('a drag between two lines stays in its column', () => {
 test('a drag to the centre of a word reaches that word, at any text angle', () => {
   fc.assert(
     fc.property(fc.integer({ min: 0, max: 359 }), fc.nat(words.length - 1), (degrees, index) => {
-      const rotate = (point) => rotatePoint(point, (degrees * Math.PI) / 180);
+      const rotate = (point) => rotatePoint(point, convertToRadians(degrees));
       const rotated = words.map((word) => ({ ...word, quad: mapQuad(word.quad, rotate) }));
       expect(findDragTargetIndex(groupLines(rotated), getQuadCenter(rotated[index].quad))).toBe(
         index,
