@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit/array';
+
 import type { Task } from '../../core/task';
 import type { DocumentWriter } from '../../documents/types';
 import { arrangeFields, type LabeledField } from '../../pdf/forms/arrangeFields';
@@ -17,17 +19,12 @@ export async function loadForm(
   task: Task,
 ): Promise<LabeledForm> {
   const form = await library.readDocument(documentId, (pdf) => readForm(pdf, task), task);
-  const fieldsByPage = new Map<number, Form['fields']>();
-  for (const field of form.fields) {
-    const { pageIndex } = field.location;
-    const pageFields = fieldsByPage.get(pageIndex);
-    if (pageFields) pageFields.push(field);
-    else fieldsByPage.set(pageIndex, [field]);
-  }
+  const fieldsByPage = groupBy(form.fields, ({ location }) => location.pageIndex);
   const fields: LabeledField[] = [];
-  for (const [pageIndex, pageFields] of fieldsByPage) {
+  for (const [pageIndex, pageFields] of Object.entries(fieldsByPage)) {
     await task.checkpoint();
-    fields.push(...arrangeFields(pageFields, await renderedDocument.getPageWords(pageIndex)));
+    const words = await renderedDocument.getPageWords(Number(pageIndex));
+    fields.push(...arrangeFields(pageFields, words));
   }
   return { ...form, fields };
 }

@@ -1,5 +1,6 @@
 import { convertRectToQuad, getBoundingRect, type Rect } from '../../core/geometry';
 import { getHorizontalOverlap, getVerticalOverlap } from '../../core/overlap';
+import { splitBetween } from '../../core/splitBetween';
 
 export interface Word {
   text: string;
@@ -51,7 +52,7 @@ function isAdjacent(previous: Rect, next: Rect): boolean {
   );
 }
 
-function joinWords(words: Word[]): Phrase {
+function createPhrase(words: Word[]): Phrase {
   return {
     text: words.map(({ text, hasSpaceAfter }) => (hasSpaceAfter ? `${text} ` : text)).join(''),
     rect: getBoundingRect(words.flatMap(({ rect }) => convertRectToQuad(rect))),
@@ -71,12 +72,7 @@ function continuesPhrase(previous: Phrase, next: Phrase): boolean {
 
 /** Gives each line of a wrapped label the whole text, since any of them can be nearest. */
 function joinWrappedLines(lines: Phrase[]): Phrase[] {
-  const blocks: Phrase[][] = [];
-  lines.forEach((line, index) => {
-    const previousLine = lines[index - 1];
-    if (previousLine && continuesPhrase(previousLine, line)) blocks.at(-1)?.push(line);
-    else blocks.push([line]);
-  });
+  const blocks = splitBetween(lines, (previous, next) => !continuesPhrase(previous, next));
   return blocks.flatMap((block) => {
     if (block.length > MAX_WRAPPED_LINE_COUNT) return block;
     const text = block.map((line) => line.text.trim()).join(' ');
@@ -93,5 +89,5 @@ export function groupPhrases(words: readonly Word[]): Phrase[] {
     else if (word) groups.push([word]);
     previousWord = word;
   }
-  return joinWrappedLines(groups.map(joinWords));
+  return joinWrappedLines(groups.map(createPhrase));
 }

@@ -1,6 +1,7 @@
 import type { Point, Quad } from '../../../core/geometry';
 import type { PageWord } from '../../../core/pageWords';
 import { getQuadHeight } from '../../../core/quads';
+import { splitBetween } from '../../../core/splitBetween';
 import { findLowestCost, getQuadDistance, getQuadGap, mergeQuads } from './quads';
 
 /** Moving off a line counts for more than moving past its end. */
@@ -23,11 +24,10 @@ export interface TextLine {
 }
 
 export function groupLines(words: readonly Pick<PageWord, 'quad' | 'lineIndex'>[]): TextLine[] {
-  const wordsByLine: TextLine['words'][] = [];
-  words.forEach(({ quad, lineIndex }, index) => {
-    if (lineIndex !== words[index - 1]?.lineIndex) wordsByLine.push([]);
-    wordsByLine.at(-1)?.push({ index, quad });
-  });
+  const wordsByLine = splitBetween(
+    words.map(({ quad, lineIndex }, index) => ({ index, quad, lineIndex })),
+    (previous, next) => previous.lineIndex !== next.lineIndex,
+  );
   return wordsByLine.map((lineWords) => ({
     quad: mergeQuads(lineWords.map(({ quad }) => quad)),
     words: lineWords,
