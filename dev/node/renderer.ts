@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { AppError } from '../../src/core/errors';
 import { createRendererClient } from '../../src/renderer/rendererClient';
 import type { FileSystem } from '../../src/services/fileSystem';
+import { DEFAULT_JPEG_QUALITY } from '../../src/services/imageCodec';
 import type { Renderer } from '../../src/services/renderer';
 import { parseFontUri } from '../../src/services/rendererProtocol';
 import {
@@ -12,7 +13,7 @@ import {
   loadPdfEngine,
   type PdfEngine,
 } from '../../webviews/renderer/dispatcher';
-import { DEFAULT_JPEG_QUALITY, type WorkerContext } from '../../webviews/renderer/handlerTypes';
+import type { WorkerContext } from '../../webviews/renderer/handlerTypes';
 import { createNodeAssetLoader } from './assetLoader';
 
 type FileReader = Pick<FileSystem, 'readBytes'>;

@@ -1,7 +1,8 @@
 import { fromByteArray } from 'base64-js';
 
 import { AppError } from '../../src/core/errors';
-import { DEFAULT_JPEG_QUALITY, type WorkerContext } from './handlerTypes';
+import { DEFAULT_JPEG_QUALITY } from '../../src/services/imageCodec';
+import type { WorkerContext } from './handlerTypes';
 import { MAX_PIXEL_COUNT } from './pdfium/render';
 
 async function withCanvas<Result>(

@@ -35,5 +35,3 @@ type Handlers<Calls, Context> = {
 
 export type DocumentHandlers<Calls> = Handlers<Calls, DocumentContext>;
 export type ImageHandlers<Calls> = Handlers<Calls, WorkerContext>;
-
-export const DEFAULT_JPEG_QUALITY = 0.9;
