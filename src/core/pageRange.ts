@@ -16,7 +16,8 @@ function convertDigit(character: string): string {
   return zeroCode === undefined ? character : String(code - zeroCode);
 }
 
-function parsePageNumber(text: string, pageCount: number): number | undefined {
+/** Returns undefined unless `text` is a whole number from 1 to `pageCount`. */
+export function parsePageNumber(text: string, pageCount: number): number | undefined {
   const digits = Array.from(text.trim(), convertDigit).join('');
   const pageNumber = Number(digits);
   return /^\d+$/.test(digits) && pageNumber >= 1 && pageNumber <= pageCount

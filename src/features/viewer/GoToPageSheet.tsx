@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { formatCount, formatNumber } from '../../core/format';
 import { fitInside } from '../../core/geometry';
+import { parsePageNumber } from '../../core/pageRange';
 import type { RenderedDocument } from '../../services/renderer';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
@@ -64,9 +65,9 @@ function PageNumberForm({ pageCount, pageIndex, onChoose }: PageChoiceProps) {
   const [isInvalid, setIsInvalid] = useState(false);
 
   function submitPageNumber() {
-    const pageNumber = /^\s*\d+\s*$/.test(text) ? Number(text) : 0;
-    if (pageNumber >= 1 && pageNumber <= pageCount) onChoose(pageNumber - 1);
-    else setIsInvalid(true);
+    const pageNumber = parsePageNumber(text, pageCount);
+    if (pageNumber === undefined) setIsInvalid(true);
+    else onChoose(pageNumber - 1);
   }
 
   return (
