@@ -14,7 +14,7 @@ interface Resolution {
   configuration?: { buildFromSource?: string[] };
 }
 
-export function resolveModules(platform: keyof typeof EXPECTED_MODULES): Resolution {
+function resolveModules(platform: keyof typeof EXPECTED_MODULES): Resolution {
   const output = runTool(['expo-modules-autolinking', 'resolve', '--platform', platform, '--json']);
   return JSON.parse(output) as Resolution;
 }

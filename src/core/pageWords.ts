@@ -16,7 +16,7 @@ export interface PageWord {
 }
 
 /** Returns what follows `word` in running text: a newline, a space or nothing. */
-export function getWordSeparator(word: PageWord, nextWord: PageWord | undefined): string {
+function getWordSeparator(word: PageWord, nextWord: PageWord | undefined): string {
   if (!nextWord) return '';
   if (nextWord.lineIndex !== word.lineIndex) return '\n';
   return word.hasSpaceAfter ? ' ' : '';

@@ -25,7 +25,7 @@ export function formatHex(value: number): string {
 }
 
 /** Returns `text` as the digits of a UTF-16BE hexadecimal string. */
-export function encodeUtf16Hex(text: string): string {
+function encodeUtf16Hex(text: string): string {
   return text
     .split('')
     .map((codeUnit) => formatHex(codeUnit.charCodeAt(0)))

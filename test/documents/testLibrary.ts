@@ -86,5 +86,3 @@ export async function createTestLibrary(options: TestLibraryOptions = {}) {
     },
   };
 }
-
-export type TestLibrary = Awaited<ReturnType<typeof createTestLibrary>>;
