@@ -12,9 +12,12 @@ import { createThemedStyles } from '../theme';
 const FIT_WIDTH = 0;
 const OPENABLE_LINK = /^(https?|mailto|tel):/i;
 
-/** The library's JavaScript decodes the URI, and its iOS code decodes the resulting path again. */
+/**
+ * The library's JavaScript strips `file://` and decodes the rest. Its iOS code decodes that path
+ * again. Its Android code takes a colon in a path for the end of a scheme, so it gets the whole URI.
+ */
 function getSourceUri(uri: string): string {
-  return Platform.OS === 'ios' ? uri.replaceAll('%25', '%2525') : uri;
+  return Platform.OS === 'ios' ? uri.replaceAll('%25', '%2525') : encodeURIComponent(uri);
 }
 
 function convertError({ message }: Error): AppError {
