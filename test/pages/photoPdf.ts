@@ -48,7 +48,7 @@ export function formatImage({ bytes, entries }: TestImage): string {
   return formatRawStream(Buffer.from(bytes).toString('latin1'), entries);
 }
 
-/** Every page names its image /Im0. `sharedObject` is object 3. */
+/** Every page names its image /Im0. `sharedObject` is object 3, also named /GS0. */
 export function buildPhotoPdf(pages: PhotoPage[], sharedObject = 'null'): Uint8Array {
   const getRef = (pageIndex: number, offset: number) => `${4 + pageIndex * 4 + offset} 0 R`;
   const kids = pages.map((_, pageIndex) => getRef(pageIndex, 0)).join(' ');
@@ -61,7 +61,7 @@ export function buildPhotoPdf(pages: PhotoPage[], sharedObject = 'null'): Uint8A
       return [
         `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 ${size.width} ${size.height}]
           /Contents ${getRef(pageIndex, 1)} /Resources << /XObject << ${imageEntry} /Fm0 ${getRef(pageIndex, 3)} >>
-          /Font << /F1 << /Type /Font /Subtype /Type1 /BaseFont /Helvetica >> >> >> >>`,
+          /ExtGState << /GS0 3 0 R >> /Font << /F1 << /Type /Font /Subtype /Type1 /BaseFont /Helvetica >> >> >> >>`,
         formatRawStream(content ?? `${size.width} 0 0 ${size.height} 0 0 cm /Im0 Do`),
         formatImage(image),
         formatRawStream(

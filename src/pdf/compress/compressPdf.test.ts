@@ -191,6 +191,13 @@ describe('appearance', () => {
     expect(Buffer.from(output).includes(Buffer.from(image.bytes))).toBe(true);
   });
 
+  test('a photo under a transfer function is left as it is', async () => {
+    const content = '/GS0 gs 288 0 0 216 0 0 cm /Im0 Do';
+    const state = '<< /TR << /FunctionType 2 /Domain [0 1] /N 0.1 >> >>';
+    const output = await compress(buildPhotoPdf([{ image: photo, content }], state));
+    expect(readImageSize(output)).toEqual(SIZE);
+  });
+
   test('images with the same size and resource name stay distinct', async () => {
     const images = await Promise.all(
       [1, 2, 3].map((seed) => createJpegPhoto(seed, SIZE, COARSE_GRAIN_PX)),

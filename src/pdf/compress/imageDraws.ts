@@ -1,4 +1,4 @@
-import { type PDFDict, PDFName, PDFNumber, PDFRef, PDFStream } from '@cantoo/pdf-lib';
+import { PDFDict, PDFName, PDFNumber, PDFRef, PDFStream } from '@cantoo/pdf-lib';
 
 import { AppError } from '../../core/errors';
 import type { Size } from '../../core/geometry';
@@ -6,7 +6,7 @@ import type { Task } from '../../core/task';
 import { parseContentStream } from '../contentStream';
 import { decodeStream } from '../filters/decodeStream';
 import { IDENTITY_MATRIX, type Matrix, multiplyMatrices } from '../matrix';
-import { getDict, getName, getNumber, getNumbers } from '../objects';
+import { getDict, getItems, getName, getNumber, getNumbers } from '../objects';
 import { readPageContent } from '../pageContent';
 import type { PdfPage } from '../pdfFile';
 
@@ -26,6 +26,7 @@ export interface ImageDraw {
 interface ContentSummary {
   /** `matrix` is relative to the start of the content. */
   invocations: { category: 'XObject' | 'Pattern'; name: PDFName; matrix: Matrix }[];
+  graphicsStateNames: Set<PDFName>;
   hasVisibleText: boolean;
 }
 
@@ -35,7 +36,11 @@ function toMatrix(numbers: number[] | undefined): Matrix {
 }
 
 async function summarizeContent(bytes: Uint8Array, task: Task): Promise<ContentSummary> {
-  const summary: ContentSummary = { invocations: [], hasVisibleText: false };
+  const summary: ContentSummary = {
+    invocations: [],
+    graphicsStateNames: new Set(),
+    hasVisibleText: false,
+  };
   let state = { matrix: IDENTITY_MATRIX, textMode: 0 };
   const savedStates: (typeof state)[] = [];
   for (const { operator, operands } of parseContentStream(bytes)) {
@@ -49,6 +54,8 @@ async function summarizeContent(bytes: Uint8Array, task: Task): Promise<ContentS
       state = { ...state, matrix: multiplyMatrices(toMatrix(numbers), state.matrix) };
     } else if (operator === 'Tr' && lastOperand instanceof PDFNumber) {
       state = { ...state, textMode: lastOperand.asNumber() };
+    } else if (operator === 'gs' && lastOperand instanceof PDFName) {
+      summary.graphicsStateNames.add(lastOperand);
     } else if (operator === 'Do' && lastOperand instanceof PDFName) {
       summary.invocations.push({ category: 'XObject', name: lastOperand, matrix: state.matrix });
     } else if ((operator === 'scn' || operator === 'SCN') && lastOperand instanceof PDFName) {
@@ -64,6 +71,14 @@ async function summarizeContent(bytes: Uint8Array, task: Task): Promise<ContentS
 
 function canDrawImages(resources: PDFDict | undefined): boolean {
   return ['XObject', 'Pattern'].some((category) => getDict(resources, category)?.keys().length);
+}
+
+/** A transfer function remaps samples, and can turn JPEG's small errors into other colors. */
+function hasTransferFunction(resources: PDFDict | undefined, stateName: PDFName): boolean {
+  const state = getDict(resources, 'ExtGState')?.lookup(stateName);
+  if (!(state instanceof PDFDict)) return false;
+  const functions = [...getItems(state, 'TR'), ...getItems(state, 'TR2')];
+  return functions.some((item) => !(item instanceof PDFName));
 }
 
 /** Finds where pages draw images, directly or through nested forms and tiling patterns. */
@@ -85,12 +100,13 @@ export class ImageDrawFinder {
   }
 
   private async collectDraws(
-    { invocations }: ContentSummary,
+    { invocations, graphicsStateNames }: ContentSummary,
     resources: PDFDict | undefined,
     baseMatrix: Matrix,
     openForms: PDFStream[],
     draws: ImageDraw[],
   ): Promise<void> {
+    if ([...graphicsStateNames].some((name) => hasTransferFunction(resources, name))) return;
     this.drawCount += invocations.length;
     if (this.drawCount > MAX_DRAW_COUNT || openForms.length > MAX_FORM_DEPTH) {
       throw new AppError('tooComplex', `drawCount ${this.drawCount} at depth ${openForms.length}`);
