@@ -4,7 +4,7 @@ import type { PdfiumPage } from './document';
 import { getHeap, withMemory } from './library';
 
 /** The largest canvas that iOS encodes. */
-const MAX_PIXEL_COUNT = 4096 * 4096;
+export const MAX_PIXEL_COUNT = 4096 * 4096;
 const MAX_SIDE_PX = 16_384;
 
 const FPDF_BITMAP_BGRA = 4;
