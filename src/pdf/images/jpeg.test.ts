@@ -44,6 +44,7 @@ test.each([
     'a wrongly indexed gain map',
     (jpeg, second) => Buffer.concat([addPictureIndex(jpeg, 9), second]),
   ],
+  ['an undeclared copy of a geotagged photo', (_, tagged) => Buffer.concat([tagged, tagged])],
   ['a depth map declared in XMP', (jpeg, second) => Buffer.concat([addXmp(jpeg), second])],
 ])('removing %s leaves the bytes of the bare image', async (_, addMetadata) => {
   const jpeg = await createJpeg();

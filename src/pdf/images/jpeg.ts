@@ -2,7 +2,7 @@ import { concatBytes } from '@noble/ciphers/utils.js';
 
 import type { ByteSource } from '../../services/fileSystem';
 import { type FileRange, createImageError, createView, hasSignature, readRange } from './binary';
-import { type Orientation, readOrientation, readPrimaryImageLength } from './tiff';
+import { hasLocation, type Orientation, readOrientation, readPrimaryImageLength } from './tiff';
 
 export interface JpegLayout {
   /** Stored size, before `orientation` is applied. */
@@ -112,13 +112,15 @@ function findScanEnd(source: ByteSource, startOffset: number): number {
 /**
  * Locates the end marker from the header alone, since searching a photo for it takes about 10 ms
  * per megabyte on Hermes. Null if the header leaves it in doubt: a progressive file has segments
- * between its scans, and XMP can declare appended images.
+ * between its scans, XMP can declare appended images, and an undeclared image appended to a
+ * geotagged photo could repeat its location.
  */
 function findDeclaredEnd(source: ByteSource, header: Segment[], scanOffset: number): number | null {
   if (header.some(({ marker }) => marker === Marker.progressiveFrame)) return null;
   const [pictureIndex] = findPayloads(header, Marker.app2, 'MPF\0');
   const hasXmp = header.some((segment) => isLabeled(segment, Marker.app1, 'http://ns.adobe.com/'));
-  if (hasXmp && !pictureIndex) return null;
+  const isGeotagged = findPayloads(header, Marker.app1, 'Exif\0\0').some(hasLocation);
+  if ((hasXmp || isGeotagged) && !pictureIndex) return null;
   const imageLength = pictureIndex ? (readPrimaryImageLength(pictureIndex) ?? 0) : source.size;
   const offset = imageLength - MARKER_LENGTH;
   if (offset < scanOffset || imageLength > source.size) return null;

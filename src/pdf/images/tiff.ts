@@ -7,6 +7,7 @@ const HEADER_LENGTH = 8;
 const ENTRY_LENGTH = 12;
 const ENTRY_VALUE_OFFSET = 8;
 const ORIENTATION_TAG = 0x0112;
+const GPS_DIRECTORY_TAG = 0x8825;
 const MULTI_PICTURE_ENTRIES_TAG = 0xb002;
 
 /** Locates the value field of `tag` in the first directory. Null if it is absent or malformed. */
@@ -32,6 +33,10 @@ export function readOrientation(tiff: Uint8Array): Orientation {
   const field = findField(tiff, ORIENTATION_TAG);
   const value = field ? field.view.getUint16(field.offset, field.isLittleEndian) : 1;
   return value >= 1 && value <= 8 ? (value as Orientation) : 1;
+}
+
+export function hasLocation(tiff: Uint8Array): boolean {
+  return findField(tiff, GPS_DIRECTORY_TAG) !== null;
 }
 
 /** Reads the byte length of the first image from a Multi-Picture Format (CIPA DC-007) index. */
