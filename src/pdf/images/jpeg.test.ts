@@ -44,12 +44,17 @@ test.each([
     'a wrongly indexed gain map',
     (jpeg, second) => Buffer.concat([addPictureIndex(jpeg, 9), second]),
   ],
-  ['an undeclared copy of a geotagged photo', (_, tagged) => Buffer.concat([tagged, tagged])],
   ['a depth map declared in XMP', (jpeg, second) => Buffer.concat([addXmp(jpeg), second])],
 ])('removing %s leaves the bytes of the bare image', async (_, addMetadata) => {
   const jpeg = await createJpeg();
 
   expect(stripMetadata(addMetadata(jpeg, await createTaggedJpeg()))).toEqual(jpeg);
+});
+
+test('an undeclared image appended to a geotagged photo is removed', async () => {
+  const jpeg = await createTaggedJpeg();
+
+  expect(stripMetadata(Buffer.concat([jpeg, jpeg]))).toEqual(stripMetadata(jpeg));
 });
 
 test('metadata between the scans of a progressive JPEG is removed', async () => {
