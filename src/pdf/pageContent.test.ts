@@ -1,6 +1,6 @@
-import { buildContentPdf, buildRawPdf } from '../../test/pdf/fixtures';
+import { buildContentPdf, buildRawPdf, formatRawStream } from '../../test/pdf/fixtures';
 import { editBytes, openBytes } from '../../test/pdf/memoryFiles';
-import { checkPdf, renderPage } from '../../test/pdf/readers';
+import { checkPdf, expandPdf, renderPage } from '../../test/pdf/readers';
 import { formatMatrix } from './matrix';
 import { getDict } from './objects';
 import { addPageResource, appendPageContent } from './pageContent';
@@ -46,8 +46,47 @@ test.each([
   ['an extra Q', 'Q 2 0 0 2 0 0 cm'],
   ['Q in strings, names and comments', '2 0 0 2 0 0 cm q BT /F1 1 Tf (Q(Q\\))Q) Tj ET /Q MP % Q\n'],
   ['Q in an inline image', '2 0 0 2 0 0 cm q BI /W 3 /H 1 /BPC 8 /CS /G ID  Q \nEI'],
+  ['a text array that is cut off', 'BT /F1 1 Tf [(cut) 20'],
 ])('appended content starts from the default state after %s', async (_, content) => {
   expectRectangle(await drawRectangle(buildContentPdf([content]), ''), BLACK);
+});
+
+test('appended content is outside a hidden layer that the page leaves open', async () => {
+  const input = buildRawPdf([
+    '<< /Type /Catalog /Pages 2 0 R /OCProperties << /OCGs [5 0 R] /D << /OFF [5 0 R] >> >> >>',
+    '<< /Type /Pages /Kids [3 0 R] /Count 1 /MediaBox [0 0 99 99] >>',
+    '<< /Type /Page /Contents 4 0 R /Resources << /Properties << /Hidden 5 0 R >> >> >>',
+    formatRawStream('/OC /Hidden BDC'),
+    '<< /Type /OCG /Name (Hidden) >>',
+  ]);
+  expectRectangle(await drawRectangle(input), RED);
+});
+
+test('the hexadecimal digits BDC are not taken for the operator', async () => {
+  const input = buildContentPdf(['BT /F1 1 Tf [<0BDC> <BDC0> <BDC>] TJ ET']);
+  const output = await editBytes(input, (pdf) => appendPageContent(pdf.getPage(0), ''));
+  expect(expandPdf(output)).not.toContain('EMC');
+});
+
+test('content that ends inside a string is refused', async () => {
+  const input = buildContentPdf(['BT /F1 1 Tf (cut']);
+  await expect(drawRectangle(input)).rejects.toMatchObject({ code: 'damagedPdf' });
+});
+
+test('pages that share resources still share them after the same addition', async () => {
+  const indices = Array.from({ length: 200 }, (_, index) => index);
+  const input = buildRawPdf([
+    '<< /Type /Catalog /Pages 2 0 R >>',
+    `<< /Kids [${indices.map((index) => `${index + 5} 0 R`).join(' ')}] /Count 200 >>`,
+    `<< /XObject << ${indices.map((index) => `/Image${index} 4 0 R`).join(' ')} >> >>`,
+    formatRawStream('', '/Subtype /Form /BBox [0 0 1 1]'),
+    ...indices.map(() => '<< /Type /Page /Parent 2 0 R /Resources 3 0 R >>'),
+  ]);
+  const output = await editBytes(input, (pdf) => {
+    const ref = pdf.context.register(pdf.context.obj({}));
+    for (const page of pdf.getPages()) addPageResource(page, 'ExtGState', ref);
+  });
+  expect(output.length).toBeLessThan(input.length * 1.1);
 });
 
 test('an added resource gets an unused name and reaches only its own page', async () => {

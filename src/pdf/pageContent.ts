@@ -1,6 +1,7 @@
-import { PDFDict, PDFRef, PDFStream } from '@cantoo/pdf-lib';
+import { type PDFContext, PDFDict, PDFNull, PDFRef, PDFStream } from '@cantoo/pdf-lib';
 import { concatBytes } from '@noble/ciphers/utils.js';
 
+import { AppError } from '../core/errors';
 import { decodeBinaryText, encodeBinaryText } from './binaryText';
 import { skipInlineImage } from './contentStream';
 import { decodeStream, MAX_DECODED_BYTES } from './filters/decodeStream';
@@ -15,11 +16,15 @@ const LINE_FEED = encodeBinaryText('\n');
 /** Compressing less than this costs more time than the bytes are worth. */
 const MIN_COMPRESSED_LENGTH = 512;
 
-/** The operators q, Q and BI, and the comments, strings and names that can contain them. */
-const STATE_TOKEN = new RegExp(
-  String.raw`\([^()\\]*\)|\(|%[^\r\n]*|/${REGULAR_CHARACTER}*|[qQ](?![A-Za-z])|BI\b`,
+/** Tokens that open or close a scope, and the comments, strings and names that can contain them. */
+const SCOPE_TOKEN = new RegExp(
+  String.raw`\([^()\\]*\)|[([\]]|%[^\r\n]*|/${REGULAR_CHARACTER}*|` +
+    String.raw`[qQ](?![A-Za-z])|BI\b|\b(?:B[DM]C|EMC)\b(?!>)`,
   'g',
 );
+
+/** The results of `getExtendedCopy`, by original and added entry. The context stands for none. */
+const extendedCopies = new WeakMap<PDFDict | PDFContext, Map<string, PDFRef>>();
 
 export function getContentRefs({ dict }: PdfPage): PDFRef[] {
   const items = getArray(dict, 'Contents')?.asArray() ?? [dict.get(toName('Contents'))];
@@ -41,28 +46,37 @@ export function readPageContent(page: PdfPage): Uint8Array {
   return concatBytes(...parts);
 }
 
-/** Follows the depth of the graphics state stack, several times faster than a full parse. */
-function measureStateDepth(page: PdfPage): { minimum: number; final: number } {
+/** Finds what the content leaves unbalanced, several times faster than a full parse. */
+function measureScopes(page: PdfPage) {
   const text = decodeBinaryText(readPageContent(page));
   const parser = new ObjectParser(page.dict.context);
-  const depth = { minimum: 0, final: 0 };
-  STATE_TOKEN.lastIndex = 0;
-  for (let match = STATE_TOKEN.exec(text); match; match = STATE_TOKEN.exec(text)) {
+  const scopes = { stateDepth: 0, minStateDepth: 0, markedContentDepth: 0, isInArray: false };
+  SCOPE_TOKEN.lastIndex = 0;
+  for (let match = SCOPE_TOKEN.exec(text); match; match = SCOPE_TOKEN.exec(text)) {
     const token = match[0];
     if (token === 'q') {
-      depth.final += 1;
+      scopes.stateDepth += 1;
     } else if (token === 'Q') {
-      depth.final -= 1;
-      depth.minimum = Math.min(depth.minimum, depth.final);
+      scopes.stateDepth -= 1;
+      scopes.minStateDepth = Math.min(scopes.minStateDepth, scopes.stateDepth);
+    } else if (token === '[' || token === ']') {
+      scopes.isInArray = token === '[';
+    } else if (token === 'BDC' || token === 'BMC') {
+      scopes.markedContentDepth += 1;
+    } else if (token === 'EMC') {
+      scopes.markedContentDepth = Math.max(scopes.markedContentDepth - 1, 0);
     } else if (token === 'BI') {
-      STATE_TOKEN.lastIndex = skipInlineImage(text, STATE_TOKEN.lastIndex);
+      SCOPE_TOKEN.lastIndex = skipInlineImage(text, SCOPE_TOKEN.lastIndex);
     } else if (token === '(') {
-      parser.setText(text, STATE_TOKEN.lastIndex);
-      parser.parseObject(token);
-      STATE_TOKEN.lastIndex = parser.position;
+      parser.setText(text, SCOPE_TOKEN.lastIndex);
+      // Readers would take any appended content for the rest of the string.
+      if (parser.parseObject(token) === PDFNull) {
+        throw new AppError('damagedPdf', `content string at offset ${match.index} has no end`);
+      }
+      SCOPE_TOKEN.lastIndex = parser.position;
     }
   }
-  return depth;
+  return scopes;
 }
 
 function registerContent({ dict }: PdfPage, bytes: Uint8Array, entries?: Entries): PDFRef {
@@ -74,16 +88,20 @@ function registerContent({ dict }: PdfPage, bytes: Uint8Array, entries?: Entries
   );
 }
 
-/** Returns the page's content streams between others that save and restore the graphics state. */
+/** Returns the page's content streams between others that save the state and close every scope. */
 function isolateContent(page: PdfPage): PDFRef[] {
   const refs = getContentRefs(page);
   if (refs.length === 0) return refs;
-  const depth = measureStateDepth(page);
-  const saveCount = 1 - depth.minimum;
+  const { stateDepth, minStateDepth, markedContentDepth, isInArray } = measureScopes(page);
+  const saveCount = 1 - minStateDepth;
+  const closingText =
+    (isInArray ? '\n] TJ' : '') +
+    '\nEMC'.repeat(markedContentDepth) +
+    '\nQ'.repeat(saveCount + stateDepth);
   return [
     registerContent(page, encodeBinaryText('q\n'.repeat(saveCount))),
     ...refs,
-    registerContent(page, encodeBinaryText('\nQ'.repeat(saveCount + depth.final))),
+    registerContent(page, encodeBinaryText(closingText)),
   ];
 }
 
@@ -109,12 +127,33 @@ export function detachDict(parent: PDFDict, key: string): PDFDict {
   return copy;
 }
 
+/**
+ * Returns a copy of `dict` with one more entry. Equal calls share one copy: many producers list
+ * every page's images in one dictionary, and a copy for each page would grow quadratically.
+ */
+function getExtendedCopy(context: PDFContext, dict: PDFDict | undefined, key: string, ref: PDFRef) {
+  const copies = extendedCopies.get(dict ?? context) ?? new Map<string, PDFRef>();
+  extendedCopies.set(dict ?? context, copies);
+  const entry = `${key} ${ref.tag}`;
+  let copyRef = copies.get(entry);
+  if (!copyRef) {
+    const copy = dict?.clone() ?? PDFDict.withContext(context);
+    copy.set(toName(key), ref);
+    copyRef = context.register(copy);
+    copies.set(entry, copyRef);
+  }
+  return copyRef;
+}
+
 /** Adds a resource to this page only, and returns its name with the slash. */
 export function addPageResource(page: PdfPage, category: ResourceCategory, ref: PDFRef): string {
-  const resources = detachDict(detachDict(page.dict, 'Resources'), category);
+  const { context } = page.dict;
+  const resources = getDict(page.dict, 'Resources');
+  const categoryDict = getDict(resources, category);
   let suffix = 1;
-  while (resources.has(toName(`Sheaf${suffix}`))) suffix += 1;
-  const name = toName(`Sheaf${suffix}`);
-  resources.set(name, ref);
-  return name.asString();
+  while (categoryDict?.has(toName(`Sheaf${suffix}`))) suffix += 1;
+  const name = `Sheaf${suffix}`;
+  const categoryRef = getExtendedCopy(context, categoryDict, name, ref);
+  page.dict.set(toName('Resources'), getExtendedCopy(context, resources, category, categoryRef));
+  return `/${name}`;
 }
