@@ -34,9 +34,6 @@ function removeOverrides(pdf: PdfFile, acroForm: PDFDict): void {
   // the form's own font, which lacks most scripts.
   setEntries(acroForm, { XFA: undefined, NeedAppearances: undefined });
   setEntries(pdf.catalog, { NeedsRendering: undefined });
-  // Acrobat Reader disables filling when a usage rights signature no longer matches the file.
-  const permissions = getDict(pdf.catalog, 'Perms');
-  if (permissions) setEntries(permissions, { UR: undefined, UR3: undefined });
 }
 
 /**

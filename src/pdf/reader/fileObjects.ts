@@ -132,7 +132,9 @@ export class FileObjects implements ObjectLoader {
     const data = this.reader.findStreamData(body.endOffset, getNumber(object, 'Length'));
     this.budget.countStoredObject(header.objectNumber, textLength + data.length);
     object.delete(toName('Length'));
-    const cipher = security?.getStreamCipher(header, object, takeCryptFilterName(object));
+    // A file that another tool decrypted can still name a Crypt filter.
+    const cryptFilterName = takeCryptFilterName(object);
+    const cipher = security?.getStreamCipher(header, object, cryptFilterName);
     return new SourceStream(object, data, cipher ?? null);
   }
 

@@ -1,14 +1,16 @@
 import { createMemorySource } from '../../../dev/node/memoryIo';
+import { buildTwoPagePdf } from '../../../test/pages/linkedPdf';
 import {
   buildRawPdf,
   buildTextPdf,
   formatRawStream,
   replaceText,
 } from '../../../test/pdf/fixtures';
-import { openBytes, rewriteBytes } from '../../../test/pdf/memoryFiles';
+import { openBytes, protectBytes, rewriteBytes } from '../../../test/pdf/memoryFiles';
 import {
   checkPdf,
   encryptWithQpdf,
+  expandPdf,
   readPageTexts,
   transformWithQpdf,
 } from '../../../test/pdf/readers';
@@ -179,4 +181,10 @@ describe('inspecting a locked file', () => {
     const source = createMemorySource(encryptWithQpdf(plainPdf, 'user'));
     await expect(inspectPdf(source, 'usex')).rejects.toMatchObject({ code: 'incorrectPassword' });
   });
+});
+
+test('a stream of an unencrypted file that names a Crypt filter survives protection', async () => {
+  const stream = formatRawStream('1 2 3 4 re f', '/Filter /Crypt');
+  const output = await protectBytes(buildTwoPagePdf('', ['/Contents 5 0 R', ''], [stream]), 'abcd');
+  expect(expandPdf(output, { password: 'abcd' })).toContain('1 2 3 4 re f');
 });

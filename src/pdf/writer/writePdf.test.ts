@@ -1,6 +1,7 @@
 import { PDFHexString } from '@cantoo/pdf-lib';
 
 import { createMemorySink } from '../../../dev/node/memoryIo';
+import { buildTwoPagePdf } from '../../../test/pages/linkedPdf';
 import { buildTextPdf } from '../../../test/pdf/fixtures';
 import { editBytes, openBytes, rewriteBytes, writeBytes } from '../../../test/pdf/memoryFiles';
 import {
@@ -129,4 +130,9 @@ test('cancelling stops before the next stream is loaded', async () => {
     writePdf(createDeferredPdf(3, load), createMemorySink(), task),
   ).rejects.toMatchObject({ code: 'cancelled' });
   expect(load).toHaveBeenCalledTimes(1);
+});
+
+test('a usage rights signature, which no rewritten file matches, is removed', async () => {
+  const input = buildTwoPagePdf('/Perms << /UR3 << /ByteRange [0 1 2 3] >> >>', ['', ''], []);
+  expect(expandPdf(await rewriteBytes(input))).not.toContain('UR3');
 });

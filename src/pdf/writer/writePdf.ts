@@ -79,6 +79,12 @@ function declareEncryptionExtension({ security, version, catalog }: PdfFile): vo
   setEntries(extensions, { ADBE: { BaseVersion: '1.7', ExtensionLevel: 8 } });
 }
 
+/** Acrobat Reader disables filling when a usage rights signature no longer matches the file. */
+function removeUsageRights({ catalog }: PdfFile): void {
+  const permissions = getDict(catalog, 'Perms');
+  if (permissions) setEntries(permissions, { UR: undefined, UR3: undefined });
+}
+
 /** Returns the trailer's /Root and /Info, which must be indirect. */
 function formatRootEntries(pdf: PdfFile, trailer: PDFDict, writer: ObjectWriter): string {
   const formatEntry = (key: string) => {
@@ -105,6 +111,7 @@ export async function writePdf(pdf: PdfFile, sink: ByteSink, task: Task): Promis
   const writer = new ObjectWriter(pdf, output);
   const trailer = pdf.buildTrailer();
   declareEncryptionExtension(pdf);
+  removeUsageRights(pdf);
 
   output.writeText(`%PDF-${pdf.version}\n${BINARY_COMMENT}`);
   let trailerEntries = formatRootEntries(pdf, trailer, writer) + formatIdEntry(pdf, trailer);
