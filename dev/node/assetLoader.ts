@@ -11,7 +11,7 @@ const STYLE_DIRECTORIES: Record<string, string> = {
 
 export function resolveFontPath(name: FontName): string {
   const [family = '', style = ''] = name.split('-');
-  const packageName = family.replace(/([a-z])([A-Z])/g, '$1-$2').toLowerCase();
+  const packageName = family.replace(/([a-z])([A-Z\d])/g, '$1-$2').toLowerCase();
   const directory = STYLE_DIRECTORIES[style];
   return require.resolve(
     `@expo-google-fonts/${packageName}/${directory}/${family}_${directory}.ttf`,

@@ -14,6 +14,8 @@ import notoSansThaiRegular from '@expo-google-fonts/noto-sans-thai/400Regular/No
 import notoSansThaiBold from '@expo-google-fonts/noto-sans-thai/700Bold/NotoSansThai_700Bold.ttf';
 import notoSansJPRegular from '@expo-google-fonts/noto-sans-jp/400Regular/NotoSansJP_400Regular.ttf';
 import notoSansKRRegular from '@expo-google-fonts/noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf';
+import notoSansMathRegular from '@expo-google-fonts/noto-sans-math/400Regular/NotoSansMath_400Regular.ttf';
+import notoSansSymbols2Regular from '@expo-google-fonts/noto-sans-symbols-2/400Regular/NotoSansSymbols2_400Regular.ttf';
 import notoSansSCRegular from '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf';
 import { Asset } from 'expo-asset';
 
@@ -33,6 +35,8 @@ const FONT_MODULE_IDS: Record<FontName, number> = {
   'NotoSansDevanagari-Bold': notoSansDevanagariBold,
   'NotoSansHebrew-Regular': notoSansHebrewRegular,
   'NotoSansHebrew-Bold': notoSansHebrewBold,
+  'NotoSansMath-Regular': notoSansMathRegular,
+  'NotoSansSymbols2-Regular': notoSansSymbols2Regular,
   'NotoSansThai-Regular': notoSansThaiRegular,
   'NotoSansThai-Bold': notoSansThaiBold,
   'NotoSansJP-Regular': notoSansJPRegular,

@@ -11,6 +11,8 @@ export type FontName =
   | 'NotoSansDevanagari-Bold'
   | 'NotoSansHebrew-Regular'
   | 'NotoSansHebrew-Bold'
+  | 'NotoSansMath-Regular'
+  | 'NotoSansSymbols2-Regular'
   | 'NotoSansThai-Regular'
   | 'NotoSansThai-Bold'
   | 'NotoSansJP-Regular'

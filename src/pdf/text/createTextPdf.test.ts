@@ -52,6 +52,15 @@ test('the title is printed and stored in the metadata as text', async () => {
   expect(readPageTexts(bytes)[0].split(/\n+/)).toEqual([title, 'Body']);
 });
 
+test.each([
+  ['checklist symbols', '☐ milk ☒ eggs ➤ tea', '☐ milk ☒ eggs ➤ tea'],
+  ['mathematical symbols', '⟨𝑥⟩ ↦ a ⋅ b', '⟨𝑥⟩ ↦ a ⋅ b'],
+  ["Word's bullets", '\uf0b7 one \uf0d8 two', '• one ➢ two'],
+  ['the placeholder of an image', 'see\ufffc below', 'see below'],
+])('pasted text with %s is exported', async (_, text, expectedText) => {
+  expect(readPageTexts(await exportHtml(`<p>${text}</p>`))).toEqual([expectedText]);
+});
+
 test('pairs are kerned', async () => {
   const [boxes] = readWordBoxes(await exportHtml('<p>AV A V</p>'));
   const [pair, first, second] = boxes.map((box) => box.width);

@@ -9,7 +9,7 @@ import { countWords } from '../../core/wordCount';
 import type { AssetLoader } from '../../services/assetLoader';
 import { setEntries } from '../objects';
 import { createPdf, type PdfFile } from '../pdfFile';
-import { normalizeControls, removeInvisible } from './characters';
+import { normalizeCharacters, removeInvisible } from './characters';
 import { layOutRows } from './layOutRows';
 import { paginate } from './paginate';
 import { type Block, getBlockText, parseBlocks } from './parseBlocks';
@@ -28,7 +28,7 @@ const POINTS_PER_MM = 72 / 25.4;
 const LAYOUT_PROGRESS_SHARE = 0.6;
 
 function isBlank(block: Block): boolean {
-  return removeInvisible(normalizeControls(getBlockText(block))).trim() === '';
+  return removeInvisible(normalizeCharacters(getBlockText(block))).trim() === '';
 }
 
 async function readBlocks({ title, bodyHtml }: TextDocument, task: Task): Promise<Block[]> {

@@ -24,6 +24,8 @@ const DEVANAGARI: FontFamily = {
 // The bold files of these families would add 24 MB to the app.
 const NOTO_SANS: FontFamily = { regular: 'NotoSans-Regular' };
 const EMOJI: FontFamily = { regular: 'NotoEmoji-Regular' };
+const SYMBOLS: FontFamily = { regular: 'NotoSansSymbols2-Regular' };
+const MATH: FontFamily = { regular: 'NotoSansMath-Regular' };
 const CHINESE: FontFamily = { regular: 'NotoSansSC-Regular' };
 const JAPANESE: FontFamily = { regular: 'NotoSansJP-Regular' };
 const KOREAN: FontFamily = { regular: 'NotoSansKR-Regular' };
@@ -59,7 +61,9 @@ export function listFamilies(grapheme: string, cjkFamilies: FontFamily[]): FontF
   const match = FAMILIES_BY_PATTERN.find(([pattern]) => pattern.test(grapheme));
   if (match) return match[1];
   if (CJK.test(grapheme)) return cjkFamilies;
-  return SYMBOL.test(grapheme) ? [INTER, NOTO_SANS, EMOJI, ...cjkFamilies] : [INTER, NOTO_SANS];
+  return SYMBOL.test(grapheme)
+    ? [INTER, NOTO_SANS, EMOJI, SYMBOLS, MATH, ...cjkFamilies]
+    : [INTER, NOTO_SANS];
 }
 
 /** Returns the family's closest file and the effects needed to reach `style` from it. */

@@ -1,5 +1,5 @@
 import { reorderRuns, resolveLevels } from './bidi';
-import { normalizeControls } from './characters';
+import { normalizeCharacters } from './characters';
 import { findLineBreaks } from './lineBreaks';
 import {
   ASCENT,
@@ -65,7 +65,7 @@ export function* layOutLines(
   paragraphSpans: readonly TextSpan[],
   { fontSize, maxWidth = Infinity }: LineOptions,
 ): Generator<TextLine, void> {
-  const spans = paragraphSpans.map((span) => ({ ...span, text: normalizeControls(span.text) }));
+  const spans = paragraphSpans.map((span) => ({ ...span, text: normalizeCharacters(span.text) }));
   const text = spans.map((span) => span.text).join('');
   const paragraph = resolveLevels(text);
   const shapeRange = createRangeShaper(shaper, spans, paragraph.levels);

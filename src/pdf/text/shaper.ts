@@ -3,7 +3,7 @@ import { collectGraphemes } from 'unicode-segmenter/grapheme';
 import { AppError } from '../../core/errors';
 import { createTask } from '../../core/task';
 import type { AssetLoader, FontName } from '../../services/assetLoader';
-import { normalizeControls, removeInvisible } from './characters';
+import { normalizeCharacters, removeInvisible } from './characters';
 import { type FontFamily, listFamilies, rankCjkFamilies, selectFont } from './fontFamilies';
 import { hasThaiText, loadThaiWordSplitter, type ThaiWordSplitter } from './lineBreaks';
 import { createRun, type GlyphRun, type StyledFont, type TextSpan, type TextStyle } from './model';
@@ -51,7 +51,7 @@ export class TextShaper {
     const unsupported = new Set<string>();
     for (const span of spans) {
       // The font of a space also covers the rest of ASCII.
-      for (const text of [' ', ...(normalizeControls(span.text).match(NON_ASCII_TEXT) ?? [])]) {
+      for (const text of [' ', ...(normalizeCharacters(span.text).match(NON_ASCII_TEXT) ?? [])]) {
         for (const grapheme of splitGraphemes(text)) {
           const key = getStyleKey(span) + grapheme;
           if (visited.has(key)) continue;
