@@ -60,6 +60,7 @@ test.each([
   ['a', undefined],
   ['a'.repeat(120), undefined],
   ['  ', 'Enter a name'],
+  ['\u200b\u200e', 'Enter a name'],
   ['a'.repeat(121), 'Use 120 characters or fewer'],
   ['東'.repeat(84), 'Use a shorter name'],
 ])('the typed name %j has the problem %j', (name, expectedProblem) => {

@@ -8,6 +8,8 @@ const PATH_SEPARATORS = /[/\\:]/g;
 const CONTROL_CHARACTERS = /[\u0000-\u001f\u007f-\u009f]/g;
 /** Directional overrides can disguise a name; unpaired surrogates cannot be encoded. */
 const UNSAFE_CHARACTERS = /[\u202a-\u202e\u2066-\u2069\ud800-\udfff]/gu;
+/** A leading dot hides the file in the Files area; zero-width characters alone look like no name. */
+const HIDDEN_PREFIX = /^[. \u200b-\u200f\u2060]+/;
 
 const encoder = new TextEncoder();
 
@@ -21,7 +23,7 @@ export function getDocumentName(fileName: string): string {
   return characters.slice(0, MAX_NAME_LENGTH).join('') || DEFAULT_NAME;
 }
 
-/** Removes what a file name cannot hold. A leading dot would hide the file in the Files area. */
+/** Removes what a file name cannot hold. */
 function cleanName(name: string): string {
   return name
     .replace(UNSAFE_CHARACTERS, '')
@@ -31,7 +33,7 @@ function cleanName(name: string): string {
     .replace(/\s+/g, ' ')
     .trim()
     .replace(PDF_EXTENSION, '')
-    .replace(/^[. ]+/, '')
+    .replace(HIDDEN_PREFIX, '')
     .trim();
 }
 
