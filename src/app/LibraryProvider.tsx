@@ -1,7 +1,6 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
@@ -9,6 +8,7 @@ import { describeError } from '../documents/errorMessages';
 import { LibraryContext } from '../documents/hooks';
 import { createDocumentLibrary, type DocumentLibrary } from '../documents/library';
 import { loadSettings } from '../documents/settings';
+import { useAppStateChange } from '../features/useAppStateChange';
 import { useServices } from '../services/context';
 
 /** Opens the library and the settings behind the splash screen, and rescans on each foreground. */
@@ -28,14 +28,8 @@ export function LibraryProvider({ children }: { children: ReactNode }) {
       .finally(hideSplashScreen);
   }, [services, failure]);
 
-  useEffect(() => {
-    if (!library) return undefined;
-    void library.refresh();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void library.refresh();
-    });
-    return () => subscription.remove();
-  }, [library]);
+  useEffect(() => void library?.refresh(), [library]);
+  useAppStateChange('active', () => void library?.refresh());
 
   if (failure) {
     const { message, advice } = describeError(failure.error);

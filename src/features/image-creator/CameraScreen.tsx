@@ -1,14 +1,14 @@
 import { useCameraPermissions } from 'expo-camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useState } from 'react';
 
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useServices } from '../../services/context';
 import type { ScreenProps } from '../routes';
+import { useAppStateChange } from '../useAppStateChange';
 import { usePhotoPicker } from './usePhotoPicker';
 import { Viewfinder } from './Viewfinder';
 
@@ -19,12 +19,7 @@ export function CameraScreen({ navigation }: ScreenProps<'Camera'>) {
   const { pickPhotos, isPicking } = usePhotoPicker();
 
   // The user may come back from the system's settings with the permission granted.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void refreshPermission();
-    });
-    return () => subscription.remove();
-  }, [refreshPermission]);
+  useAppStateChange('active', () => void refreshPermission());
 
   if (permission?.granted && !isUnavailable) {
     return <Viewfinder onClose={navigation.goBack} onUnavailable={() => setIsUnavailable(true)} />;
