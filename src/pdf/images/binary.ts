@@ -10,10 +10,6 @@ export function createImageError(message: string): AppError {
   return new AppError('unreadableImage', message);
 }
 
-export function createView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-}
-
 /** Fails with `unreadableImage` if the file ends before the range does. */
 export function readRange(source: ByteSource, { offset, length }: FileRange): Uint8Array {
   if (offset + length > source.size) {

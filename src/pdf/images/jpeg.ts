@@ -1,7 +1,7 @@
-import { concatBytes } from '@noble/ciphers/utils.js';
+import { concatBytes, createView } from '@noble/ciphers/utils.js';
 
 import type { ByteSource } from '../../services/fileSystem';
-import { type FileRange, createImageError, createView, hasSignature, readRange } from './binary';
+import { type FileRange, createImageError, hasSignature, readRange } from './binary';
 import { hasLocation, type Orientation, readOrientation, readPrimaryImageLength } from './tiff';
 
 export interface JpegLayout {

@@ -1,6 +1,8 @@
+import { createView } from '@noble/ciphers/utils.js';
+
 import type { ByteSource } from '../../services/fileSystem';
 import { decodeBinaryText } from '../binaryText';
-import { type FileRange, createImageError, createView, readRange } from './binary';
+import { type FileRange, createImageError, readRange } from './binary';
 import { type Orientation, readOrientation } from './tiff';
 
 export interface PngLayout {

@@ -1,4 +1,6 @@
-import { createView, hasSignature } from './binary';
+import { createView } from '@noble/ciphers/utils.js';
+
+import { hasSignature } from './binary';
 
 /** The EXIF orientation tag: 1 is upright, and 5 to 8 swap width and height. */
 export type Orientation = 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8;

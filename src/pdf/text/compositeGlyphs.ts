@@ -1,4 +1,4 @@
-import { concatBytes } from '@noble/ciphers/utils.js';
+import { concatBytes, createView } from '@noble/ciphers/utils.js';
 
 import { decodeBinaryText, encodeBinaryText } from '../binaryText';
 
@@ -26,10 +26,6 @@ const COMPOSITE_CONTOUR_COUNT = -1;
 const WORD_OFFSETS_FLAGS = 0x03;
 const MORE_COMPONENTS_FLAG = 0x20;
 
-function getView(bytes: Uint8Array): DataView {
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-}
-
 function encodeWords(words: number[]): Uint8Array {
   const view = new DataView(new ArrayBuffer(2 * words.length));
   words.forEach((word, index) => view.setUint16(2 * index, word));
@@ -45,7 +41,7 @@ function padToLong(bytes: Uint8Array): Uint8Array {
 }
 
 function readTables(program: Uint8Array): Map<string, Uint8Array> {
-  const view = getView(program);
+  const view = createView(program);
   const tables = new Map<string, Uint8Array>();
   for (let index = 0; index < view.getUint16(4); index++) {
     const record = HEADER_LENGTH + index * TABLE_RECORD_LENGTH;
@@ -92,9 +88,9 @@ export function appendCompositeGlyphs(subsetProgram: Uint8Array, glyphs: Composi
     if (!table) throw new Error(`subsetProgram has no ${tag} table`);
     return table;
   };
-  const head = getView(getTable('head'));
-  const maxp = getView(getTable('maxp'));
-  const loca = getView(getTable('loca'));
+  const head = createView(getTable('head'));
+  const maxp = createView(getTable('maxp'));
+  const loca = createView(getTable('loca'));
   const firstGlyphId = maxp.getUint16(MAXP_GLYPH_COUNT_OFFSET);
   const hasLongOffsets = head.getUint16(HEAD_LOCA_FORMAT_OFFSET) === 1;
   const offsets = Array.from({ length: firstGlyphId }, (_, glyphId) =>
@@ -112,7 +108,7 @@ export function appendCompositeGlyphs(subsetProgram: Uint8Array, glyphs: Composi
   tables.set('loca', encodeLongs(offsets));
   tables.set('hmtx', concatBytes(getTable('hmtx'), encodeWords(metrics)));
   head.setUint16(HEAD_LOCA_FORMAT_OFFSET, 1);
-  getView(getTable('hhea')).setUint16(HHEA_METRIC_COUNT_OFFSET, firstGlyphId + glyphs.length);
+  createView(getTable('hhea')).setUint16(HHEA_METRIC_COUNT_OFFSET, firstGlyphId + glyphs.length);
   maxp.setUint16(MAXP_GLYPH_COUNT_OFFSET, firstGlyphId + glyphs.length);
   for (const limit of MAXP_COMPOSITE_LIMITS) maxp.setUint16(limit.offset, limit.value);
   return { program: writeTables(tables), firstGlyphId };
