@@ -2,9 +2,11 @@ import {
   convertRectToQuad,
   interpolatePoint,
   mapQuad,
+  normalizeRotation,
   type Quad,
   type Rotation,
 } from '../../../src/core/geometry';
+import { turnQuad } from '../../../src/core/quads';
 import type { ScanSettings } from '../../../src/services/scanImageCalls';
 import type { RgbaImage } from '../handlerTypes';
 import type { Imaging } from '../imaging/imaging';
@@ -27,8 +29,7 @@ function trimCorners([topLeft, topRight, bottomRight, bottomLeft]: Quad): Quad {
 
 /** Reorders the corners so that the page comes out turned clockwise by `rotation`. */
 function rotateCorners(corners: Quad, rotation: Rotation): Quad {
-  const getCorner = (index: number) => corners[(index + 4 - rotation / 90) % 4]!;
-  return [getCorner(0), getCorner(1), getCorner(2), getCorner(3)];
+  return turnQuad(corners, normalizeRotation(-rotation));
 }
 
 export function cleanPhoto(

@@ -1,4 +1,4 @@
-import type { Point } from '../../../src/core/geometry';
+import { convertToRadians, type Point } from '../../../src/core/geometry';
 import { type ColorField, getBrightness, getContrast, isPaperColor } from './colorField';
 import type { Print } from './findPrint';
 import { fitLine, getLinePoint, getOffset, type Line } from './lines';
@@ -29,7 +29,7 @@ const MIN_VOTE_COUNT = 14;
 const MAX_EDGE_COUNT = 60;
 /** Real pages curl, so their sides are only nearly straight. */
 const MAX_DEVIATION_PX = 2.5;
-const MIN_ALIGNMENT = Math.cos((18 * Math.PI) / 180);
+const MIN_ALIGNMENT = Math.cos(convertToRadians(18));
 
 function findEdgePoint(field: ColorField, print: Print, origin: Point): EdgePoint | null {
   const gradient = field.getGradient(origin);
