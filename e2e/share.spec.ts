@@ -11,7 +11,7 @@ import { expect, test } from './support/test';
 
 const PDF = buildNumberedPdf(3);
 
-async function download(page, buttonLabel) {
+async function downloadFile(page, buttonLabel) {
   const [file] = await Promise.all([page.waitForEvent('download'), tapButton(page, buttonLabel)]);
   return { name: file.suggestedFilename(), bytes: readFileSync(await file.path()) };
 }
@@ -23,7 +23,7 @@ test('a protected PDF is shared protected and printed decrypted', async ({ page 
   await page.keyboard.press('Enter');
 
   await tapButton(page, 'Share');
-  expect(await download(page, 'Share PDF')).toEqual({
+  expect(await downloadFile(page, 'Share PDF')).toEqual({
     name: 'Lease.pdf',
     bytes: Buffer.from(protectedPdf),
   });
@@ -46,7 +46,7 @@ test('exports the selected pages as images in one file', async ({ page }) => {
   await page.getByRole('radio', { name: 'Selected pages' }).tap();
   await page.getByRole('checkbox', { name: 'Page 3' }).tap();
 
-  const { name, bytes } = await download(page, 'Export 2 images');
+  const { name, bytes } = await downloadFile(page, 'Export 2 images');
 
   const images = unzipSync(bytes);
   expect(name).toBe('Lease.zip');

@@ -15,7 +15,7 @@ const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
 
 const emitUrl = (url) => Linking.addEventListener.mock.lastCall[1]({ url });
 
-async function receive({ launchUrl, laterUrl }, incomingFiles = createDeviceIncomingFiles()) {
+async function receiveUrls({ launchUrl, laterUrl }, incomingFiles = createDeviceIncomingFiles()) {
   const files = [];
   if (launchUrl) DocumentStorage.takeOpenedUrls.mockReturnValueOnce([launchUrl]);
   incomingFiles.subscribe((file) => files.push(file));
@@ -34,7 +34,7 @@ beforeEach(() => {
 });
 
 test.each(['launchUrl', 'laterUrl'])('copies the file of a %s', async (kind) => {
-  expect(await receive({ [kind]: OPENED_URL })).toEqual([
+  expect(await receiveUrls({ [kind]: OPENED_URL })).toEqual([
     { origin: 'external', name: 'Lease.pdf', uri: COPY_URI },
   ]);
   expect(DocumentStorage.copyOpenedFile).toHaveBeenCalledWith(OPENED_URL, COPY_URI);
@@ -42,7 +42,7 @@ test.each(['launchUrl', 'laterUrl'])('copies the file of a %s', async (kind) => 
 
 test("does not copy one of the app's own documents", async () => {
   DocumentStorage.describeOpenedFile.mockResolvedValue({ name: 'Lease.pdf', isInDocuments: true });
-  expect(await receive({ laterUrl: 'file:///Documents/Lease.pdf' })).toEqual([
+  expect(await receiveUrls({ laterUrl: 'file:///Documents/Lease.pdf' })).toEqual([
     { origin: 'documents', name: 'Lease.pdf' },
   ]);
   expect(DocumentStorage.copyOpenedFile).not.toHaveBeenCalled();
@@ -50,7 +50,7 @@ test("does not copy one of the app's own documents", async () => {
 
 test('reports a file that cannot be copied by its name', async () => {
   DocumentStorage.copyOpenedFile.mockRejectedValue(new Error('permission denied'));
-  expect(await receive({ laterUrl: OPENED_URL })).toEqual([
+  expect(await receiveUrls({ laterUrl: OPENED_URL })).toEqual([
     { origin: 'external', name: 'Lease.pdf', uri: null },
   ]);
 });
@@ -65,6 +65,6 @@ test('ignores a link that the native module did not queue', async () => {
 
 test('delivers the launch file of an activity that is created after the first one', async () => {
   const incomingFiles = createDeviceIncomingFiles();
-  await receive({}, incomingFiles);
-  expect(await receive({ launchUrl: OPENED_URL }, incomingFiles)).toHaveLength(1);
+  await receiveUrls({}, incomingFiles);
+  expect(await receiveUrls({ launchUrl: OPENED_URL }, incomingFiles)).toHaveLength(1);
 });

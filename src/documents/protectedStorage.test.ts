@@ -40,7 +40,7 @@ async function createIndexedLibrary() {
   return { ...testLibrary, document };
 }
 
-function protect(library, { id }) {
+function protectDocument(library, { id }) {
   const apply = async (pdf, task) => void (pdf.security = await createSecurity(PASSWORD, task));
   return library.editDocument(id, { newPassword: PASSWORD, apply }, createTask());
 }
@@ -55,7 +55,7 @@ test('the search finds the content of an unprotected document', async () => {
 
 test('protecting a document erases its text, highlights and thumbnail before it completes', async () => {
   const testLibrary = await createIndexedLibrary();
-  await protect(testLibrary.library, testLibrary.document);
+  await protectDocument(testLibrary.library, testLibrary.document);
   expect(findLeaks(testLibrary)).toEqual([]);
 });
 
@@ -118,7 +118,7 @@ test('text and a thumbnail that were being read while the document was protected
   const thumbnail = library.thumbnails.load(getDocument('Account'), signal);
   while (hasRead.mock.calls.length < 2) await new Promise((resolve) => setTimeout(resolve, 1));
 
-  await protect(library, getDocument('Account'));
+  await protectDocument(library, getDocument('Account'));
   finishClosing();
 
   await expect(thumbnail).rejects.toMatchObject({ code: 'fileChanged' });
@@ -137,7 +137,7 @@ test('a wrong password is refused and not kept', async () => {
 
 test('a restart forgets the password and deletes a decrypted copy', async () => {
   const testLibrary = await createIndexedLibrary();
-  await protect(testLibrary.library, testLibrary.document);
+  await protectDocument(testLibrary.library, testLibrary.document);
   fs.writeFileSync(testLibrary.getPath('temporary', 'Account.pdf'), SECRET_PDF);
   const library = await testLibrary.restart();
   expect(library.getPassword(testLibrary.document.id)).toBeUndefined();

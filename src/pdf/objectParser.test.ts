@@ -9,9 +9,9 @@ import { getStringBytes } from './security/objectEncryption';
 import { serializeObject } from './writer/serializeObject';
 
 const context = PDFContext.create();
-const serialize = (object) => serializeObject(object, String, null);
+const serializeUnencrypted = (object) => serializeObject(object, String, null);
 
-function parse(text) {
+function parseObjectText(text) {
   const parser = new ObjectParser(context);
   parser.setText(text);
   return parser.parseObject(parser.readToken());
@@ -27,24 +27,24 @@ test.each([
   ['<</A 1 junk /B>>', '<</A 1>>'],
   ['<</A [1 2 endobj', '<</A [1 2]>>'],
 ])('%s is read as %s', (text, expectedText) => {
-  expect(serialize(parse(text))).toBe(expectedText);
+  expect(serializeUnencrypted(parseObjectText(text))).toBe(expectedText);
 });
 
 test('a tiny number is written without an exponent', () => {
-  const text = serialize(parse('0.0000001'));
+  const text = serializeUnencrypted(parseObjectText('0.0000001'));
   expect(text).toMatch(/^0\.\d+$/);
   expect(Number(text)).toBeCloseTo(1e-7, 15);
 });
 
 test('a string resolves its escape sequences', () => {
-  const bytes = getStringBytes(parse('(\\101\\0012\\n\\\\\\(a\\\r\nb\\q)'));
+  const bytes = getStringBytes(parseObjectText('(\\101\\0012\\n\\\\\\(a\\\r\nb\\q)'));
   expect(decodeBinaryText(bytes)).toBe('A\x012\n\\(abq');
 });
 
 test.each(['(Dvo\\351)', '<FEFF00440076006F00E9>', '<EFBBBF44766FC3A9>'])(
   'the text of %s is decoded',
   (string) => {
-    expect(getText(parse(`<</T ${string}>>`), 'T')).toBe('Dvoé');
+    expect(getText(parseObjectText(`<</T ${string}>>`), 'T')).toBe('Dvoé');
   },
 );
 
@@ -64,7 +64,7 @@ test('any object survives serializing and parsing', () => {
   fc.assert(
     fc.property(value, (literal) => {
       const object = context.obj(literal);
-      expect(String(parse(serialize(object)))).toBe(String(object));
+      expect(String(parseObjectText(serializeUnencrypted(object)))).toBe(String(object));
     }),
   );
 });

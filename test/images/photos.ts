@@ -63,7 +63,7 @@ function createLighting(random: Random, hasShadow: boolean) {
 }
 
 /** Applies lighting, a color cast, blur, sensor noise and JPEG compression. */
-async function expose(random: Random, { data, width, height }: Pixels, hasShadow: boolean) {
+async function simulateCamera(random: Random, { data, width, height }: Pixels, hasShadow: boolean) {
   const getLight = createLighting(random, hasShadow);
   const warmth = random.getNumber(-0.04, 0.1);
   const gains = [1, 1 - warmth / 3, 1 - warmth];
@@ -83,7 +83,7 @@ async function expose(random: Random, { data, width, height }: Pixels, hasShadow
     .toBuffer();
 }
 
-async function placePage(photo: Pixels, page: PageArtwork, view: View): Promise<void> {
+async function positionPage(photo: Pixels, page: PageArtwork, view: View): Promise<void> {
   const scale = photo.width / FRAME.width;
   const sheet = await rasterize(page, scale * 1.5);
   const getLevel = (column: number, row: number, channel: number) =>
@@ -114,11 +114,11 @@ export async function generatePagePhoto(
   const page = drawPage(random, layout ?? sceneLayout);
   const view = createView(random, page, FRAME, scene === 'hiddenCorner' ? 1 : 0);
   const pixels = await rasterize(drawDesk(random, desk, FRAME), scale);
-  await placePage(pixels, page, view);
+  await positionPage(pixels, page, view);
   const normalize = (quad: Quad) =>
     mapQuad(quad, ({ x, y }) => ({ x: x / FRAME.width, y: y / FRAME.height }));
   return {
-    jpeg: await expose(random, pixels, scene === 'shadow' || random.getBoolean(0.25)),
+    jpeg: await simulateCamera(random, pixels, scene === 'shadow' || random.getBoolean(0.25)),
     corners: normalize(getPageCorners(view, page)),
     printCorners: normalize(mapQuad(convertRectToQuad(page.printBounds), view.convertToPhoto)),
     page,
@@ -137,7 +137,7 @@ export async function generateWholePhoto(
     scenery: () => ({ ...FRAME, elements: drawScenery(random, { x: 0, y: 0, ...FRAME }) }),
     flatScan: () => drawPage(random, layout ?? random.getItem(PAGE_LAYOUTS)),
   }[scene]();
-  return expose(
+  return simulateCamera(
     random,
     await rasterize(artwork, FRAME.height / artwork.height),
     random.getBoolean(),

@@ -9,7 +9,7 @@ import { AdStrip } from './AdStrip';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 
-async function update(change = () => {}) {
+async function applyChange(change = () => {}) {
   await act(async () => change());
   await act(() => jest.advanceTimersByTimeAsync(1000));
 }
@@ -20,10 +20,10 @@ async function renderStrip(adProvider) {
       <AdStrip />
     </ServicesContext>,
   );
-  await update();
+  await applyChange();
 }
 
-const emitKeyboardEvent = (name) => update(() => DeviceEventEmitter.emit(name, {}));
+const emitKeyboardEvent = (name) => applyChange(() => DeviceEventEmitter.emit(name, {}));
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => emitKeyboardEvent('keyboardDidHide'));
@@ -57,6 +57,6 @@ test('returns when the keyboard closes', async () => {
 
 test('passes a changed consent to the provider', async () => {
   await renderStrip(createFakeAdProvider('loads'));
-  await update(() => updateSettings({ adConsent: 'granted' }));
+  await applyChange(() => updateSettings({ adConsent: 'granted' }));
   expect(screen.getByText('Personalised test banner')).toBeOnTheScreen();
 });

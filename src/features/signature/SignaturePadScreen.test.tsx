@@ -47,7 +47,7 @@ function drawLineTo(end) {
   );
 }
 
-const press = (name) => act(async () => fireEvent.press(screen.getByLabelText(name)));
+const pressButton = (name) => act(async () => fireEvent.press(screen.getByLabelText(name)));
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -57,9 +57,9 @@ beforeEach(() => {
 test('Save stores the ink color and the image, confirms by touch and closes the pad', async () => {
   const { add, navigation } = await renderPad();
   await drawLineTo({ x: 90, y: 20 });
-  await press('Blue');
+  await pressButton('Blue');
 
-  await press('Save signature');
+  await pressButton('Save signature');
 
   expect(add.mock.lastCall[0]).toMatchObject({
     colour: inkColors.blue,
@@ -73,7 +73,7 @@ test('a stroke that leaves the pad stops at its edge', async () => {
   const { add } = await renderPad();
   await drawLineTo({ x: 900, y: -50 });
 
-  await press('Save signature');
+  await pressButton('Save signature');
 
   expect(add.mock.lastCall[0].strokes[0].at(-1)).toEqual({ x: 300, y: 0 });
 });
@@ -83,8 +83,8 @@ test('Undo removes only the last stroke', async () => {
   await drawLineTo({ x: 90, y: 20 });
   await drawLineTo({ x: 10, y: 90 });
 
-  await press('Undo');
-  await press('Save signature');
+  await pressButton('Undo');
+  await pressButton('Save signature');
 
   expect(add.mock.lastCall[0].strokes.map((stroke) => stroke.at(-1))).toEqual([{ x: 90, y: 20 }]);
 });
@@ -93,7 +93,7 @@ test('a cleared pad cannot be saved', async () => {
   await renderPad();
   await drawLineTo({ x: 90, y: 20 });
 
-  await press('Clear');
+  await pressButton('Clear');
 
   expect(screen.getByLabelText('Save signature')).toBeDisabled();
 });
@@ -102,9 +102,9 @@ test('a full disk is reported and the drawing stays', async () => {
   await renderPad(jest.fn().mockRejectedValue(new AppError('notEnoughSpace', 'disk is full')));
   await drawLineTo({ x: 90, y: 20 });
 
-  await press('Save signature');
+  await pressButton('Save signature');
   expect(screen.getByText('Not enough space')).toBeOnTheScreen();
-  await press('Close');
+  await pressButton('Close');
   act(() => jest.runOnlyPendingTimers());
 
   expect(screen.getByLabelText('Save signature')).toBeEnabled();

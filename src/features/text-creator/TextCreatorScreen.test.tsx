@@ -56,7 +56,8 @@ function typeInPage(html) {
 }
 
 const terminatePage = () => act(async () => screen.getByTestId('webView').props.onTerminated());
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const pressButton = (name) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 function moveToBackground() {
   return act(async () => {
@@ -88,7 +89,7 @@ test('a page that dies while loading waits for the user to try again', async () 
   const { hostMessages } = await renderScreen({ initialText: INITIAL_TEXT });
   await terminatePage();
   expect(screen.queryByTestId('webView')).toBeNull();
-  await press('Try again');
+  await pressButton('Try again');
   await sendFromPage({ type: 'ready' });
   expect(hostMessages.filter(({ type }) => type === 'load')).toHaveLength(2);
 });
@@ -105,7 +106,7 @@ test('leaving asks first when the draft could not be saved', async () => {
   drafts.save.mockRejectedValue(new Error('database or disk is full'));
   await typeInPage('<p>Latest</p>');
   await moveToBackground();
-  await press('Back');
+  await pressButton('Back');
   expect(screen.getByText('Your latest changes could not be saved as a draft.')).toBeTruthy();
 });
 
@@ -114,9 +115,9 @@ test('text from a protected document is never stored, and leaving asks first', a
   const { navigation, drafts } = await renderScreen({ initialText });
   await typeInPage('<p>Secret</p>');
   await moveToBackground();
-  await press('Back');
+  await pressButton('Back');
   expect(navigation.getCurrentRoute().name).toBe('TextCreator');
-  await press('Discard');
+  await pressButton('Discard');
   expect(navigation.getCurrentRoute().name).toBe('Tabs');
   expect(drafts.save).not.toHaveBeenCalled();
 });

@@ -7,8 +7,9 @@ import { decodeBinaryText } from '../binaryText';
 import { decodeStream } from './decodeStream';
 
 const context = PDFContext.create();
-const deflate = (input) => new Uint8Array(deflateSync(input));
-const decode = (data, entries, maxBytes) => decodeStream(context.stream(data, entries), maxBytes);
+const deflateBytes = (input) => new Uint8Array(deflateSync(input));
+const decodeData = (data, entries, maxBytes) =>
+  decodeStream(context.stream(data, entries), maxBytes);
 
 function readPngData(png) {
   const chunks = [];
@@ -20,14 +21,14 @@ function readPngData(png) {
 }
 
 test.each([
-  ['FlateDecode', deflate('sheaf'), 'sheaf'],
+  ['FlateDecode', deflateBytes('sheaf'), 'sheaf'],
   ['ASCIIHexDecode', '73 68 6>', 'sh`'],
   ['ASCII85Decode', '9jqo^~>', 'Man '],
   ['RunLengthDecode', '\x01ab\xfec\x80', 'abccc'],
   ['LZWDecode', '\x80\x0b\x60\x50\x22\x0c\x0c\x85\x01', '-----A---B'],
   [['ASCIIHexDecode', 'FlateDecode'], deflateSync('sheaf').toString('hex'), 'sheaf'],
 ])('decodes %s', (filter, data, expectedText) => {
-  expect(decodeBinaryText(decode(data, { Filter: filter }))).toBe(expectedText);
+  expect(decodeBinaryText(decodeData(data, { Filter: filter }))).toBe(expectedText);
 });
 
 test('reverses the predictors that a PNG encoder chose', async () => {
@@ -38,33 +39,33 @@ test('reverses the predictors that a PNG encoder chose', async () => {
   );
   const png = await sharp(pixels, { raw }).png({ adaptiveFiltering: true }).toBuffer();
   const entries = { Filter: 'FlateDecode', DecodeParms: { Predictor: 15, Colors: 3, Columns: 40 } };
-  expect(decode(readPngData(png), entries)).toEqual(pixels);
+  expect(decodeData(readPngData(png), entries)).toEqual(pixels);
 });
 
 test('reverses the TIFF predictor', () => {
   const entries = { Filter: 'FlateDecode', DecodeParms: { Predictor: 2, Columns: 3 } };
-  expect([...decode(deflate(Uint8Array.of(5, 1, 255, 9, 1, 1)), entries)]).toEqual([
+  expect([...decode(deflateBytes(Uint8Array.of(5, 1, 255, 9, 1, 1)), entries)]).toEqual([
     5, 6, 5, 9, 10, 11,
   ]);
 });
 
 test('accepts Flate data without its checksum', () => {
   expect(
-    decodeBinaryText(decode(deflate('sheaf').subarray(0, -4), { Filter: 'FlateDecode' })),
+    decodeBinaryText(decodeData(deflateBytes('sheaf').subarray(0, -4), { Filter: 'FlateDecode' })),
   ).toBe('sheaf');
 });
 
 test.each([
-  ['FlateDecode', deflate(new Uint8Array(2000))],
+  ['FlateDecode', deflateBytes(new Uint8Array(2000))],
   ['RunLengthDecode', '\x81a'.repeat(20)],
 ])('stops %s at maxBytes', (filter, data) => {
-  expect(() => decode(data, { Filter: filter }, 1000)).toThrow(
+  expect(() => decodeData(data, { Filter: filter }, 1000)).toThrow(
     expect.objectContaining({ code: 'tooComplex' }),
   );
 });
 
 test.each(['DCTDecode', 'FlateDecode'])('refuses %s data that it cannot decode', (filter) => {
-  expect(() => decode('\xff\xd8\xff\xff', { Filter: filter })).toThrow(
+  expect(() => decodeData('\xff\xd8\xff\xff', { Filter: filter })).toThrow(
     expect.objectContaining({ code: 'damagedPdf' }),
   );
 });

@@ -34,7 +34,7 @@ async function convertFiles(files, { pageSize = 'fit', rotation = 0, title = 'Ph
   return pdf;
 }
 
-const render = (pdf, pageIndex = 0) => renderPage(pdf, pageIndex, { dpi: 72 });
+const renderAt72Dpi = (pdf, pageIndex = 0) => renderPage(pdf, pageIndex, { dpi: 72 });
 
 const createOrientedJpeg = (orientation) =>
   createQuadrantImage().withMetadata({ orientation }).withExif(LOCATION_EXIF).jpeg().toBuffer();
@@ -43,7 +43,7 @@ test.each(ORIENTATIONS)('EXIF orientation %i gives an upright page', async (orie
   const jpeg = await createOrientedJpeg(orientation);
   const expected = await decodeBitmap(jpeg);
 
-  const page = render(await convertFiles([jpeg]));
+  const page = renderAt72Dpi(await convertFiles([jpeg]));
 
   expect([page.width, page.height]).toEqual(orientation >= 5 ? [48, 80] : [80, 48]);
   expect(getQuadrantColors(page)).toEqual(getQuadrantColors(expected));
@@ -58,7 +58,7 @@ test('a quarter turn is clockwise whatever the EXIF orientation', async () => {
     const [topLeft, topRight, bottomLeft, bottomRight] = getQuadrantColors(
       await decodeBitmap(jpeg),
     );
-    expect(getQuadrantColors(render(pdf, pageIndex))).toEqual([
+    expect(getQuadrantColors(renderAt72Dpi(pdf, pageIndex))).toEqual([
       bottomLeft,
       topLeft,
       bottomRight,
@@ -102,19 +102,19 @@ test.each([
 ])('a %s keeps its colors', async (_, encode) => {
   const pdf = await convertFiles([encode(createQuadrantImage()).toBuffer()]);
 
-  expect(getQuadrantColors(render(pdf))).toEqual(UPRIGHT_COLORS);
+  expect(getQuadrantColors(renderAt72Dpi(pdf))).toEqual(UPRIGHT_COLORS);
 });
 
 test.each(['jpeg', 'png'])('a gray %s keeps its level', async (format) => {
   const file = createSolidImage([90, 90, 90]).toColourspace('b-w').toFormat(format).toBuffer();
 
-  expect(render(await convertFiles([file])).getPixel(30, 40)).toEqual([90, 90, 90]);
+  expect(renderAt72Dpi(await convertFiles([file])).getPixel(30, 40)).toEqual([90, 90, 90]);
 });
 
 test.each(['jpeg', 'png'])('a Display P3 %s is shown through its profile', async (format) => {
   const file = createSolidImage(COLORS.green).withIccProfile('p3').toFormat(format).toBuffer();
 
-  const [red] = render(await convertFiles([file])).getPixel(30, 40);
+  const [red] = renderAt72Dpi(await convertFiles([file])).getPixel(30, 40);
 
   // Without the profile, the stored level of 88 would show.
   expect(Math.abs(red - COLORS.green[0])).toBeLessThan(12);
@@ -134,7 +134,7 @@ test.each([
   const background = { r: 0, g: 0, b: 0, alpha: 0 };
   const image = createSolidImage(COLORS.blue, 40, 40).extend({ right: 40, background });
 
-  const page = render(await convertFiles([encode(image).toBuffer()]));
+  const page = renderAt72Dpi(await convertFiles([encode(image).toBuffer()]));
 
   expect(getQuadrantColors(page)).toEqual(['blue', 'white', 'blue', 'white']);
 });
@@ -142,7 +142,7 @@ test.each([
 test('a half-transparent pixel is blended with white', async () => {
   const png = createSolidImage([0, 0, 0]).ensureAlpha(0.5).png().toBuffer();
 
-  expect(render(await convertFiles([png])).getPixel(30, 40)).toEqual([128, 128, 128]);
+  expect(renderAt72Dpi(await convertFiles([png])).getPixel(30, 40)).toEqual([128, 128, 128]);
 });
 
 test.each([
@@ -161,7 +161,7 @@ test.each([
 ])('on %s the image is scaled to fit and centred', async (pageSize, width, height) => {
   const jpeg = createSolidImage(COLORS.blue, 100, 50).jpeg().toBuffer();
 
-  const page = render(await convertFiles([jpeg], { pageSize }));
+  const page = renderAt72Dpi(await convertFiles([jpeg], { pageSize }));
 
   expect([page.width, page.height]).toEqual([width, height]);
   const [top, bottom] = [-1, 1].map((side) => Math.round(height / 2 + (side * width) / 4));

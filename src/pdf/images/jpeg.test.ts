@@ -14,13 +14,13 @@ const APP1 = 0xe1;
 const APP2 = 0xe2;
 const COMMENT = 0xfe;
 
-const parse = (bytes) => parseJpeg(createMemorySource(bytes));
+const parseJpegBytes = (bytes) => parseJpeg(createMemorySource(bytes));
 const createJpeg = (options = {}) => createQuadrantImage().jpeg(options).toBuffer();
 const createTaggedJpeg = () =>
   createQuadrantImage().withExif(LOCATION_EXIF).withIccProfile('p3').jpeg().toBuffer();
 
 function stripMetadata(bytes) {
-  const { ranges } = parse(bytes);
+  const { ranges } = parseJpegBytes(bytes);
   return Buffer.concat(ranges.map(({ offset, length }) => bytes.subarray(offset, offset + length)));
 }
 
@@ -78,18 +78,18 @@ test('fill bytes before a marker are accepted', async () => {
 
 test('a color profile for another number of components is dropped', async () => {
   const jpeg = await createTaggedJpeg();
-  expect(parse(jpeg).iccProfile).not.toBeNull();
+  expect(parseJpegBytes(jpeg).iccProfile).not.toBeNull();
 
   jpeg.write('CMYK', jpeg.indexOf('RGB XYZ '));
 
-  expect(parse(jpeg).iccProfile).toBeNull();
+  expect(parseJpegBytes(jpeg).iccProfile).toBeNull();
 });
 
 test('every truncation is unreadable', async () => {
   const jpeg = await createTaggedJpeg();
 
   for (let length = 0; length < jpeg.length; length++) {
-    expect(() => parse(jpeg.subarray(0, length))).toThrow(
+    expect(() => parseJpegBytes(jpeg.subarray(0, length))).toThrow(
       expect.objectContaining({ code: 'unreadableImage' }),
     );
   }
@@ -104,7 +104,7 @@ test('a corrupted JPEG is either unreadable or parsed into ranges within the fil
       const bytes = Buffer.from(original);
       for (const [offset, value] of mutations) bytes[offset] = value;
       try {
-        const { ranges, orientation, widthPx, heightPx } = parse(bytes);
+        const { ranges, orientation, widthPx, heightPx } = parseJpegBytes(bytes);
         const isWithinFile = ranges.every(({ offset, length }) => offset + length <= bytes.length);
         return isWithinFile && orientation >= 1 && orientation <= 8 && widthPx * heightPx > 0;
       } catch (error) {

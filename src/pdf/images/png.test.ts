@@ -4,14 +4,14 @@ import { createMemorySource } from '../../../dev/node/memoryIo';
 import { createQuadrantImage } from '../../../test/images/fixtures';
 import { parsePng } from './png';
 
-const parse = (bytes) => parsePng(createMemorySource(bytes));
+const parsePngBytes = (bytes) => parsePng(createMemorySource(bytes));
 
 test('a PNG that declares billions of pixels is unreadable', async () => {
   const png = await createQuadrantImage().ensureAlpha().png().toBuffer();
   png.writeUInt32BE(100_000, 16);
   png.writeUInt32BE(100_000, 20);
 
-  expect(() => parse(png)).toThrow(expect.objectContaining({ code: 'unreadableImage' }));
+  expect(() => parsePngBytes(png)).toThrow(expect.objectContaining({ code: 'unreadableImage' }));
 });
 
 test('a corrupted or truncated PNG is either unreadable or parsed into ranges within the file', async () => {
@@ -26,7 +26,7 @@ test('a corrupted or truncated PNG is either unreadable or parsed into ranges wi
       const bytes = Buffer.from(original).subarray(0, end ?? undefined);
       for (const [offset, value] of changes) bytes[offset] = value;
       try {
-        const ranges = parse(bytes)?.ranges ?? [];
+        const ranges = parsePngBytes(bytes)?.ranges ?? [];
         return ranges.every(({ offset, length }) => offset + length <= bytes.length);
       } catch (error) {
         return error.code === 'unreadableImage';

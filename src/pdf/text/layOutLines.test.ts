@@ -6,7 +6,7 @@ import { TextShaper } from './shaper';
 
 const shaper = new TextShaper(createNodeAssetLoader());
 
-async function layOut(text, maxWidth?) {
+async function layOutText(text, maxWidth?) {
   await shaper.loadFonts([{ text }]);
   return [...layOutLines(shaper, [{ text }], { fontSize: 10, maxWidth })];
 }
@@ -24,32 +24,32 @@ test.each([
   ['at each newline', 'a\r\n\nb\n', undefined, ['a', '', 'b', '']],
   ['not inside an emoji sequence', '👨‍👩‍👧👍🏽', 1, ['👨‍👩‍👧', '👍🏽']],
 ])('lines break %s', async (_, text, maxWidth, expectedLines) => {
-  expect((await layOut(text, maxWidth)).map(getLineText)).toEqual(expectedLines);
+  expect((await layOutText(text, maxWidth)).map(getLineText)).toEqual(expectedLines);
 });
 
 test('numbers and Latin words keep their order inside right-to-left text', async () => {
-  const [line] = await layOut('سعر 125 من Acme Books');
+  const [line] = await layOutText('سعر 125 من Acme Books');
   expect(line.isRightToLeft).toBe(true);
   expect(line.runs.map(getRunText).join('')).toBe('Acme Books من 125 سعر');
 });
 
 test('an emoji does not decide the direction of a paragraph', async () => {
-  const [line] = await layOut('😀 שלום');
+  const [line] = await layOutText('😀 שלום');
   expect(line.isRightToLeft).toBe(true);
 });
 
 test('brackets are mirrored in right-to-left text', async () => {
-  const [[rightToLeft], [leftToRight]] = [await layOut('א('), await layOut(')')];
+  const [[rightToLeft], [leftToRight]] = [await layOutText('א('), await layOutText(')')];
   expect(getGlyphIds(rightToLeft)[0]).toBe(getGlyphIds(leftToRight)[0]);
 });
 
 test('Arabic letters take their joined forms', async () => {
-  const [line] = await layOut('ععع');
+  const [line] = await layOutText('ععع');
   expect(new Set(getGlyphIds(line)).size).toBe(3);
 });
 
 test('a Devanagari conjunct with a vowel sign is one cluster', async () => {
-  const [line] = await layOut('क्षिति');
+  const [line] = await layOutText('क्षिति');
   expect(line.runs[0].clusters.map(({ text }) => text)).toEqual(['क्षि', 'ति']);
 });
 
@@ -74,7 +74,7 @@ test('lines fit their width and hold every character once', async () => {
       fc.string({ unit, maxLength: 80, size: 'max' }),
       fc.integer({ min: 20, max: 200 }),
       async (text, maxWidth) => {
-        const lines = await layOut(text, maxWidth);
+        const lines = await layOutText(text, maxWidth);
         for (const line of lines) expect(line.width).toBeLessThanOrEqual(maxWidth + 1e-6);
         expect(sortCharacters(lines.map(getLineText).join(''))).toEqual(sortCharacters(text));
       },

@@ -25,7 +25,7 @@ function applyWatermark(bytes, options = {}, password?) {
   return editBytes(bytes, (pdf, task) => addWatermark(pdf, watermark, shaper, task), password);
 }
 
-const render = (bytes) => renderPage(bytes, 0, { dpi: 72 });
+const renderFirstPage = (bytes) => renderPage(bytes, 0, { dpi: 72 });
 
 test('Chinese text and digits are embedded as text', async () => {
   const bytes = await applyWatermark(buildContentPdf(['']));
@@ -45,13 +45,13 @@ test.each([
     '/Rotate 270 /MediaBox [0 0 999 999] /CropBox [100 200 942 795]',
   ],
 ])('a page with %s looks like a plain page', async (_, content, pageEntries) => {
-  const expected = render(await applyWatermark(buildContentPdf([''])));
-  const actual = render(await applyWatermark(buildContentPdf([content], pageEntries)));
+  const expected = renderFirstPage(await applyWatermark(buildContentPdf([''])));
+  const actual = renderFirstPage(await applyWatermark(buildContentPdf([content], pageEntries)));
   expect(compareInk(expected.data, actual.data)).toBeLessThan(0.05);
 });
 
 test('a positive angle rises to the right', async () => {
-  const page = render(
+  const page = renderFirstPage(
     await applyWatermark(buildContentPdf(['']), { text: '————', rotationDeg: 45 }),
   );
   const getRed = (dx, dy) =>
@@ -65,7 +65,9 @@ test('the text is centred and inside the page at any angle and page size', async
   await fc.assert(
     fc.asyncProperty(side, side, fc.nat(360), async (width, height, rotationDeg) => {
       const input = buildContentPdf([''], `/MediaBox [0 0 ${width} ${height}]`);
-      const ink = findInkBounds(render(await applyWatermark(input, { text: 'HIGH', rotationDeg })));
+      const ink = findInkBounds(
+        renderFirstPage(await applyWatermark(input, { text: 'HIGH', rotationDeg })),
+      );
       expect(Math.abs(ink.x + ink.width / 2 - width / 2)).toBeLessThan(2);
       expect(Math.abs(ink.y + ink.height / 2 - height / 2)).toBeLessThan(2);
       expect(Math.max(ink.width / width, ink.height / height)).toBeLessThan(0.82);
@@ -76,7 +78,7 @@ test('the text is centred and inside the page at any angle and page size', async
 });
 
 test.each([0.1, 0.5, 1])('opacity %d is even where strokes overlap', async (opacity) => {
-  const { data } = render(await applyWatermark(buildContentPdf(['']), { opacity }));
+  const { data } = renderFirstPage(await applyWatermark(buildContentPdf(['']), { opacity }));
   const darkest = data.reduce((first, second) => Math.min(first, second));
   expect(Math.abs(darkest - 255 * (1 - 0.7 * opacity))).toBeLessThan(3);
 });
