@@ -34,7 +34,7 @@ function drawRect({ x, y, width, height }: Rect, attributes: string): string {
   return `<rect x="${x}" y="${y}" width="${width}" height="${height}" ${attributes}/>`;
 }
 
-export function repeat(count: number, draw: (index: number) => string): string {
+export function drawRepeated(count: number, draw: (index: number) => string): string {
   return Array.from({ length: count }, (_, index) => draw(index)).join('');
 }
 
@@ -72,7 +72,7 @@ function drawText(random: Random, area: Rect, fontSize: number, words: string[])
 
 /** A sky with shapes in it, standing in for a photograph. */
 export function drawScenery(random: Random, area: Rect): string {
-  const shapes = repeat(14, () => {
+  const shapes = drawRepeated(14, () => {
     const width = area.width * random.getNumber(0.05, 0.6);
     const height = area.height * random.getNumber(0.05, 0.6);
     const x = area.x + random.getNumber(0, area.width - width);
@@ -88,7 +88,7 @@ function drawFigure(random: Random, layout: PageLayout, area: Rect, words: strin
   if (layout === 'picture') return drawScenery(random, area);
   const isForm = layout === 'form';
   const rowHeight = area.height / 8;
-  return repeat(8, (index) => {
+  return drawRepeated(8, (index) => {
     const row = { ...area, y: area.y + index * rowHeight, height: rowHeight };
     const fill = isForm || index % 2 ? '#fff' : '#d5dde8';
     const cell = { x: row.x + 8, y: row.y + 6, width: row.width / 2, height: 14 };
@@ -125,7 +125,7 @@ export function drawPage(random: Random, layout: PageLayout): PageArtwork {
 }
 
 /** Returns RGB pixels, `scale` per unit of the artwork. */
-export async function rasterize({ width, height, elements }: Artwork, scale: number) {
+export async function rasterizeArtwork({ width, height, elements }: Artwork, scale: number) {
   const size = `width="${Math.round(width * scale)}" height="${Math.round(height * scale)}"`;
   const svg = `<svg ${size} viewBox="0 0 ${width} ${height}" preserveAspectRatio="none">${elements}</svg>`;
   const { data, info } = await sharp(Buffer.from(svg), { unlimited: true })

@@ -1,5 +1,5 @@
 import type { Size } from '../../src/core/geometry';
-import { type Artwork, getRandomColor, repeat } from './artwork';
+import { type Artwork, getRandomColor, drawRepeated } from './artwork';
 import type { Random } from './random';
 
 export const DESKS = ['dark', 'light', 'patterned'] as const;
@@ -14,7 +14,7 @@ function drawSurface(fill: string): string {
 
 function drawWood(random: Random, lightness: number): string {
   const color = `hsl(${random.getNumber(20, 45)},${random.getNumber(0, 45)}%,${lightness}%)`;
-  const grain = repeat(120, () => {
+  const grain = drawRepeated(120, () => {
     const y = random.getNumber(-EXTENT, EXTENT);
     const path = `M${-EXTENT} ${y}Q0 ${y + random.getNumber(-40, 40)} ${EXTENT} ${y}`;
     const [width, opacity] = [
@@ -60,7 +60,7 @@ export function drawDesk(random: Random, desk: Desk, size: Size): Artwork {
     desk === 'patterned'
       ? drawPattern(random)
       : drawWood(random, desk === 'dark' ? random.getNumber(8, 40) : random.getNumber(68, 86));
-  const objects = repeat(random.getItem([0, 1, 2]), () => drawObject(random));
+  const objects = drawRepeated(random.getItem([0, 1, 2]), () => drawObject(random));
   const angle = random.getBoolean() ? random.getNumber(-8, 8) : random.getNumber(0, 180);
   const transform = `translate(${size.width / 2} ${size.height / 2}) rotate(${angle})`;
   return { ...size, elements: `<g transform="${transform}">${surface}${objects}</g>` };

@@ -14,7 +14,7 @@ import {
   PAGE_LAYOUTS,
   type PageArtwork,
   type PageLayout,
-  rasterize,
+  rasterizeArtwork,
 } from './artwork';
 import { createView, getPageCorners, type View } from './camera';
 import { type Desk, DESKS, drawDesk } from './desks';
@@ -85,7 +85,7 @@ async function simulateCamera(random: Random, { data, width, height }: Pixels, h
 
 async function positionPage(photo: Pixels, page: PageArtwork, view: View): Promise<void> {
   const scale = photo.width / FRAME.width;
-  const sheet = await rasterize(page, scale * 1.5);
+  const sheet = await rasterizeArtwork(page, scale * 1.5);
   const getLevel = (column: number, row: number, channel: number) =>
     sheet.data[(row * sheet.width + column) * 3 + channel]!;
   for (let index = 0; index < photo.width * photo.height; index++) {
@@ -113,7 +113,7 @@ export async function generatePagePhoto(
   const sceneLayout = scene === 'receipt' ? 'receipt' : random.getItem(PAGE_LAYOUTS);
   const page = drawPage(random, layout ?? sceneLayout);
   const view = createView(random, page, FRAME, scene === 'hiddenCorner' ? 1 : 0);
-  const pixels = await rasterize(drawDesk(random, desk, FRAME), scale);
+  const pixels = await rasterizeArtwork(drawDesk(random, desk, FRAME), scale);
   await positionPage(pixels, page, view);
   const normalize = (quad: Quad) =>
     mapQuad(quad, ({ x, y }) => ({ x: x / FRAME.width, y: y / FRAME.height }));
@@ -139,7 +139,7 @@ export async function generateWholePhoto(
   }[scene]();
   return simulateCamera(
     random,
-    await rasterize(artwork, FRAME.height / artwork.height),
+    await rasterizeArtwork(artwork, FRAME.height / artwork.height),
     random.getBoolean(),
   );
 }

@@ -13,7 +13,7 @@ import { getToolbarState, runCommand } from './commands';
 import { createEditor } from './createEditor';
 import { diffBlocks } from './diffBlocks';
 
-function send(message: PageMessage): void {
+function sendMessage(message: PageMessage): void {
   sendToHost(JSON.stringify(message));
 }
 
@@ -30,10 +30,10 @@ function startEditor(html: string): Editor {
   const serialize = (block: Node) => getHTMLFromFragment(Fragment.from(block), editor.schema);
   const sendChange = () => {
     const blocks = editor.state.doc.children;
-    send({ type: 'change', change: diffBlocks(sentBlocks, blocks, serialize) });
+    sendMessage({ type: 'change', change: diffBlocks(sentBlocks, blocks, serialize) });
     sentBlocks = blocks;
   };
-  const sendToolbarState = () => send({ type: 'toolbar', state: getToolbarState(editor) });
+  const sendToolbarState = () => sendMessage({ type: 'toolbar', state: getToolbarState(editor) });
   editor.on('update', sendChange).on('transaction', sendToolbarState);
   sendChange();
   sendToolbarState();
@@ -52,4 +52,4 @@ listenToHost((json) => {
   else if (message.type === 'blur') activeEditor?.view.dom.blur();
   else if (activeEditor) runCommand(activeEditor, message.command);
 });
-send({ type: 'ready' });
+sendMessage({ type: 'ready' });

@@ -20,7 +20,10 @@ function hasMessage(error: unknown, pattern: RegExp): boolean {
   return pattern.test(String(error));
 }
 
-async function migrate(database: Database, { fileName, migrations }: Schema): Promise<void> {
+async function applyMigrations(
+  database: Database,
+  { fileName, migrations }: Schema,
+): Promise<void> {
   // With the default rollback journal, deleted content is gone from every file at commit.
   await database.execAsync('PRAGMA secure_delete = ON');
   const [row] = await database.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
@@ -67,7 +70,7 @@ export async function openConnection(
     }
     await database.closeAsync();
     database = await openDatabase(schema.fileName, { discardExisting: true });
-    await migrate(database, schema);
+    await applyMigrations(database, schema);
     await runInTransaction(database, async () => {
       for (const [table, rows] of rowsByTable) await replaceRows(database, table, rows);
     });
@@ -88,7 +91,7 @@ export async function openConnection(
     });
   }
 
-  await run(() => migrate(database, schema));
+  await run(() => applyMigrations(database, schema));
   return {
     query: (sql, parameters = []) => run(() => database.getAllAsync(sql, parameters)),
     write: (update) => run(() => runInTransaction(database, () => update(database))),

@@ -51,7 +51,7 @@ export function CornerHandle({ label, center, color, onDrag, onRelease }: Corner
         }
         style={[styles.target, position]}
       >
-        <View style={[styles.knob, { borderColor: color }]} />
+        <View style={[styles.circle, { borderColor: color }]} />
       </View>
     </GestureDetector>
   );
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  knob: {
+  circle: {
     width: 22,
     height: 22,
     borderWidth: 3,

@@ -23,7 +23,7 @@ const ZLIB_HEADER_LENGTH = 2;
 type ChunkHandler = (chunk: Uint8Array) => void;
 
 /** Like other readers, accepts data that is truncated or has a wrong checksum. */
-function inflate(input: Uint8Array, onChunk: ChunkHandler): void {
+function inflateChunks(input: Uint8Array, onChunk: ChunkHandler): void {
   const inflater = new Inflate(onChunk);
   const chunks = readChunks(createByteRange(input), INFLATE_CHUNK_LENGTH, ZLIB_HEADER_LENGTH);
   for (const chunk of chunks) inflater.push(chunk);
@@ -60,7 +60,7 @@ function applyFilter(
     chunks.push(chunk);
   };
   try {
-    if (filter.name === 'FlateDecode' || filter.name === 'Fl') inflate(input, onChunk);
+    if (filter.name === 'FlateDecode' || filter.name === 'Fl') inflateChunks(input, onChunk);
     else decodeWithPdfLib(context, input, filter, onChunk);
   } catch (error) {
     if (error instanceof AppError) throw error;

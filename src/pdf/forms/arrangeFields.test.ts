@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { convertRectToQuad, mapQuad } from '../../core/geometry';
 import { arrangeFields } from './arrangeFields';
-import { tidyFieldName } from './labelText';
+import { convertFieldNameToLabel } from './labelText';
 
 const CHARACTER_WIDTH = 5;
 
@@ -192,7 +192,7 @@ describe('labels', () => {
     ['Address.0.1', 'Address 0 1'],
     ['DATE_OF_BIRTH2', 'Date of birth 2'],
   ])('the name %s is tidied', (fieldName, expectedLabel) => {
-    expect(tidyFieldName(fieldName)).toBe(expectedLabel);
+    expect(convertFieldNameToLabel(fieldName)).toBe(expectedLabel);
   });
 
   test('any page gives every field one label that is not blank', () => {

@@ -1,7 +1,7 @@
 import { convertRectToQuad, getBoundingRect, type Rect, rotatePoint } from '../../core/geometry';
 import { getTextAngle } from '../../core/quads';
 import type { PageWord } from '../../services/renderer';
-import { isDescriptive, isIdentifier, tidyFieldName, tidyLabel } from './labelText';
+import { isDescriptive, isIdentifier, convertFieldNameToLabel, normalizeLabel } from './labelText';
 import type { ChoiceField, FormField } from './model';
 import { createLabelFinder } from './nearbyText';
 import { groupPhrases, type Phrase } from './phrases';
@@ -32,10 +32,10 @@ function isRadioGroup(field: FormField): field is ChoiceField {
 }
 
 function chooseLabel(field: FormField, phrase: Phrase | undefined): string {
-  const tooltip = tidyLabel(field.tooltip);
+  const tooltip = normalizeLabel(field.tooltip);
   if (isDescriptive(tooltip) && !isIdentifier(field.tooltip)) return tooltip;
-  const nearbyText = tidyLabel(phrase?.text ?? '');
-  const name = tidyFieldName(isDescriptive(tooltip) ? field.tooltip : field.fieldName);
+  const nearbyText = normalizeLabel(phrase?.text ?? '');
+  const name = convertFieldNameToLabel(isDescriptive(tooltip) ? field.tooltip : field.fieldName);
   const needsName = CONNECTIVE_PATTERN.test(nearbyText) && name.length > 2 && isDescriptive(name);
   return needsName ? `${nearbyText} (${name})` : nearbyText || name || 'Field';
 }
@@ -52,7 +52,7 @@ function numberRepeatedLabels(fields: LabeledField[]): LabeledField[] {
 
 /**
  * Puts the `fields` of one page in visual order and labels each with its tooltip, else with the
- * nearest of the page's `words`, else with its tidied name. A radio group's `location` grows to
+ * nearest of the page's `words`, else with its normalized name. A radio group's `location` grows to
  * include all of its buttons.
  */
 export function arrangeFields(
@@ -93,7 +93,7 @@ export function arrangeFields(
     const phrases = findButtonLabels(widgets.map((widget) => widget.rect));
     const options = field.options.map((option) => {
       const phrase = phrases[widgets.findIndex(({ item }) => item === option)];
-      return { ...option, label: tidyLabel(phrase?.text ?? option.label) };
+      return { ...option, label: normalizeLabel(phrase?.text ?? option.label) };
     });
     const location = { ...field.location, rect: rotateRect(rect, textAngle) };
     return attachLabel({ ...field, options, location }, findGroupLabel(rect, phrases));

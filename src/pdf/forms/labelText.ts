@@ -11,7 +11,7 @@ export function hasWord(text: string): boolean {
 }
 
 /** Removes the punctuation that ties printed text to its blank, and starts with a capital. */
-export function tidyLabel(text: string): string {
+export function normalizeLabel(text: string): string {
   const label = text.replace(/\s+/g, ' ').replace(EDGE_PATTERN, '');
   const [initial = '', ...rest] = label;
   const ending =
@@ -20,7 +20,7 @@ export function tidyLabel(text: string): string {
 }
 
 /** Turns "form1[0].applicant_firstName[0]" into "Applicant first name". */
-export function tidyFieldName(fieldName: string): string {
+export function convertFieldNameToLabel(fieldName: string): string {
   const parts = fieldName.replace(/\[\d+\]/g, '').split('.');
   // Trailing parts such as "0" only number the rows of their parent.
   const start = parts.map((part) => /\p{L}/u.test(part)).lastIndexOf(true);
@@ -31,7 +31,7 @@ export function tidyFieldName(fieldName: string): string {
     .replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')
     .replace(/(\p{L}{2})(\d)/gu, '$1 $2')
     .replace(/[_#-]+/g, ' ');
-  return tidyLabel(words.toLowerCase());
+  return normalizeLabel(words.toLowerCase());
 }
 
 /** False for text that a form editor generated and for codes such as "f1_07". */

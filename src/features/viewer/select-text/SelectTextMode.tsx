@@ -19,7 +19,7 @@ import { usePageWords } from '../words/usePageWords';
 import { selectWordAt, useWordDrag } from '../words/useWordDrag';
 import { WordLayer } from '../words/WordLayer';
 import { getSelectedWords, type WordSelection } from '../words/wordSelection';
-import { findHandleGrab } from './selectionHandles';
+import { findHandleDrag } from './selectionHandles';
 import { SelectionOverlay } from './SelectionOverlay';
 
 async function copySelection(selection: WordSelection): Promise<void> {
@@ -37,7 +37,7 @@ export function SelectTextMode({
   const [selection, setSelection] = useState<WordSelection>();
   const words = usePageWords(renderedDocument, pageIndex) ?? [];
   const dragHandler = useWordDrag(renderedDocument, {
-    findGrab: (position, scale) => selection && findHandleGrab(selection, position, scale),
+    findHandleDragAt: (position, scale) => selection && findHandleDrag(selection, position, scale),
     onChange: setSelection,
   });
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { fixedColors } from '../../../theme';
 import { getQuadStyle, QuadMarks } from '../words/WordLayer';
 import { getLineQuads, getSelectedWords, type WordSelection } from '../words/wordSelection';
-import { getKnobCenter, getSelectionHandles, KNOB_RADIUS } from './selectionHandles';
+import { getHandleCenter, getSelectionHandles, HANDLE_RADIUS } from './selectionHandles';
 
 const STEM_WIDTH = 2;
 
@@ -20,14 +20,17 @@ export function SelectionOverlay({
     <>
       <QuadMarks testID="selection" quads={quads} scale={scale} color={fixedColors.selection} />
       {getSelectionHandles(selection).map((handle) => {
-        const { x, y } = getKnobCenter(handle, scale);
+        const { x, y } = getHandleCenter(handle, scale);
         const { transform } = getQuadStyle(handle.wordQuad, scale);
         return (
           <Fragment key={handle.side}>
             <View style={[getQuadStyle(handle.edge, scale), styles.stem, { transform }]} />
             <View
               testID={`selection-${handle.side}-handle`}
-              style={[styles.knob, { left: x * scale - KNOB_RADIUS, top: y * scale - KNOB_RADIUS }]}
+              style={[
+                styles.circle,
+                { left: x * scale - HANDLE_RADIUS, top: y * scale - HANDLE_RADIUS },
+              ]}
             />
           </Fragment>
         );
@@ -38,11 +41,11 @@ export function SelectionOverlay({
 
 const styles = StyleSheet.create({
   stem: { width: STEM_WIDTH, marginLeft: -STEM_WIDTH / 2, backgroundColor: fixedColors.pageAccent },
-  knob: {
+  circle: {
     position: 'absolute',
-    width: KNOB_RADIUS * 2,
-    height: KNOB_RADIUS * 2,
-    borderRadius: KNOB_RADIUS,
+    width: HANDLE_RADIUS * 2,
+    height: HANDLE_RADIUS * 2,
+    borderRadius: HANDLE_RADIUS,
     backgroundColor: fixedColors.pageAccent,
     pointerEvents: 'none',
   },

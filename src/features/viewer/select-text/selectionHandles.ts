@@ -2,15 +2,15 @@ import type { PagePosition } from '../../../components/page-list/PageList';
 import { getDistance, interpolatePoint, type Quad } from '../../../core/geometry';
 import { getQuadCenter, getQuadHeight, sliceQuad } from '../../../core/quads';
 import { findLowestCost } from '../words/quads';
-import type { SelectionGrab } from '../words/useWordDrag';
+import type { SelectionDrag } from '../words/useWordDrag';
 import type { WordSelection } from '../words/wordSelection';
 
 // In density-independent pixels.
-export const KNOB_RADIUS = 7;
-const GRAB_RADIUS = 22;
+export const HANDLE_RADIUS = 7;
+const HIT_RADIUS = 22;
 
 export interface SelectionHandle {
-  /** The start handle has its knob above the line, and the end handle below it. */
+  /** The start handle is above the line, and the end handle below it. */
   side: 'start' | 'end';
   wordIndex: number;
   wordQuad: Quad;
@@ -34,22 +34,22 @@ export function getSelectionHandles({ words, anchorIndex, focusIndex }: WordSele
   ];
 }
 
-/** Returns the centre of the handle's knob, in displayed coordinates. */
-export function getKnobCenter({ side, edge }: SelectionHandle, scale: number) {
-  const overhang = KNOB_RADIUS / scale / (getQuadHeight(edge) || 1);
+/** Returns the centre of the handle's circle, in displayed coordinates. */
+export function getHandleCenter({ side, edge }: SelectionHandle, scale: number) {
+  const overhang = HANDLE_RADIUS / scale / (getQuadHeight(edge) || 1);
   return interpolatePoint(edge[0], edge[3], side === 'start' ? -overhang : 1 + overhang);
 }
 
 /** For a finger on a handle, returns the selection anchored at the other handle. */
-export function findHandleGrab(
+export function findHandleDrag(
   selection: WordSelection,
   { pageIndex, point }: PagePosition,
   scale: number,
-): SelectionGrab | undefined {
+): SelectionDrag | undefined {
   if (pageIndex !== selection.pageIndex) return undefined;
   const handles = getSelectionHandles(selection);
-  const getCost = (handle: SelectionHandle) => getDistance(getKnobCenter(handle, scale), point);
-  const handle = findLowestCost(handles, getCost, GRAB_RADIUS / scale);
+  const getCost = (handle: SelectionHandle) => getDistance(getHandleCenter(handle, scale), point);
+  const handle = findLowestCost(handles, getCost, HIT_RADIUS / scale);
   const otherHandle = handles.find((candidate) => candidate !== handle);
   if (!handle || !otherHandle) return undefined;
   // Slightly inside the word, so that a small movement does not yet reach its neighbour.

@@ -20,7 +20,7 @@ const TOUCH_TOLERANCE = 14;
 /** A drag that leaves the line more steeply than this scrolls. */
 const MAX_SELECTION_SLOPE = 1.5;
 
-export interface SelectionGrab {
+export interface SelectionDrag {
   selection: WordSelection;
   /** From the finger to the point that selects, for a finger that holds a handle. */
   offset: Point;
@@ -28,7 +28,7 @@ export interface SelectionGrab {
 
 interface WordDragOptions {
   /** Lets a drag continue an existing selection instead of starting one. */
-  findGrab?: (position: PagePosition, scale: number) => SelectionGrab | undefined;
+  findHandleDragAt?: (position: PagePosition, scale: number) => SelectionDrag | undefined;
   onChange: (selection: WordSelection) => void;
   onEnd?: (selection: WordSelection) => void;
 }
@@ -55,9 +55,9 @@ function isSelectionDrag(selection: WordSelection, { direction, isAfterHold }: D
 /** Selects whole words with a drag that starts along a line of text, or after a hold on a word. */
 export function useWordDrag(
   renderedDocument: RenderedDocument,
-  { findGrab, onChange, onEnd }: WordDragOptions,
+  { findHandleDragAt, onChange, onEnd }: WordDragOptions,
 ): DragHandler {
-  const activeDrag = useRef<SelectionGrab & { lines: TextLine[] }>(undefined);
+  const activeDrag = useRef<SelectionDrag & { lines: TextLine[] }>(undefined);
 
   function startSelection(position: PagePosition, scale: number, start: DragStart) {
     const selection = selectWordAt(renderedDocument, position, scale);
@@ -67,10 +67,10 @@ export function useWordDrag(
 
   return {
     onStart(position, scale, start) {
-      const grab = findGrab?.(position, scale) ?? startSelection(position, scale, start);
-      activeDrag.current = grab && { ...grab, lines: groupLines(grab.selection.words) };
-      if (grab) onChange(grab.selection);
-      return grab !== undefined;
+      const drag = findHandleDragAt?.(position, scale) ?? startSelection(position, scale, start);
+      activeDrag.current = drag && { ...drag, lines: groupLines(drag.selection.words) };
+      if (drag) onChange(drag.selection);
+      return drag !== undefined;
     },
     onMove({ point }) {
       const drag = activeDrag.current;

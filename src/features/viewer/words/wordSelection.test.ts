@@ -5,8 +5,8 @@ import { convertToRadians, getBoundingRect, mapQuad, rotatePoint } from '../../.
 import { joinWords } from '../../../core/pageWords';
 import { getQuadCenter } from '../../../core/quads';
 import {
-  findHandleGrab,
-  getKnobCenter,
+  findHandleDrag,
+  getHandleCenter,
   getSelectionHandles,
 } from '../select-text/selectionHandles';
 import {
@@ -68,16 +68,16 @@ describe('handles', () => {
   const selection = { pageIndex: 0, words, anchorIndex: 1, focusIndex: 3 };
 
   test('taking the start handle anchors the selection at its end', () => {
-    const point = getKnobCenter(getSelectionHandles(selection)[0], 1);
-    const grab = findHandleGrab(selection, { pageIndex: 0, point }, 1);
-    expect(grab.selection).toMatchObject({ anchorIndex: 3, focusIndex: 1 });
-    expect(findDraggedText(words, { x: point.x + grab.offset.x, y: point.y + grab.offset.y })).toBe(
+    const point = getHandleCenter(getSelectionHandles(selection)[0], 1);
+    const drag = findHandleDrag(selection, { pageIndex: 0, point }, 1);
+    expect(drag.selection).toMatchObject({ anchorIndex: 3, focusIndex: 1 });
+    expect(findDraggedText(words, { x: point.x + drag.offset.x, y: point.y + drag.offset.y })).toBe(
       'the',
     );
   });
 
   test('a touch away from both handles takes neither', () => {
-    expect(findHandleGrab(selection, { pageIndex: 0, point: { x: 130, y: 6 } }, 1)).toBeUndefined();
+    expect(findHandleDrag(selection, { pageIndex: 0, point: { x: 130, y: 6 } }, 1)).toBeUndefined();
   });
 
   test('right-to-left text starts at the right', () => {
