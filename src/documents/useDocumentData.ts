@@ -10,7 +10,7 @@ type ReadData<Data> = (
   pdf: PdfFile,
   renderedDocument: RenderedDocument,
   task: Task,
-) => Promise<Data>;
+) => Data | Promise<Data>;
 
 interface Result<Data> {
   renderedDocument: RenderedDocument;
