@@ -75,7 +75,7 @@ describe('a content stream', () => {
   test('is split into operators with their operands', () => {
     const operations = listOperations("1 0 0 RG[(Q)-2]TJ/P<</MCID 0>>BDC(a)' T*");
     expect(
-      operations.map(({ operator, operands }) => [operator, ...operands.map(serialize)]),
+      operations.map(({ operator, operands }) => [operator, ...operands.map(serializeUnencrypted)]),
     ).toEqual([
       ['RG', '1', '0', '0'],
       ['TJ', '[(Q) -2]'],

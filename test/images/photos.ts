@@ -34,7 +34,7 @@ export interface PagePhoto {
   page: PageArtwork;
 }
 
-type Pixels = Awaited<ReturnType<typeof rasterize>>;
+type Pixels = Awaited<ReturnType<typeof rasterizeArtwork>>;
 
 /** Scenes are laid out in this frame and rasterized at a multiple of it. */
 const FRAME: Size = { width: 720, height: 960 };
