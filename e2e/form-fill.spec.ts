@@ -2,7 +2,7 @@ import { buildApplicationForm, buildFormPdf, buildLongForm } from '../test/forms
 import { readFieldValues } from '../test/forms/readFields';
 import { buildTextPdf } from '../test/pdf/fixtures';
 import { checkPdf, readPageTexts, renderPage } from '../test/pdf/readers';
-import { getButton, openAppWithDocument, tapButton } from './support/app';
+import { getButton, getField, openAppWithDocument, tapButton } from './support/app';
 import { readDocument } from './support/storage';
 import { expect, test } from './support/test';
 
@@ -11,21 +11,19 @@ async function openForm(page, bytes) {
   await tapButton(page, 'Fill');
 }
 
-const getInput = (page, name) => page.getByRole('textbox', { name, exact: true });
-
 test('every kind of field is filled, saved and shown by poppler', async ({ page }) => {
   await openForm(page, buildApplicationForm());
 
-  await getInput(page, 'Full name').fill('Antonín Dvořák');
-  await getInput(page, 'Postcode').pressSequentially('SW1A2AAX');
+  await getField(page, 'Full name').fill('Antonín Dvořák');
+  await getField(page, 'Postcode').pressSequentially('SW1A2AAX');
   await tapButton(page, 'Country');
   await page.getByRole('radio', { name: 'Ireland' }).tap();
   await page.getByRole('radio', { name: 'Student' }).tap();
-  await expect(getInput(page, 'Reference')).not.toBeEditable();
+  await expect(getField(page, 'Reference')).not.toBeEditable();
   await page.getByRole('checkbox', { name: 'Fiction' }).tap();
   await page.getByRole('checkbox', { name: 'Science' }).tap();
-  await getInput(page, 'Home branch').fill('Old Town');
-  await getInput(page, 'Anything else').fill('Иван\nLarge print');
+  await getField(page, 'Home branch').fill('Old Town');
+  await getField(page, 'Anything else').fill('Иван\nLarge print');
   await page.getByRole('checkbox', { name: 'I agree to the library rules' }).tap();
   await tapButton(page, 'Save');
   await expect(page.getByText('Form saved')).toBeVisible();
@@ -45,40 +43,40 @@ test('every kind of field is filled, saved and shown by poppler', async ({ page 
   expect(renderPage(output, 1).getPixel(78, 318)).toEqual([0, 0, 0]);
 
   await tapButton(page, 'Fill');
-  await expect(getInput(page, 'Full name')).toHaveValue('Antonín Dvořák');
+  await expect(getField(page, 'Full name')).toHaveValue('Antonín Dvořák');
 });
 
 test('Next keeps the focused field in view in a long form and a short viewport', async ({
   page,
 }) => {
   await openForm(page, buildLongForm(600));
-  await getInput(page, 'Item 6').tap();
+  await getField(page, 'Item 6').tap();
 
   // A keyboard leaves about this much of the screen.
   await page.setViewportSize({ width: 390, height: 400 });
-  await expect(getInput(page, 'Item 6')).toBeInViewport({ ratio: 1 });
+  await expect(getField(page, 'Item 6')).toBeInViewport({ ratio: 1 });
   for (let itemNumber = 7; itemNumber <= 20; itemNumber++) {
     await page.keyboard.press('Enter');
-    await expect(getInput(page, `Item ${itemNumber}`)).toBeFocused();
+    await expect(getField(page, `Item ${itemNumber}`)).toBeFocused();
   }
   await tapButton(page, 'Next field');
 
-  await expect(getInput(page, 'Item 21')).toBeFocused();
-  await expect(getInput(page, 'Item 21')).toBeInViewport({ ratio: 1 });
+  await expect(getField(page, 'Item 21')).toBeFocused();
+  await expect(getField(page, 'Item 21')).toBeInViewport({ ratio: 1 });
   expect(await page.getByRole('textbox').count()).toBeLessThan(40);
 });
 
 test('a character without a font is marked in its field and nothing is lost', async ({ page }) => {
   const input = buildApplicationForm();
   await openForm(page, input);
-  await getInput(page, 'Full name').fill('Ada ሀ');
+  await getField(page, 'Full name').fill('Ada ሀ');
 
   await tapButton(page, 'Save');
   await expect(page.getByText('Some characters cannot go in a PDF')).toBeVisible();
   await tapButton(page, 'Close');
 
   await expect(page.getByRole('alert')).toHaveText('Remove or replace ሀ');
-  await expect(getInput(page, 'Full name')).toHaveValue('Ada ሀ');
+  await expect(getField(page, 'Full name')).toHaveValue('Ada ሀ');
   expect((await readDocument(page, 'Form.pdf')).equals(input)).toBe(true);
 });
 

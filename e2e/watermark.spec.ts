@@ -3,14 +3,12 @@ import sharp from 'sharp';
 import { buildContentPdf, buildTextPdf } from '../test/pdf/fixtures';
 import { checkPdf, readPageTexts, renderPage } from '../test/pdf/readers';
 import { compareInk } from '../test/text/compareInk';
-import { openAppWithDocument, tapButton } from './support/app';
+import { getField, openAppWithDocument, tapButton } from './support/app';
 import { readDocument } from './support/storage';
 import { expect, test } from './support/test';
 import { getBox } from './support/touch';
 
 test.use({ deviceScaleFactor: 3 });
-
-const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 async function openWatermark(page, bytes) {
   await openAppWithDocument(page, 'Lease', bytes);

@@ -37,6 +37,14 @@ export async function tapButton(scope: Page | Locator, label: string): Promise<v
   await getButton(scope, label).tap();
 }
 
+export function getField(page: Page, label: string): Locator {
+  return page.getByRole('textbox', { name: label, exact: true });
+}
+
+export async function fillField(page: Page, label: string, text: string): Promise<void> {
+  await getField(page, label).fill(text);
+}
+
 export async function openTab(page: Page, name: 'Create' | 'Files' | 'Settings'): Promise<void> {
   await page.getByRole('tab', { name }).tap();
 }

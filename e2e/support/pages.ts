@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import type { Point, Rect } from '../../src/core/geometry';
+import { getRectCenter, type Point, type Rect } from '../../src/core/geometry';
 import { readWordBoxes, type WordBox } from '../../test/pdf/readers';
 import { dragTouch, getBox } from './touch';
 
@@ -42,8 +42,7 @@ export async function getScreenBox(page: Page, box: Rect, pageIndex = 0): Promis
 
 /** Returns the screen position of the centre of a word on the first page. */
 export async function getWordCenter(page: Page, bytes: Uint8Array, text: string): Promise<Point> {
-  const { x, y, width, height } = await getScreenBox(page, findWordBox(bytes, text));
-  return { x: x + width / 2, y: y + height / 2 };
+  return getRectCenter(await getScreenBox(page, findWordBox(bytes, text)));
 }
 
 /** Moves two fingers apart or together horizontally, from one distance to another. */

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { encryptWithQpdf } from '../../test/pdf/readers';
-import { openAppWithDocument, tapButton } from './app';
+import { fillField, openAppWithDocument, tapButton } from './app';
 
 /** Types into the inputs with the given labels. */
 export async function fillPasswords(page: Page, passwords: Record<string, string>): Promise<void> {
   for (const [label, password] of Object.entries(passwords)) {
-    await page.getByRole('textbox', { name: label, exact: true }).fill(password);
+    await fillField(page, label, password);
   }
 }
 

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { interpolatePoint, type Point, type Rect } from '../../src/core/geometry';
+import { getRectCenter, interpolatePoint, type Point, type Rect } from '../../src/core/geometry';
 
 const FRAME_MS = 16;
 
@@ -11,8 +11,7 @@ export async function getBox(locator: Locator): Promise<Rect> {
 }
 
 export async function getCenter(locator: Locator): Promise<Point> {
-  const { x, y, width, height } = await getBox(locator);
-  return { x: x + width / 2, y: y + height / 2 };
+  return getRectCenter(await getBox(locator));
 }
 
 interface DragOptions {
