@@ -1,8 +1,7 @@
 import { View } from 'react-native';
-// This FlatList keeps its horizontal scrolling inside a bottom sheet on Android.
-import { FlatList } from 'react-native-gesture-handler';
 
 import { PageImage } from '../../components/page-list/PageImage';
+import { PageStrip } from '../../components/page-list/PageStrip';
 import { Pressable } from '../../components/Pressable';
 import { SelectionMark } from '../../components/SelectionMark';
 import { Text } from '../../components/Text';
@@ -30,16 +29,11 @@ export function PagePicker({
 }: PagePickerProps) {
   const styles = useStyles();
   return (
-    <FlatList
-      horizontal
-      data={renderedDocument.pageSizes}
-      extraData={selectedPageIndexes}
-      initialScrollIndex={Math.max(0, initialPageIndex - 1)}
-      initialNumToRender={5}
-      windowSize={3}
-      getItemLayout={(_, index) => ({ index, length: ITEM_WIDTH, offset: index * ITEM_WIDTH })}
-      showsHorizontalScrollIndicator={false}
-      renderItem={({ item: pageSize, index: pageIndex }) => {
+    <PageStrip
+      pageSizes={renderedDocument.pageSizes}
+      initialPageIndex={initialPageIndex}
+      itemWidth={ITEM_WIDTH}
+      renderPage={(pageSize, pageIndex) => {
         const isSelected = selectedPageIndexes.has(pageIndex);
         return (
           <Pressable

@@ -1,9 +1,9 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useState } from 'react';
-import { FlatList } from 'react-native-gesture-handler';
 
 import { Button } from '../../components/Button';
 import { PageImage } from '../../components/page-list/PageImage';
+import { PageStrip } from '../../components/page-list/PageStrip';
 import { Pressable } from '../../components/Pressable';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -30,16 +30,11 @@ function ThumbnailStrip({
 }: PageChoiceProps & { renderedDocument: RenderedDocument }) {
   const styles = useStyles();
   return (
-    <FlatList
-      horizontal
-      data={renderedDocument.pageSizes}
-      initialScrollIndex={Math.max(0, pageIndex - 1)}
-      initialNumToRender={5}
-      windowSize={3}
-      getItemLayout={(_, index) => ({ length: CELL_WIDTH, offset: CELL_WIDTH * index, index })}
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      renderItem={({ item, index }) => (
+    <PageStrip
+      pageSizes={renderedDocument.pageSizes}
+      initialPageIndex={pageIndex}
+      itemWidth={CELL_WIDTH}
+      renderPage={(pageSize, index) => (
         <Pressable
           accessibilityLabel={`Page ${index + 1}`}
           onPress={() => onChoose(index)}
@@ -48,7 +43,7 @@ function ThumbnailStrip({
           <PageImage
             renderedDocument={renderedDocument}
             pageIndex={index}
-            width={fitInside(item, THUMBNAIL_SIZE).width}
+            width={fitInside(pageSize, THUMBNAIL_SIZE).width}
             style={styles.thumbnail}
           />
           <Text variant="caption" color={index === pageIndex ? 'primary' : 'textSecondary'}>
