@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { FileSystem } from '../services/fileSystem';
+import { type FileSystem, writeOrDiscard } from '../services/fileSystem';
 import type { Connection } from './database/connection';
 import { deleteRows, replaceRows } from './database/statements';
 import type { Signature } from './model';
@@ -48,13 +48,10 @@ export async function createSignatureStore(
       const pngPath = `${PNG_PREFIX}${id}.png`;
       const signature = { id, strokes, colour, pngPath, createdAt: Date.now() };
       const row = { ...signature, strokes: JSON.stringify(strokes) };
-      try {
+      await writeOrDiscard(fileSystem, getPngUri(signature), async () => {
         await fileSystem.writeBytes(getPngUri(signature), png);
         await connection.write((database) => replaceRows(database, 'signatures', [row]));
-      } catch (error) {
-        await fileSystem.delete(getPngUri(signature));
-        throw error;
-      }
+      });
       state.setState([signature, ...state.getState()], true);
       return signature;
     },

@@ -1,3 +1,5 @@
+import { v4 as createUuid } from 'uuid';
+
 /** Random access to a file. Synchronous, like the phone's file handles. */
 export interface ByteSource {
   readonly size: number;
@@ -82,4 +84,31 @@ export async function withSink(
   } finally {
     await sink.close();
   }
+}
+
+/** Runs `write`, and deletes what it left at `uri` if it fails or is cancelled. */
+export async function writeOrDiscard(
+  fileSystem: FileSystem,
+  uri: string,
+  write: () => Promise<void>,
+): Promise<void> {
+  try {
+    await write();
+  } catch (error) {
+    await fileSystem.delete(uri);
+    throw error;
+  }
+}
+
+/** Runs `write` on a temporary file, then moves it to `uri`. A failure leaves `uri` unchanged. */
+export function writeAtomically(
+  fileSystem: FileSystem,
+  uri: string,
+  write: (temporaryUri: string) => Promise<void>,
+): Promise<void> {
+  const temporaryUri = fileSystem.getUri('temporary', createUuid());
+  return writeOrDiscard(fileSystem, temporaryUri, async () => {
+    await write(temporaryUri);
+    await fileSystem.replace(temporaryUri, uri);
+  });
 }

@@ -1,9 +1,8 @@
 import { Mutex } from 'async-mutex';
-import { v4 as createUuid } from 'uuid';
 
 import { AppError } from '../../core/errors';
 import { throwIfCancelled } from '../../core/task';
-import type { FileSystem } from '../../services/fileSystem';
+import { type FileSystem, writeAtomically } from '../../services/fileSystem';
 import type { RenderedDocument, Renderer } from '../../services/renderer';
 import type { Catalog } from '../catalog';
 import type { DocumentDirectory } from '../files/documentDirectory';
@@ -50,26 +49,22 @@ export function createThumbnailCache(
   let cachedFileNames = new Set<string>();
   const getUri = (document: Document) => fileSystem.getUri('cache', getFileName(document));
 
-  async function store(document: Document, base64: string): Promise<void> {
+  async function storeThumbnail(document: Document, base64: string): Promise<void> {
     // The document may have been protected while its page was being rendered.
     if (!catalog.isCurrent(document)) {
       throw new AppError('fileChanged', `documentId ${document.id} has a newer revision`);
     }
-    const temporaryUri = fileSystem.getUri('temporary', `${createUuid()}.jpg`);
-    try {
-      await fileSystem.writeBase64(temporaryUri, base64);
-      await fileSystem.replace(temporaryUri, getUri(document));
-    } finally {
-      await fileSystem.delete(temporaryUri);
-    }
+    await writeAtomically(fileSystem, getUri(document), (uri) =>
+      fileSystem.writeBase64(uri, base64),
+    );
   }
 
-  async function render(document: Document, signal: AbortSignal): Promise<void> {
+  async function renderThumbnail(document: Document, signal: AbortSignal): Promise<void> {
     throwIfCancelled(signal);
     if (await fileSystem.getInfo(getUri(document))) return;
     const pdfUri = directory.getUri(catalog.get(document.id));
     const { base64 } = await withRenderedDocument(renderer, pdfUri, undefined, renderFirstPage);
-    await storageLock.runExclusive(() => store(document, base64));
+    await storageLock.runExclusive(() => storeThumbnail(document, base64));
   }
 
   async function removeStale(): Promise<void> {
@@ -87,7 +82,7 @@ export function createThumbnailCache(
     peek: (document) => (cachedFileNames.has(getFileName(document)) ? getUri(document) : undefined),
     async load(document, signal) {
       if (!(await fileSystem.getInfo(getUri(document)))) {
-        await renderLock.runExclusive(() => render(document, signal));
+        await renderLock.runExclusive(() => renderThumbnail(document, signal));
       }
       cachedFileNames.add(getFileName(document));
       return getUri(document);

@@ -1,4 +1,4 @@
-import type { FileInfo, FileSystem } from '../../services/fileSystem';
+import { type FileInfo, type FileSystem, writeAtomically } from '../../services/fileSystem';
 
 /*
  * Each move is atomic, but a series of moves is not. A journal lists the batch's destinations
@@ -13,13 +13,9 @@ export type Move = FileInfo;
 type JournalEntry = Pick<FileInfo, 'name' | 'sizeBytes' | 'modifiedAt'>;
 
 async function writeJournal(fileSystem: FileSystem, entries: readonly JournalEntry[]) {
-  const temporaryUri = fileSystem.getUri('temporary', JOURNAL_FILE_NAME);
-  try {
-    await fileSystem.writeBytes(temporaryUri, new TextEncoder().encode(JSON.stringify(entries)));
-    await fileSystem.replace(temporaryUri, fileSystem.getUri('private', JOURNAL_FILE_NAME));
-  } finally {
-    await fileSystem.delete(temporaryUri);
-  }
+  const journalUri = fileSystem.getUri('private', JOURNAL_FILE_NAME);
+  const bytes = new TextEncoder().encode(JSON.stringify(entries));
+  await writeAtomically(fileSystem, journalUri, (uri) => fileSystem.writeBytes(uri, bytes));
 }
 
 /** Deletes the files of an unfinished batch, except any that has been changed since. */

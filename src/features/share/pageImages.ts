@@ -4,11 +4,15 @@ import { AppError } from '../../core/errors';
 import type { Size } from '../../core/geometry';
 import type { Task } from '../../core/task';
 import { createFileName } from '../../documents/fileNames';
-import { type ByteSink, type FileSystem, withSink } from '../../services/fileSystem';
+import {
+  type ByteSink,
+  type FileSystem,
+  withSink,
+  writeOrDiscard,
+} from '../../services/fileSystem';
 import type { ImageFormat } from '../../services/imageCodec';
 import type { RenderedDocument } from '../../services/renderer';
 import type { SharedFile } from '../../services/sharing';
-import { writeOrDiscard } from './writeOrDiscard';
 
 const PIXELS_PER_POINT = 200 / 72;
 const MAX_SIDE_PX = 3300;

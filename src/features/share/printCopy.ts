@@ -3,8 +3,7 @@ import { createFileName } from '../../documents/fileNames';
 import { writePdfFile } from '../../documents/files/pdfAccess';
 import type { DocumentLibrary } from '../../documents/library';
 import type { Document } from '../../documents/model';
-import type { FileSystem } from '../../services/fileSystem';
-import { writeOrDiscard } from './writeOrDiscard';
+import { type FileSystem, writeOrDiscard } from '../../services/fileSystem';
 
 /**
  * Writes an unencrypted temporary copy, which the caller deletes, and returns its URI. A file with
