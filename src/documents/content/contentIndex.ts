@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
-import { createStore } from 'zustand/vanilla';
 
+import { createEmitter } from '../../core/emitter';
 import { normalizeSearchText, unwrapLines } from '../../core/searchText';
 import type { Database } from '../../services/database';
 import type { Catalog } from '../catalog';
@@ -61,10 +61,10 @@ async function insertContent(database: Database, document: Document, content: Do
 }
 
 export function createContentIndex(connection: Connection, catalog: Catalog): ContentIndex {
-  const saveCount = createStore(() => 0);
+  const saveEmitter = createEmitter();
 
   return {
-    subscribe: saveCount.subscribe,
+    subscribe: saveEmitter.subscribe,
 
     async save(document, content) {
       await connection.write(async (database) => {
@@ -72,7 +72,7 @@ export function createContentIndex(connection: Connection, catalog: Catalog): Co
         await deleteContent(database, [document.id]);
         await insertContent(database, document, content);
       });
-      saveCount.setState((count) => count + 1);
+      saveEmitter.emit();
     },
 
     async removeStale() {
