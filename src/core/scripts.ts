@@ -6,6 +6,14 @@ export const CJK_CHARACTER =
 export const RIGHT_TO_LEFT_CHARACTER =
   /[\u05d0-\u065f\u066e-\u06ef\u06fa-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
+/** Thai, kana, Han and their punctuation. */
+const UNSPACED_CHARACTER = /[\u0e00-\u0e7f\u3001-\u30ff\u3400-\u9fff\uf900-\ufaff\uff01-\uff9f]/;
+
+/** True if two lines or segments meet in a script that has no spaces between its words. */
+export function isUnspacedBoundary(text: string, nextText: string): boolean {
+  return UNSPACED_CHARACTER.test(text.slice(-1)) && UNSPACED_CHARACTER.test(nextText.charAt(0));
+}
+
 /** False where both words meet with a CJK character, and after either end of the text. */
 export function needsSpaceBetween(text: string, nextText: string): boolean {
   const [last, first] = [Array.from(text).pop(), Array.from(nextText)[0]];

@@ -1,4 +1,5 @@
 import type { PageWord } from './pageWords';
+import { isUnspacedBoundary } from './scripts';
 
 export type SearchableWord = Pick<PageWord, 'text' | 'lineIndex' | 'hasSpaceAfter'>;
 
@@ -14,8 +15,6 @@ const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u06
 const INVISIBLE_CHARACTERS = /[\u0640\u200b-\u200f\u2060\ufeff]/g;
 const HYPHENS = /[-\u00ad\u2010\u2011]/g;
 const TRAILING_HYPHEN = /\S[-\u00ad\u2010\u2011]$/;
-/** Thai, CJK punctuation, kana and Han: scripts that break lines without a space. */
-const UNSPACED_SCRIPT = /[\u0e00-\u0e7f\u3001-\u30ff\u3400-\u9fff\uf900-\ufaff\uff01-\uff9f]/;
 
 /** Characters that Unicode normalization does not reduce to what people type for them. */
 const SUBSTITUTES: Record<string, string> = {
@@ -49,8 +48,7 @@ export function normalizeSearchText(text: string): string {
 }
 
 function isLineBreakSpace(textBefore: string, textAfter: string): boolean {
-  if (TRAILING_HYPHEN.test(textBefore)) return false;
-  return !UNSPACED_SCRIPT.test(textBefore.slice(-1)) || !UNSPACED_SCRIPT.test(textAfter.charAt(0));
+  return !TRAILING_HYPHEN.test(textBefore) && !isUnspacedBoundary(textBefore, textAfter);
 }
 
 function isFollowedBySpace(word: SearchableWord, nextWord: SearchableWord | undefined): boolean {

@@ -1,9 +1,9 @@
+import { isUnspacedBoundary } from '../../core/scripts';
+
 /** After this long without a result, text that differs from the interim text is a new segment. */
 const PAUSE_MS = 1500;
 /** Shorter interim text is often replaced whole while the recognizer makes up its mind. */
 const MIN_SETTLED_LENGTH = 12;
-/** Thai, Chinese and Japanese characters and punctuation, which take no space between segments. */
-const UNSPACED_CHARACTER = /[\u0E00-\u0E7F\u3000-\u30FF\u3400-\u9FFF\uFF00-\uFFEF]/;
 
 export interface Transcript {
   committedText: string;
@@ -15,10 +15,8 @@ export const EMPTY_TRANSCRIPT: Transcript = { committedText: '', interimText: ''
 
 export function getTranscriptText({ committedText, interimText }: Transcript): string {
   if (!committedText || !interimText) return committedText + interimText;
-  const isUnspaced =
-    UNSPACED_CHARACTER.test(committedText.slice(-1)) &&
-    UNSPACED_CHARACTER.test(interimText.charAt(0));
-  return `${committedText}${isUnspaced ? '' : ' '}${interimText}`;
+  const separator = isUnspacedBoundary(committedText, interimText) ? '' : ' ';
+  return committedText + separator + interimText;
 }
 
 export function commitInterimText(transcript: Transcript): Transcript {
