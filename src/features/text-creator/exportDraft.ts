@@ -6,7 +6,6 @@ import type { AssetLoader } from '../../services/assetLoader';
 import type { DraftContent } from './draftSession';
 
 const TYPESETTING_SHARE = 0.9;
-const UNTITLED_NAME = 'Untitled';
 
 interface ExportOptions {
   library: DocumentLibrary;
@@ -35,7 +34,7 @@ export async function exportDraft(
   }
   const source = draft.origin === 'dictated' ? 'voice' : 'text';
   return library.createDocument(
-    { name: title || UNTITLED_NAME, source, pdf, password },
+    { name: title, source, pdf, password },
     createSubtask(task, TYPESETTING_SHARE, 1),
   );
 }
