@@ -5,7 +5,8 @@ import { type OverlayInfo, PageList, type PagePosition } from '../../components/
 import { HIGHLIGHT_OPACITY, type PageHighlight } from '../../pdf/highlight/model';
 import type { RenderedDocument } from '../../services/renderer';
 import { fixedColors } from '../../theme';
-import { findLowestCost, getQuadDistance } from '../viewer/words/quads';
+import { findLowestCost } from '../viewer/words/findLowestCost';
+import { getQuadDistance } from '../viewer/words/quads';
 import { selectWordAt, useWordDrag } from '../viewer/words/useWordDrag';
 import { getQuadStyle, QuadMarks, WordLayer } from '../viewer/words/WordLayer';
 import { getLineQuads, getSelectedWords, type WordSelection } from '../viewer/words/wordSelection';

@@ -1,4 +1,3 @@
-import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 
 import type { Chip } from '../../components/IconChip';
@@ -6,14 +5,9 @@ import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { showErrorToast } from '../../components/Toast';
 import { updateSettings, useSettings } from '../../documents/settings';
-import { getLanguageName, resolveLanguages } from '../../ocr/languages';
+import { getLanguageName } from '../../ocr/languages';
 import { useServices } from '../../services/context';
-
-/** The engine's languages for `chosenLanguage`, which is null to follow the device. */
-export function resolveScanLanguages(chosenLanguage: string | null, supportedLanguages: string[]) {
-  const deviceLocales = getLocales().map(({ languageTag }) => languageTag);
-  return resolveLanguages(chosenLanguage, deviceLocales, supportedLanguages);
-}
+import { resolveScanLanguages } from './scanLanguages';
 
 export function ScanLanguageRow({ title, chip }: { title: string; chip: Chip }) {
   const { ocr } = useServices();

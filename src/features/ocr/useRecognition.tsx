@@ -17,7 +17,7 @@ import type { PdfFile } from '../../pdf/pdfFile';
 import { useServices } from '../../services/context';
 import { useDocumentEditor } from '../useDocumentEditor';
 import { RecognitionDetails } from './RecognitionDetails';
-import { resolveScanLanguages } from './ScanLanguageRow';
+import { resolveScanLanguages } from './scanLanguages';
 
 export interface RecognitionRequest {
   /** Defaults to the scans that have no text yet. */

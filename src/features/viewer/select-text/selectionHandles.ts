@@ -1,7 +1,7 @@
 import type { PagePosition } from '../../../components/page-list/PageList';
 import { getDistance, interpolatePoint, type Quad } from '../../../core/geometry';
 import { getQuadCenter, getQuadHeight, sliceQuad } from '../../../core/quads';
-import { findLowestCost } from '../words/quads';
+import { findLowestCost } from '../words/findLowestCost';
 import type { SelectionDrag } from '../words/useWordDrag';
 import type { WordSelection } from '../words/wordSelection';
 

@@ -2,7 +2,8 @@ import type { Point, Quad } from '../../../core/geometry';
 import type { PageWord } from '../../../core/pageWords';
 import { getQuadHeight } from '../../../core/quads';
 import { splitBetween } from '../../../core/splitBetween';
-import { findLowestCost, getQuadDistance, getQuadGap, mergeQuads } from './quads';
+import { findLowestCost } from './findLowestCost';
+import { getQuadDistance, getQuadGap, mergeQuads } from './quads';
 
 /** Moving off a line counts for more than moving past its end. */
 const ACROSS_WEIGHT = 2;
