@@ -5,8 +5,6 @@ import type { ImageFormat } from './imageCodec';
 import type { OcrDocumentCalls } from './ocrImageCalls';
 import type { ScanImageCalls } from './scanImageCalls';
 
-export type { EncodedImage, PageWord };
-
 export interface RenderOptions {
   widthPx: number;
   format: ImageFormat;

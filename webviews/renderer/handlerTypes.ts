@@ -1,5 +1,6 @@
+import type { EncodedImage } from '../../src/core/encodedImage';
 import type { ImageFormat } from '../../src/services/imageCodec';
-import type { CallParams, CallResult, EncodedImage } from '../../src/services/renderer';
+import type { CallParams, CallResult } from '../../src/services/renderer';
 import type { PdfiumDocument } from './pdfium/document';
 
 /** Four bytes per pixel, rows from the top, alpha not premultiplied. */

@@ -8,7 +8,7 @@ import { formatCount } from '../../core/format';
 import type { Document } from '../../documents/model';
 import { useOpenDocument } from '../../documents/useOpenDocument';
 import type { ImageFormat } from '../../services/imageCodec';
-import type { PageImageRequest } from './pageImages';
+import type { ImageExportRequest } from './pageImages';
 import { PagePicker } from './PagePicker';
 
 type PageScope = 'all' | 'selected';
@@ -34,7 +34,7 @@ function describeExport(format: ImageFormat, imageCount: number, isProtected: bo
 
 interface ImageExportFormProps {
   document: Document;
-  onExport: (request: PageImageRequest) => void;
+  onExport: (request: ImageExportRequest) => void;
 }
 
 export function ImageExportForm({ document, onExport }: ImageExportFormProps) {

@@ -16,7 +16,7 @@ import type { Document } from '../../documents/model';
 import { useOperation } from '../../documents/useOperation';
 import { useServices } from '../../services/context';
 import { ImageExportForm } from './ImageExportForm';
-import { exportPageImages, type PageImageRequest } from './pageImages';
+import { exportPageImages, type ImageExportRequest } from './pageImages';
 import { createPrintCopy } from './printCopy';
 import { useSharePdf } from './useSharePdf';
 
@@ -58,7 +58,7 @@ export function ShareSheet({ document, isOpen, onClose }: ShareSheetProps) {
     if (uri) deleteAfter(sharing.printPdf(uri), uri);
   }
 
-  async function exportImages(request: PageImageRequest) {
+  async function exportImages(request: ImageExportRequest) {
     close();
     const file = await operation.run('Exporting images', (task) =>
       exportPageImages(fileSystem, request, task),

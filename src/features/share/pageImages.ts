@@ -21,7 +21,7 @@ const JPEG_QUALITY = 0.9;
 const MAX_ARCHIVE_BYTES = 4_000_000_000;
 const EXTENSIONS: Record<ImageFormat, string> = { png: '.png', jpeg: '.jpg' };
 
-export interface PageImageRequest {
+export interface ImageExportRequest {
   renderedDocument: RenderedDocument;
   documentName: string;
   pageIndexes: readonly number[];
@@ -34,7 +34,7 @@ function getWidthPx({ width, height }: Size): number {
 }
 
 /** Page numbers are padded, so that the images sort in order everywhere. */
-function getImageName(request: PageImageRequest, pageIndex: number): string {
+function getImageName(request: ImageExportRequest, pageIndex: number): string {
   const digitCount = String(request.renderedDocument.pageSizes.length).length;
   const pageNumber = String(pageIndex + 1).padStart(digitCount, '0');
   return createFileName(request.documentName, ` - page ${pageNumber}`, EXTENSIONS[request.format]);
@@ -43,7 +43,7 @@ function getImageName(request: PageImageRequest, pageIndex: number): string {
 /** Writes one page's image to the temporary directory and returns its URI. */
 async function writeImage(
   fileSystem: FileSystem,
-  request: PageImageRequest,
+  request: ImageExportRequest,
   pageIndex: number,
   task: Task,
 ): Promise<string> {
@@ -62,7 +62,7 @@ async function writeImage(
 
 async function writeArchive(
   fileSystem: FileSystem,
-  request: PageImageRequest,
+  request: ImageExportRequest,
   sink: ByteSink,
   task: Task,
 ): Promise<void> {
@@ -105,7 +105,7 @@ async function writeArchive(
  */
 export async function exportPageImages(
   fileSystem: FileSystem,
-  request: PageImageRequest,
+  request: ImageExportRequest,
   task: Task,
 ): Promise<SharedFile> {
   const [firstPageIndex, ...otherPageIndexes] = request.pageIndexes;

@@ -1,6 +1,6 @@
 import { convertRectToQuad, getBoundingRect, type Rect, rotatePoint } from '../../core/geometry';
+import type { PageWord } from '../../core/pageWords';
 import { getTextAngle } from '../../core/quads';
-import type { PageWord } from '../../services/renderer';
 import { isDescriptive, isIdentifier, convertFieldNameToLabel, normalizeLabel } from './labelText';
 import type { ChoiceField, FormField } from './model';
 import { createLabelFinder } from './nearbyText';
