@@ -16,7 +16,7 @@ export function createNodeDatabaseOpener(directory: string): OpenDatabase {
     const { Database } = await initializeSqlJs();
     const database = new Database(fs.existsSync(filePath) ? fs.readFileSync(filePath) : null);
 
-    function persist() {
+    function persistDatabase() {
       const secureDelete = database.exec('PRAGMA secure_delete')[0]?.values[0]?.[0];
       fs.writeFileSync(filePath, database.export());
       // `export` reopens the connection, which resets its settings.
@@ -26,7 +26,7 @@ export function createNodeDatabaseOpener(directory: string): OpenDatabase {
     return {
       async execAsync(sql) {
         database.exec(sql);
-        if (sql === 'COMMIT') persist();
+        if (sql === 'COMMIT') persistDatabase();
       },
       runAsync: async (sql, parameters) => database.run(sql, parameters),
       async getAllAsync<Row>(sql: string, parameters: (string | number | null)[]) {

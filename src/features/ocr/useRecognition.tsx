@@ -46,7 +46,7 @@ export function useRecognition(documentId: string, failureCloseLabel: string | u
     failureCloseLabel,
   });
 
-  async function recognize(pdf: PdfFile, request: RecognitionRequest, task: Task) {
+  async function recognizeRequestedPages(pdf: PdfFile, request: RecognitionRequest, task: Task) {
     if (!renderedDocument) {
       throw new AppError(
         'rendererUnavailable',
@@ -72,7 +72,7 @@ export function useRecognition(documentId: string, failureCloseLabel: string | u
     let result: RecognitionResult | undefined;
     const savedDocument = await editor.save('Recognising text', {
       async apply(pdf, task) {
-        result = await recognize(pdf, request, task);
+        result = await recognizeRequestedPages(pdf, request, task);
         if (result.wordCount === 0)
           throw new AppError('cancelled', 'wordCount is 0, so nothing is saved');
         await applyRecognition(pdf, result, request, task);

@@ -63,7 +63,7 @@ export function PasswordForm({ isProtected, verifyPassword, onSubmit }: Password
     );
   }
 
-  async function submit() {
+  async function submitForm() {
     if (isSubmitting) return;
     setIsSubmitting(true);
     const foundErrors = await findErrors();
@@ -104,7 +104,7 @@ export function PasswordForm({ isProtected, verifyPassword, onSubmit }: Password
           <PasswordField
             label="Current password"
             returnKeyType={action === 'change' ? 'next' : 'done'}
-            onSubmitEditing={action === 'change' ? focusNewPassword : submit}
+            onSubmitEditing={action === 'change' ? focusNewPassword : submitForm}
             {...getFieldProps('currentPassword')}
           />
         </>
@@ -123,7 +123,7 @@ export function PasswordForm({ isProtected, verifyPassword, onSubmit }: Password
             ref={confirmationInput}
             label="Confirm password"
             returnKeyType="done"
-            onSubmitEditing={submit}
+            onSubmitEditing={submitForm}
             {...getFieldProps('confirmation')}
           />
         </>
@@ -133,7 +133,7 @@ export function PasswordForm({ isProtected, verifyPassword, onSubmit }: Password
         label={SUBMIT_LABELS[action]}
         variant={action === 'remove' ? 'danger' : 'primary'}
         disabled={isSubmitting}
-        onPress={submit}
+        onPress={submitForm}
       />
     </>
   );

@@ -36,7 +36,7 @@ export function ShareSheet({ document, isOpen, onClose }: ShareSheetProps) {
   const sharePdf = useSharePdf();
   const [isExporting, setIsExporting] = useState(false);
 
-  function close() {
+  function closeSheet() {
     setIsExporting(false);
     onClose();
   }
@@ -45,13 +45,13 @@ export function ShareSheet({ document, isOpen, onClose }: ShareSheetProps) {
     dialog.finally(() => fileSystem.delete(temporaryUri)).catch(showErrorToast);
   }
 
-  function share() {
-    close();
+  function shareDocument() {
+    closeSheet();
     sharePdf(document);
   }
 
-  async function print() {
-    close();
+  async function printDocument() {
+    closeSheet();
     const uri = await operation.run('Preparing to print', (task) =>
       createPrintCopy(library, fileSystem, document, task),
     );
@@ -59,7 +59,7 @@ export function ShareSheet({ document, isOpen, onClose }: ShareSheetProps) {
   }
 
   async function exportImages(request: ImageExportRequest) {
-    close();
+    closeSheet();
     const file = await operation.run('Exporting images', (task) =>
       exportPageImages(fileSystem, request, task),
     );
@@ -74,16 +74,16 @@ export function ShareSheet({ document, isOpen, onClose }: ShareSheetProps) {
         title="Share"
         subtitle={document.name}
         chip={SHARE_CHIP}
-        onClose={close}
+        onClose={closeSheet}
       >
         <Card hasDividers>
           <ListRow
             title="Share PDF"
             subtitle={document.isProtected ? `${size} · keeps its password` : size}
             chip={{ icon: FileText, color: 'blue' }}
-            onPress={share}
+            onPress={shareDocument}
           />
-          <ListRow title="Print" chip={{ icon: Printer, color: 'cyan' }} onPress={print} />
+          <ListRow title="Print" chip={{ icon: Printer, color: 'cyan' }} onPress={printDocument} />
           <ListRow
             title="Export pages as images"
             subtitle="PNG or JPEG"
@@ -96,7 +96,7 @@ export function ShareSheet({ document, isOpen, onClose }: ShareSheetProps) {
         isOpen={isOpen && isExporting}
         title="Export pages as images"
         chip={IMAGES_CHIP}
-        onClose={close}
+        onClose={closeSheet}
       >
         <ImageExportForm document={document} onExport={exportImages} />
       </Sheet>

@@ -72,7 +72,7 @@ async function writeArchive(
     if (error) throw error;
     chunks.push(chunk);
   });
-  function flush() {
+  function flushChunks() {
     for (const chunk of chunks.splice(0)) {
       byteCount += chunk.length;
       if (byteCount > MAX_ARCHIVE_BYTES) {
@@ -93,10 +93,10 @@ async function writeArchive(
     const entry = new ZipDeflate(getImageName(request, pageIndex), { level: 0 });
     zip.add(entry);
     entry.push(bytes, true);
-    flush();
+    flushChunks();
   }
   zip.end();
-  flush();
+  flushChunks();
 }
 
 /**

@@ -46,7 +46,7 @@ export function RichTextEditor({ getHtml, onChange, onToolbarState, ref }: RichT
   const updateAppearance = useEffectEvent(sendAppearance);
   useEffect(() => updateAppearance(), [scheme, fontScale]);
 
-  function receive(json: string) {
+  function receiveMessage(json: string) {
     const message = JSON.parse(json) as PageMessage;
     if (message.type === 'ready') {
       sendAppearance();
@@ -90,7 +90,7 @@ export function RichTextEditor({ getHtml, onChange, onToolbarState, ref }: RichT
         source={{ asset: editorPage }}
         accessibilityLabel="Text editor"
         style={styles.fill}
-        onMessage={receive}
+        onMessage={receiveMessage}
         onTerminated={handleTermination}
       />
       {status === 'loading' && (
