@@ -45,12 +45,12 @@ export function CompressSheet({ document, isOpen, onClose }: CompressSheetProps)
   const copy = typeof result === 'object' ? result : undefined;
   const estimates = useSizeEstimates(document, isOpen && !copy && operation.state !== 'working');
 
-  function close() {
+  function closeSheet() {
     setResult(undefined);
     onClose();
   }
 
-  async function compress() {
+  async function saveCompressedCopy() {
     setResult(undefined);
     const saved = await operation.run('Compressing', (task) =>
       compressDocument(library, services, document, level, task),
@@ -64,7 +64,7 @@ export function CompressSheet({ document, isOpen, onClose }: CompressSheetProps)
   }
 
   function openCopy(openedCopy: Document) {
-    close();
+    closeSheet();
     showInViewer(openedCopy);
   }
 
@@ -72,7 +72,7 @@ export function CompressSheet({ document, isOpen, onClose }: CompressSheetProps)
     <>
       <Sheet
         isOpen={isOpen && !copy}
-        onClose={close}
+        onClose={closeSheet}
         title="Compress"
         subtitle={`Now ${formatFileSize(document.sizeBytes)} · saves a copy`}
         chip={COMPRESS_CHIP}
@@ -102,14 +102,14 @@ export function CompressSheet({ document, isOpen, onClose }: CompressSheetProps)
           )
         )}
         {result === 'alreadyOptimized' ? (
-          <Button label="Done" variant="secondary" onPress={close} />
+          <Button label="Done" variant="secondary" onPress={closeSheet} />
         ) : (
-          <Button label="Compress" onPress={compress} />
+          <Button label="Compress" onPress={saveCompressedCopy} />
         )}
       </Sheet>
       <Sheet
         isOpen={isOpen && copy !== undefined}
-        onClose={close}
+        onClose={closeSheet}
         title={copy ? describeSaving(copy, document) : ''}
         subtitle={copy && `Saved as “${copy.name}”`}
         chip={DONE_CHIP}

@@ -59,7 +59,7 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>) {
   const firstProtected = documents.find((document) => document.isProtected);
   const canMerge = documents.length >= 2 && !nameProblem && !documents.some(isDamaged);
 
-  async function merge() {
+  async function mergeSources() {
     const lockedDocument = documents.find(isLocked);
     if (lockedDocument) {
       setOpenSheet({ type: 'unlock', document: lockedDocument });
@@ -78,7 +78,7 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>) {
     <Screen
       layout="fill"
       header={<ScreenHeader title="Merge PDFs" subtitle={describeSize(sumDocuments(documents))} />}
-      footer={<Button label="Merge" icon={Combine} disabled={!canMerge} onPress={merge} />}
+      footer={<Button label="Merge" icon={Combine} disabled={!canMerge} onPress={mergeSources} />}
     >
       <Animated.ScrollView
         ref={scrollRef}

@@ -15,7 +15,7 @@ const buildProtectedPdf = (text, password) =>
   ]);
 
 /** Merges an open file and two files with different passwords. */
-async function merge({ keepsProtection, isUnlocked = true }) {
+async function mergeFixtures({ keepsProtection, isUnlocked = true }) {
   const files = {
     'A.pdf': buildTextPdf(['Alpha']),
     'B.pdf': buildProtectedPdf('Bravo', 'first'),
@@ -31,18 +31,18 @@ async function merge({ keepsProtection, isUnlocked = true }) {
 }
 
 test('protects the result with the password of the first protected source', async () => {
-  const { merged, output } = await merge({ keepsProtection: true });
+  const { merged, output } = await mergeFixtures({ keepsProtection: true });
   expect(merged).toMatchObject({ name: 'All', source: 'merge', isProtected: true });
   expect(readPageTexts(output, { password: 'first' })).toEqual(['Alpha', 'Bravo', 'Charlie']);
 });
 
 test('leaves the result open when protection is turned off', async () => {
-  const { output } = await merge({ keepsProtection: false });
+  const { output } = await mergeFixtures({ keepsProtection: false });
   expect(readPageTexts(output)).toEqual(['Alpha', 'Bravo', 'Charlie']);
 });
 
 test('refuses a source that is still locked', async () => {
-  await expect(merge({ keepsProtection: true, isUnlocked: false })).rejects.toMatchObject({
+  await expect(mergeFixtures({ keepsProtection: true, isUnlocked: false })).rejects.toMatchObject({
     code: 'passwordRequired',
   });
 });

@@ -81,7 +81,7 @@ export function PageOrganizerScreen({ route, navigation }: ScreenProps<'PageOrga
     gridRef.current?.revealCell(toIndex);
   }
 
-  async function apply() {
+  async function applyChanges() {
     const saved = await editor.save('Saving pages', {
       apply: (pdf, task) => organizePages(pdf, pages, task),
     });
@@ -93,7 +93,7 @@ export function PageOrganizerScreen({ route, navigation }: ScreenProps<'PageOrga
     editor.showInViewer(saved);
   }
 
-  async function split() {
+  async function splitIntoPages() {
     closeSheet();
     if (!document) return;
     const created = await editor.operation.run('Splitting', (task) =>
@@ -113,7 +113,11 @@ export function PageOrganizerScreen({ route, navigation }: ScreenProps<'PageOrga
         <ScreenHeader
           title="Pages"
           subtitle={isReady ? describeSelection(state) : undefined}
-          action={{ label: 'Apply', disabled: !isReady || !hasChanges(state), onPress: apply }}
+          action={{
+            label: 'Apply',
+            disabled: !isReady || !hasChanges(state),
+            onPress: applyChanges,
+          }}
         />
       }
       toolbar={
@@ -175,7 +179,7 @@ export function PageOrganizerScreen({ route, navigation }: ScreenProps<'PageOrga
         chip={{ icon: Split, color: 'blue' }}
         message={describeSplit(state, document?.isProtected ?? false)}
         confirmLabel={`Make ${formatCount(pages.length, 'PDF')}`}
-        onConfirm={split}
+        onConfirm={splitIntoPages}
         onClose={closeSheet}
       />
       {editor.sheets}

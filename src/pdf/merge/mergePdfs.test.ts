@@ -8,7 +8,7 @@ import { checkPdf, readPageTexts, renderPage } from '../../../test/pdf/readers';
 import { createTask } from '../../core/task';
 import { mergePdfs } from './mergePdfs';
 
-async function merge(inputs) {
+async function mergeBytes(inputs) {
   const pdfs = await Promise.all(inputs.map((bytes) => openBytes(bytes)));
   return writeBytes(await mergePdfs(pdfs, createTask()));
 }
@@ -28,7 +28,7 @@ describe('merging two files that use the same field and destination names', () =
   let output;
   let structure;
   beforeAll(async () => {
-    output = await merge(inputs);
+    output = await mergeBytes(inputs);
     structure = readStructure(output);
   });
 
@@ -83,7 +83,7 @@ test('fields of different files never share a name', async () => {
   const property = fc.asyncProperty(
     fc.array(names, { minLength: 2, maxLength: 4 }),
     async (forms) => {
-      const output = await merge(
+      const output = await mergeBytes(
         forms.map((form) => buildForm(form.map((name) => `/T (${name})`))),
       );
       const mergedNames = new Set(readStructure(output).fields.map(({ name }) => name));
@@ -99,7 +99,7 @@ test('scripts and actions follow a renamed field', async () => {
     '/T (net) /A << /S /ResetForm /Fields [(net)] >>',
     `/T (tax) /A << /S /JavaScript /JS (${script}) >>`,
   ]);
-  const { pages, resolve } = readStructure(await merge([form, form]));
+  const { pages, resolve } = readStructure(await mergeBytes([form, form]));
   const [reset, calculation] = pages[2]['/Annots'].map((ref) => resolve(ref)['/A']);
   expect(reset['/Fields']).toEqual(['u:net_2']);
   expect(decodeText(calculation['/JS'])).toBe(
@@ -111,7 +111,7 @@ test('each field keeps its font when two forms use one name for different fonts'
   const buildFormWithFont = (font) =>
     buildForm(['/T (a)'], `/DA (/F1 9 Tf) /DR << /Font << /F1 << /BaseFont /${font} >> >> >>`);
   const { catalog, resolve } = readStructure(
-    await merge(['Courier', 'Symbol'].map(buildFormWithFont)),
+    await mergeBytes(['Courier', 'Symbol'].map(buildFormWithFont)),
   );
   const form = resolve(catalog['/AcroForm']);
   const findFont = (field) => form['/DR']['/Font'][resolve(field)['/DA'].match(/\/\S+/)[0]];
@@ -124,11 +124,11 @@ test('each field keeps its font when two forms use one name for different fonts'
 test('a broken link does not start leading into another file', async () => {
   const link = '<< /Subtype /Link /Rect [0 0 9 9] /Dest (page0) >>';
   const input = buildTwoPagePdf('', ['/Annots [5 0 R]', ''], [link]);
-  const { pages, resolve } = readStructure(await merge([input, buildLinkedPdf(['Alpha'])]));
+  const { pages, resolve } = readStructure(await mergeBytes([input, buildLinkedPdf(['Alpha'])]));
   expect(resolve(pages[0]['/Annots'][0])).not.toHaveProperty('/Dest');
 });
 
 test('refuses a result with too many pages', async () => {
   const input = buildTextPdf(Array(2501).fill(''));
-  await expect(merge([input, input])).rejects.toMatchObject({ code: 'tooManyPages' });
+  await expect(mergeBytes([input, input])).rejects.toMatchObject({ code: 'tooManyPages' });
 });
