@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { formatCount, formatNumber } from '../../core/format';
+import { parsePageNumber } from '../../core/pageRange';
 import { spacing } from '../../theme';
 
 interface MoveFormProps {
@@ -22,11 +23,10 @@ function MoveForm({ pageCount, selectedCount, onMove }: MoveFormProps) {
   const lastPageNumber = pageCount - selectedCount + 1;
   const instruction = `Enter a number from 1 to ${formatNumber(lastPageNumber)}`;
 
-  function submit() {
-    const pageNumber = Number(text);
-    const isValid = Number.isInteger(pageNumber) && pageNumber >= 1 && pageNumber <= lastPageNumber;
-    if (isValid) onMove(pageNumber - 1);
-    else setIsInvalid(true);
+  function submitPageNumber() {
+    const pageNumber = parsePageNumber(text, lastPageNumber);
+    if (pageNumber === undefined) setIsInvalid(true);
+    else onMove(pageNumber - 1);
   }
 
   return (
@@ -58,9 +58,9 @@ function MoveForm({ pageCount, selectedCount, onMove }: MoveFormProps) {
           setText(value);
           setIsInvalid(false);
         }}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitPageNumber}
       />
-      <Button label="Move" onPress={submit} />
+      <Button label="Move" onPress={submitPageNumber} />
     </>
   );
 }
