@@ -1,6 +1,7 @@
 import { type PDFDict, type PDFRef, PDFStream } from '@cantoo/pdf-lib';
 
 import type { Rotation } from '../../core/geometry';
+import { createFormEntries } from '../formXObject';
 import { getOrCreateDict, setEntries } from '../objects';
 import { getOnState, OFF_STATE } from './buttonStates';
 import { drawValue, type TextTools } from './drawValue';
@@ -25,9 +26,7 @@ function createAppearance(
 ): PDFRef {
   return context.register(
     context.stream(content, {
-      Type: 'XObject',
-      Subtype: 'Form',
-      BBox: [0, 0, size.width, size.height],
+      ...createFormEntries({ x: 0, y: 0, ...size }),
       Matrix: ROTATION_MATRICES[rotation],
       Resources: fonts ? { Font: fonts } : {},
     }),

@@ -9,6 +9,7 @@ import {
 } from '@cantoo/pdf-lib';
 
 import { getBoundingRect, mapQuad, type Quad } from '../../core/geometry';
+import { convertRectToArray, createFormEntries } from '../formXObject';
 import { formatNumbers } from '../numberFormat';
 import { getArray, getDict, setEntries } from '../objects';
 import { getPageTransform } from '../pageTransform';
@@ -28,19 +29,16 @@ function formatPath(quad: Quad): string {
 function paintAnnotation(annotation: PDFDict, colour: string): void {
   const { context } = annotation;
   const quads = readUserSpaceQuads(annotation);
-  const { x, y, width, height } = getBoundingRect(quads.flat());
-  const rect = [x, y, x + width, y + height];
+  const bounds = getBoundingRect(quads.flat());
   const rgb = colorToComponents(colorString(colour).rgb);
   // One fill for all of the quads, so that overlapping lines are not painted twice.
   const content = `/Highlight gs ${formatNumbers(rgb)} rg\n${quads.map(formatPath).join('\n')}\nf`;
   const appearance = context.stream(content, {
-    Type: 'XObject',
-    Subtype: 'Form',
-    BBox: rect,
+    ...createFormEntries(bounds),
     Resources: { ExtGState: { Highlight: { BM: 'Multiply', ca: HIGHLIGHT_OPACITY } } },
   });
   setEntries(annotation, {
-    Rect: rect,
+    Rect: convertRectToArray(bounds),
     C: rgb,
     CA: HIGHLIGHT_OPACITY,
     AP: { N: context.register(appearance) },

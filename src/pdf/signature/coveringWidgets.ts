@@ -4,6 +4,7 @@ import { convertRectToQuad, getBoundingRect, type Rect } from '../../core/geomet
 import { formatColor, formatRect } from '../forms/widgetGraphics';
 import type { Widget } from '../forms/widgets';
 import { readBackgroundColor } from '../forms/widgetStyle';
+import { createFormEntries } from '../formXObject';
 import { formatMatrix, IDENTITY_MATRIX, type Matrix, transformPoint } from '../matrix';
 import { getDict, getNumbers, setEntries, toName } from '../objects';
 
@@ -49,9 +50,7 @@ export function drawOverAppearance(
   setEntries(appearance.dict, { Subtype: 'Form' });
   const content = `/Tx BMC q ${formatMatrix(matrix)} cm /Field Do Q EMC q ${inkState} /Ink Do Q`;
   const stream = dict.context.stream(content, {
-    Type: 'XObject',
-    Subtype: 'Form',
-    BBox: [bounds.x, bounds.y, bounds.x + bounds.width, bounds.y + bounds.height],
+    ...createFormEntries(bounds),
     Resources: { XObject: { Field: appearanceRef, Ink: inkRef } },
   });
   setEntries(dict, { AP: { N: dict.context.register(stream) } });

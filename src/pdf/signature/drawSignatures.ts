@@ -4,6 +4,7 @@ import type { Rect } from '../../core/geometry';
 import { isOverlapping } from '../../core/overlap';
 import type { Task } from '../../core/task';
 import { readPageWidgets } from '../forms/widgets';
+import { createFormEntries } from '../formXObject';
 import { formatMatrix, type Matrix, multiplyMatrices } from '../matrix';
 import { formatNumbers } from '../numberFormat';
 import { addPageResource, appendPageContent } from '../pageContent';
@@ -24,12 +25,9 @@ export interface SignaturePlacement {
 function embedInk({ context }: PdfFile, { outlines, bounds }: Ink): PDFRef {
   // One fill each, because crossing outlines that wind in opposite directions would cancel out.
   const content = outlines.map((outline) => `${formatPdfPath(outline)} f`).join('\n');
-  const { x, y, width, height } = bounds;
   return context.register(
     context.flateStream(content, {
-      Type: 'XObject',
-      Subtype: 'Form',
-      BBox: [x, y, x + width, y + height],
+      ...createFormEntries(bounds),
       Resources: {},
     }),
   );

@@ -2,6 +2,7 @@ import type { PDFContext, PDFRef } from '@cantoo/pdf-lib';
 
 import type { PageRange } from '../../core/pageRange';
 import type { Task } from '../../core/task';
+import { createFormEntries } from '../formXObject';
 import { formatMatrix, multiplyMatrices } from '../matrix';
 import { addPageResource, appendPageContent } from '../pageContent';
 import { getPageTransform } from '../pageTransform';
@@ -38,9 +39,12 @@ function embedWatermarkForm(context: PDFContext, { line, outline }: ShapedWaterm
   const { x, y, width, height } = outline.bounds;
   const padding = line.fontSize / 10;
   const form = context.flateStream(markAsWatermark(content), {
-    Type: 'XObject',
-    Subtype: 'Form',
-    BBox: [x - padding, y - padding, x + width + padding, y + height + padding],
+    ...createFormEntries({
+      x: x - padding,
+      y: y - padding,
+      width: width + 2 * padding,
+      height: height + 2 * padding,
+    }),
     // Opacity applies to the group as a whole, so overlapping glyphs are no darker.
     Group: { S: 'Transparency' },
     Resources: { Font: painter.fontResources },
