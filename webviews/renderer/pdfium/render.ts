@@ -14,13 +14,7 @@ const FPDF_ANNOT_HIGHLIGHT = 9;
 const FPDF_ANNOT_FLAG_HIDDEN = 0x02;
 const WHITE = 0xffffffff;
 
-export interface BitmapOptions extends Pick<
-  RenderOptions,
-  'widthPx' | 'region' | 'hidesHighlights'
-> {
-  /** Draws the page's content without annotations or form values. */
-  hidesAnnotations?: boolean;
-}
+export type BitmapOptions = Pick<RenderOptions, 'widthPx' | 'region' | 'hidesHighlights'>;
 
 /** Sets the Hidden flag of each Highlight annotation and returns a function that restores it. */
 function hideHighlights({ pdfium, handle }: PdfiumPage): () => void {
@@ -42,7 +36,7 @@ function hideHighlights({ pdfium, handle }: PdfiumPage): () => void {
 /** Draws the page on white. The image is narrower than `widthPx` if it would pass a size limit. */
 export function renderPage(page: PdfiumPage, options: BitmapOptions): RgbaImage {
   const { pdfium, handle, formHandle, size } = page;
-  const { widthPx, region = { x: 0, y: 0, ...size }, hidesAnnotations } = options;
+  const { widthPx, region = { x: 0, y: 0, ...size } } = options;
   if (!(widthPx > 0 && region.width > 0 && region.height > 0)) {
     throw new RangeError(`widthPx ${widthPx} or region ${JSON.stringify(region)} is empty`);
   }
@@ -61,7 +55,7 @@ export function renderPage(page: PdfiumPage, options: BitmapOptions): RgbaImage 
     Math.round(size.width * scaleX),
     Math.round(size.height * scaleY),
   ] as const;
-  const flags = FPDF_REVERSE_BYTE_ORDER | (hidesAnnotations ? 0 : FPDF_ANNOT);
+  const flags = FPDF_REVERSE_BYTE_ORDER | FPDF_ANNOT;
   const byteCount = width * height * 4;
 
   return withMemory(pdfium, byteCount, (pixels) => {
@@ -69,7 +63,7 @@ export function renderPage(page: PdfiumPage, options: BitmapOptions): RgbaImage 
     const restoreHighlights = options.hidesHighlights ? hideHighlights(page) : undefined;
     pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
     pdfium.FPDF_RenderPageBitmap(bitmap, handle, ...placement, 0, flags);
-    if (!hidesAnnotations) pdfium.FPDF_FFLDraw(formHandle, bitmap, handle, ...placement, 0, flags);
+    pdfium.FPDF_FFLDraw(formHandle, bitmap, handle, ...placement, 0, flags);
     restoreHighlights?.();
     pdfium.FPDFBitmap_Destroy(bitmap);
     const data = new Uint8ClampedArray(getHeap(pdfium).subarray(pixels, pixels + byteCount));
