@@ -1,4 +1,4 @@
-/** Reports the failure of maintenance that no user action waits for and that the next refresh retries. */
+/** Reports failed maintenance, which no user action waits for and the next refresh retries. */
 export function reportBackgroundError(error: unknown): void {
   console.warn('Document library maintenance failed:', error);
 }

@@ -54,7 +54,7 @@ export async function findUncompressedStreams(pdf: PdfFile, task: Task) {
   return streams;
 }
 
-async function deflate(bytes: Uint8Array, task: Task): Promise<Uint8Array> {
+async function deflateBytes(bytes: Uint8Array, task: Task): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
   const deflater = new Zlib((chunk) => chunks.push(chunk));
   for (const chunk of readChunks(createByteRange(bytes), DEFLATE_CHUNK_LENGTH)) {
@@ -72,7 +72,7 @@ export async function deflateStreams(
   cache?: DeflateCache,
 ): Promise<void> {
   for (const [ref, stream] of await findUncompressedStreams(pdf, task)) {
-    const bytes = cache?.get(stream.storedData) ?? (await deflate(stream.getContents(), task));
+    const bytes = cache?.get(stream.storedData) ?? (await deflateBytes(stream.getContents(), task));
     cache?.set(stream.storedData, bytes);
     const dict = stream.dict.clone();
     setEntries(dict, { Filter: 'FlateDecode', DecodeParms: undefined });

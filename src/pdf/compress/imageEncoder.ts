@@ -58,7 +58,7 @@ function isPlainJpeg(stream: PDFStream): boolean {
 }
 
 /** Builds a PDF whose only page is `image` without its transparency. */
-async function createImagePdf({ stream, sizePx }: CompressibleImage, task: Task) {
+async function createSingleImagePdf({ stream, sizePx }: CompressibleImage, task: Task) {
   const pdf = createPdf();
   const copier = new ObjectCopier(stream.dict.context, pdf.context, () => false);
   const ref = copier.include(stream);
@@ -148,7 +148,7 @@ export class ImageEncoder {
   /** Returns the width written, which the renderer's pixel limit can make less than `widthPx`. */
   private async render(image: CompressibleImage, widthPx: number, uri: string, task: Task) {
     const { fileSystem, renderer } = this.services;
-    const pdf = await createImagePdf(image, task);
+    const pdf = await createSingleImagePdf(image, task);
     const pdfUri = this.createUri('pdf');
     const silentTask = { ...task, reportProgress: () => undefined };
     await withSink(fileSystem, pdfUri, (sink) => writePdf(pdf, sink, silentTask));

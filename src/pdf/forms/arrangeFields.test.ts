@@ -191,7 +191,7 @@ describe('labels', () => {
     ['txtPostCode', 'Post code'],
     ['Address.0.1', 'Address 0 1'],
     ['DATE_OF_BIRTH2', 'Date of birth 2'],
-  ])('the name %s is tidied', (fieldName, expectedLabel) => {
+  ])('the name %s becomes a label', (fieldName, expectedLabel) => {
     expect(convertFieldNameToLabel(fieldName)).toBe(expectedLabel);
   });
 
