@@ -10,6 +10,7 @@ import {
   indexTree,
   type PageLinkedTree,
   selectSubtree,
+  type Subtree,
   type TreeNode,
 } from './pageLinkedTree';
 import type { PageIndices, Part } from './sourceIndex';
@@ -99,10 +100,23 @@ class FormFonts {
   }
 }
 
+/**
+ * Some editors list copies of the pages' widgets in /Fields. No page shows such a copy, and it can
+ * hold the value from a page that is left out.
+ */
+function selectFields(part: Part): Subtree<PDFDict> {
+  const { fields } = part.source;
+  if (!part.omitsPages || !part.includesDocumentData) return selectSubtree(fields, part);
+  const documentLeaves = fields.documentLeaves.filter(
+    ({ value }) => getName(value, 'Subtype') !== 'Widget',
+  );
+  return selectSubtree({ ...fields, documentLeaves }, part);
+}
+
 /** Schedules the fields of the selected pages and returns the top-level ones. */
 function includeFields(context: PDFContext, part: Part, fonts: FormFonts, usedNames: Set<string>) {
   const { copier } = part;
-  const { nodes, getChildren, getParent } = selectSubtree(part.source.fields, part);
+  const { nodes, getChildren, getParent } = selectFields(part);
   if (nodes.length === 0) return [];
   const includeNode = (node: TreeNode<PDFDict>) => copier.include(node.value);
 

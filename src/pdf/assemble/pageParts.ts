@@ -1,6 +1,6 @@
 import { type PDFContext, PDFDict, type PDFObject, PDFStream } from '@cantoo/pdf-lib';
 
-import { getArray, getDict, getName, getNumber, getValue } from '../objects';
+import { getArray, getDict, getName, getNumber, getValue, toName } from '../objects';
 import { getLocalDestination, isGoToAction } from './destinations';
 import { listDicts } from './keyedTrees';
 import { getOwnerDict, ObjectCopier } from './objectCopier';
@@ -53,6 +53,10 @@ export function createPart(context: PDFContext, selection: SourcePages): Part {
   if (omitsPages) {
     copier.rewriteEntries('Resources', (value, owner) =>
       value instanceof PDFDict ? source.resourcePruner.prune(value, owner) : value,
+    );
+    // A field's default resources can be the dictionary that all pages share. It needs only fonts.
+    copier.rewriteEntries('DR', (value) =>
+      value instanceof PDFDict ? value.context.obj({ Font: value.get(toName('Font')) }) : value,
     );
     // Drawing applications keep an editable copy of the whole document here.
     copier.rewriteEntries('PieceInfo', () => undefined);

@@ -130,6 +130,29 @@ test('keeps a field that also appears on a kept page', async () => {
   ]);
 });
 
+test("does not keep a deleted page's value in a copy of its widget", async () => {
+  const widget = '<< /Subtype /Widget /FT /Tx /T (name) /V (Secret) /Rect [0 0 9 9] >>';
+  const input = buildTwoPagePdf(
+    '/AcroForm << /Fields [5 0 R] >>',
+    ['', '/Annots [6 0 R]'],
+    [widget, widget],
+  );
+  expect(findWords(await keepPages(input, [0]), ['Secret'])).toEqual([]);
+});
+
+test("does not keep a deleted page's drawing through a field's default resources", async () => {
+  const input = buildTwoPagePdf(
+    '/AcroForm << /Fields [5 0 R] >>',
+    ['/Annots [5 0 R]', '/Resources 6 0 R'],
+    [
+      '<< /Subtype /Widget /FT /Tx /T (name) /Rect [0 0 9 9] /DR 6 0 R >>',
+      '<< /XObject << /Drawing 7 0 R >> /Font << /F1 << /BaseFont /Courier >> >> >>',
+      formatRawStream('(Secret) Tj', '/Subtype /Form /BBox [0 0 9 9]'),
+    ],
+  );
+  expect(findWords(await keepPages(input, [0]), ['Secret', 'Courier'])).toEqual(['Courier']);
+});
+
 test("does not keep a deleted page's note through a reply on another page", async () => {
   const input = buildTwoPagePdf(
     '',
