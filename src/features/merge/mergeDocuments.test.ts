@@ -15,7 +15,7 @@ const buildProtectedPdf = (text, password) =>
   ]);
 
 /** Merges an open file and two files with different passwords. */
-async function mergeFixtures({ keepsProtection, isUnlocked = true }) {
+async function mergeFixtures({ keepsProtection, isUnlocked = true, forgetsPassword = false }) {
   const files = {
     'A.pdf': buildTextPdf(['Alpha']),
     'B.pdf': buildProtectedPdf('Bravo', 'first'),
@@ -26,7 +26,10 @@ async function mergeFixtures({ keepsProtection, isUnlocked = true }) {
   await library.unlockDocument(documents[1].id, 'first');
   if (isUnlocked) await library.unlockDocument(documents[2].id, 'second');
   const request = { documents, name: 'All', keepsProtection };
-  const merged = await mergeDocuments(library, request, createTask());
+  const onProgress = ({ label }) => {
+    if (forgetsPassword && label === 'Reading C') library.forgetPassword(documents[1].id);
+  };
+  const merged = await mergeDocuments(library, request, createTask({ onProgress }));
   return { merged, output: readPdf(merged.id) };
 }
 
@@ -34,6 +37,11 @@ test('protects the result with the password of the first protected source', asyn
   const { merged, output } = await mergeFixtures({ keepsProtection: true });
   expect(merged).toMatchObject({ name: 'All', source: 'merge', isProtected: true });
   expect(readPageTexts(output, { password: 'first' })).toEqual(['Alpha', 'Bravo', 'Charlie']);
+});
+
+test('protects the result when the password is forgotten during the merge', async () => {
+  const { merged } = await mergeFixtures({ keepsProtection: true, forgetsPassword: true });
+  expect(merged.isProtected).toBe(true);
 });
 
 test('leaves the result open when protection is turned off', async () => {

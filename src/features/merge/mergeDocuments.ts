@@ -32,11 +32,11 @@ export async function mergeDocuments(
 
   async function saveMerged(pdfs: PdfFile[]) {
     const pdf = await mergePdfs(pdfs, task);
-    const firstProtected = documents.find((document) => document.isProtected);
-    const password = keepsProtection
-      ? firstProtected && library.getPassword(firstProtected.id)
-      : undefined;
-    if (password !== undefined) pdf.security = await createSecurity(password, task);
+    // The library may have forgotten a password by now, but an open source still has it.
+    const security = pdfs.find((source) => source.security?.needsPassword)?.security;
+    if (keepsProtection && security) {
+      pdf.security = await createSecurity(security.acceptedPassword, task);
+    }
     const acceptedPassword = pdf.security?.acceptedPassword;
     return library.createDocument({ name, source: 'merge', pdf, password: acceptedPassword }, task);
   }
