@@ -15,7 +15,6 @@ import { formatCount, formatNumber } from '../../core/format';
 import { useLibrary } from '../../documents/hooks';
 import { getRevision } from '../../documents/model';
 import { useOpenDocument } from '../../documents/useOpenDocument';
-import { organizePages } from '../../pdf/organize/organizePages';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { useDocumentEditor } from '../useDocumentEditor';
@@ -29,6 +28,7 @@ import {
   reduceOrganizer,
 } from './organizerState';
 import { OrganizerToolbar } from './OrganizerToolbar';
+import { createPageEdit } from './pageEdit';
 import { PageGrid, type PageGridHandle } from './PageGrid';
 import { splitDocument } from './splitDocument';
 
@@ -82,9 +82,9 @@ export function PageOrganizerScreen({ route, navigation }: ScreenProps<'PageOrga
   }
 
   async function applyChanges() {
-    const saved = await editor.save('Saving pages', {
-      apply: (pdf, task) => organizePages(pdf, pages, task),
-    });
+    if (!renderedDocument) return;
+    const edit = createPageEdit(pages, renderedDocument.pageSizes.length);
+    const saved = await editor.save('Saving pages', edit);
     if (!saved) return;
     const currentIndex = pages.findIndex((page) => page.sourceIndex === pageIndex);
     setPageIndex(currentIndex >= 0 ? currentIndex : Math.min(pageIndex, pages.length - 1));
