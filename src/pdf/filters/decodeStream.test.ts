@@ -44,7 +44,7 @@ test('reverses the predictors that a PNG encoder chose', async () => {
 
 test('reverses the TIFF predictor', () => {
   const entries = { Filter: 'FlateDecode', DecodeParms: { Predictor: 2, Columns: 3 } };
-  expect([...decode(deflateBytes(Uint8Array.of(5, 1, 255, 9, 1, 1)), entries)]).toEqual([
+  expect([...decodeData(deflateBytes(Uint8Array.of(5, 1, 255, 9, 1, 1)), entries)]).toEqual([
     5, 6, 5, 9, 10, 11,
   ]);
 });
