@@ -74,13 +74,13 @@ test('content that ends inside a string is refused', async () => {
 });
 
 test('pages that share resources still share them after the same addition', async () => {
-  const indices = Array.from({ length: 200 }, (_, index) => index);
+  const indexes = Array.from({ length: 200 }, (_, index) => index);
   const input = buildRawPdf([
     '<< /Type /Catalog /Pages 2 0 R >>',
-    `<< /Kids [${indices.map((index) => `${index + 5} 0 R`).join(' ')}] /Count 200 >>`,
-    `<< /XObject << ${indices.map((index) => `/Image${index} 4 0 R`).join(' ')} >> >>`,
+    `<< /Kids [${indexes.map((index) => `${index + 5} 0 R`).join(' ')}] /Count 200 >>`,
+    `<< /XObject << ${indexes.map((index) => `/Image${index} 4 0 R`).join(' ')} >> >>`,
     formatRawStream('', '/Subtype /Form /BBox [0 0 1 1]'),
-    ...indices.map(() => '<< /Type /Page /Parent 2 0 R /Resources 3 0 R >>'),
+    ...indexes.map(() => '<< /Type /Page /Parent 2 0 R /Resources 3 0 R >>'),
   ]);
   const output = await editBytes(input, (pdf) => {
     const ref = pdf.context.register(pdf.context.obj({}));

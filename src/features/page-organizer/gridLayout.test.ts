@@ -23,10 +23,10 @@ test('finds every cell at the center of its thumbnail', () => {
 });
 
 test('mounts the visible cells and few others', () => {
-  const indices = listMountedItems(layout, 100, null).map(({ cellIndex }) => cellIndex);
+  const indexes = listMountedItems(layout, 100, null).map(({ cellIndex }) => cellIndex);
   const bottomRight = { x: 389, y: 101 * layout.rowPitch + 599 };
-  expect(indices).toEqual(expect.arrayContaining([300, getCellIndex(layout, bottomRight)]));
-  expect(indices.length).toBeLessThan(30);
+  expect(indexes).toEqual(expect.arrayContaining([300, getCellIndex(layout, bottomRight)]));
+  expect(indexes.length).toBeLessThan(30);
 });
 
 test('mounts the last cells when the content has shrunk above the scroll offset', () => {

@@ -53,7 +53,7 @@ export function getCellIndex(layout: GridLayout, point: Point): number {
   return row * layout.columnCount + clamp(column, 0, layout.columnCount - 1);
 }
 
-function listCellIndices(layout: GridLayout, firstVisibleRow: number): number[] {
+function listCellIndexes(layout: GridLayout, firstVisibleRow: number): number[] {
   const visibleRowCount = Math.ceil(layout.viewport.height / layout.rowPitch) + 1;
   // Deleting pages can leave the scroll offset past the last row until the next scroll event.
   const rowCount = Math.ceil(layout.itemCount / layout.columnCount);
@@ -85,9 +85,9 @@ export function listMountedItems(
   firstVisibleRow: number,
   move: GridMove | null,
 ) {
-  const cellIndices = new Set(listCellIndices(layout, firstVisibleRow));
-  if (move) cellIndices.add(move.toIndex);
-  return [...cellIndices]
+  const cellIndexes = new Set(listCellIndexes(layout, firstVisibleRow));
+  if (move) cellIndexes.add(move.toIndex);
+  return [...cellIndexes]
     .map((cellIndex) => ({
       cellIndex,
       itemIndex: move ? getItemIndex(cellIndex, move) : cellIndex,

@@ -35,7 +35,7 @@ function copyNames(context: PDFContext, parts: readonly Part[], hasForm: boolean
       return copyEntries(part, readNameTree(root));
     });
   const destinations = parts.flatMap((part) =>
-    part.pageIndices.flatMap((pageIndex) =>
+    part.pageIndexes.flatMap((pageIndex) =>
       copyEntries(part, part.source.destinations.namedByPage.get(pageIndex) ?? []),
     ),
   );
@@ -56,8 +56,8 @@ function includeCatalogEntries({ source, copier }: Part, keys: readonly string[]
   return copier.include(context.obj(entries));
 }
 
-function getCopiedPages(context: PDFContext, { source, copier, pageIndices }: Part): PdfPage[] {
-  return pageIndices.map((pageIndex) => {
+function getCopiedPages(context: PDFContext, { source, copier, pageIndexes }: Part): PdfPage[] {
+  return pageIndexes.map((pageIndex) => {
     const ref = copier.include(source.pdf.getPage(pageIndex).dict);
     return { ref, dict: context.lookup(ref, PDFDict) };
   });
@@ -88,8 +88,8 @@ export async function assemblePages(
   await flushParts();
   const OCProperties = copyOptionalContent(context, parts);
   await flushParts();
-  const labels = parts.flatMap(({ source, pageIndices }) =>
-    pageIndices.map((pageIndex) => source.pageLabels[pageIndex]),
+  const labels = parts.flatMap(({ source, pageIndexes }) =>
+    pageIndexes.map((pageIndex) => source.pageLabels[pageIndex]),
   );
 
   for (const { source } of parts) {

@@ -34,7 +34,7 @@ export function getLocalDestination(dict: PDFDict): PDFObject | undefined {
 
 export async function indexDestinations(
   pdf: PdfFile,
-  pageIndices: ReadonlyMap<PDFObject | undefined, number>,
+  pageIndexes: ReadonlyMap<PDFObject | undefined, number>,
   task: Task,
 ): Promise<DestinationIndex> {
   const { catalog, context } = pdf;
@@ -46,7 +46,7 @@ export async function indexDestinations(
     const target = array.lookup(0);
     const numberedPage = target instanceof PDFNumber && pages[target.asNumber()];
     if (numberedPage) array.set(0, numberedPage.ref);
-    const pageIndex = pageIndices.get(array.lookup(0));
+    const pageIndex = pageIndexes.get(array.lookup(0));
     return pageIndex === undefined ? undefined : { pageIndex, array };
   }
 

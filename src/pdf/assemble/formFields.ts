@@ -13,7 +13,7 @@ import {
   type Subtree,
   type TreeNode,
 } from './pageLinkedTree';
-import type { PageIndices, Part } from './sourceIndex';
+import type { PageIndexes, Part } from './sourceIndex';
 
 const FONT_SELECTION = /\/([^\s/]+)(?=\s+[\d.+-]+\s+Tf)/g;
 
@@ -21,7 +21,7 @@ const FONT_SELECTION = /\/([^\s/]+)(?=\s+[\d.+-]+\s+Tf)/g;
 export function indexFields(
   catalog: PDFDict,
   widgetsByPage: PDFDict[][],
-  pageIndices: PageIndices,
+  pageIndexes: PageIndexes,
   task: Task,
 ): Promise<PageLinkedTree<PDFDict>> {
   const fields = new Set([
@@ -31,7 +31,7 @@ export function indexFields(
   const childrenByParent = new Map<PDFDict | undefined, PDFDict[]>();
   for (const field of fields) {
     const parent = getDict(field, 'Parent');
-    const isParentField = parent && !pageIndices.has(parent);
+    const isParentField = parent && !pageIndexes.has(parent);
     appendToGroup(childrenByParent, isParentField ? parent : undefined, field);
     if (isParentField) fields.add(parent);
   }
@@ -44,8 +44,8 @@ export function indexFields(
         ...(childrenByParent.get(field) ?? []),
       ],
       findPageIndex: (field) =>
-        pageIndices.get(field) ??
-        (getValue(field, 'Kids') ? undefined : pageIndices.get(getDict(field, 'P'))),
+        pageIndexes.get(field) ??
+        (getValue(field, 'Kids') ? undefined : pageIndexes.get(getDict(field, 'P'))),
     },
     task,
   );

@@ -34,7 +34,7 @@ interface TreeDefinition<Value> {
 }
 
 export interface PageSelection {
-  pageIndices: readonly number[];
+  pageIndexes: readonly number[];
   /** Whether to keep what belongs to no page: attachments, hidden fields, web bookmarks. */
   includesDocumentData: boolean;
 }
@@ -96,10 +96,10 @@ export async function indexTree<Value extends PDFObject>(
  */
 export function selectSubtree<Value>(
   tree: PageLinkedTree<Value>,
-  { pageIndices, includesDocumentData }: PageSelection,
+  { pageIndexes, includesDocumentData }: PageSelection,
 ): Subtree<Value> {
   const selected = new Set([
-    ...pageIndices.flatMap((pageIndex) => tree.nodesByPage.get(pageIndex) ?? []),
+    ...pageIndexes.flatMap((pageIndex) => tree.nodesByPage.get(pageIndex) ?? []),
     ...(includesDocumentData ? tree.documentLeaves : []),
   ]);
   const getParent = (node: TreeNode<Value>) => {

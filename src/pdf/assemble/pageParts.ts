@@ -17,13 +17,13 @@ function hasVisibleBorder(link: PDFDict): boolean {
  * names that clash between sources cannot misdirect them.
  */
 export function createPart(context: PDFContext, selection: SourcePages): Part {
-  const { source, pageIndices } = selection;
-  const selectedIndices = new Set(pageIndices);
-  const omitsPages = selectedIndices.size < source.pdf.getPages().length;
+  const { source, pageIndexes } = selection;
+  const selectedIndexes = new Set(pageIndexes);
+  const omitsPages = selectedIndexes.size < source.pdf.getPages().length;
 
   const resolveDestination = (value: PDFObject | undefined) => {
     const destination = source.destinations.resolve(value);
-    return destination && selectedIndices.has(destination.pageIndex)
+    return destination && selectedIndexes.has(destination.pageIndex)
       ? destination.array
       : undefined;
   };
@@ -62,7 +62,7 @@ export function createPart(context: PDFContext, selection: SourcePages): Part {
     copier.rewriteEntries('PieceInfo', () => undefined);
   }
 
-  for (const pageIndex of pageIndices) {
+  for (const pageIndex of pageIndexes) {
     const { dict } = source.pdf.getPage(pageIndex);
     const annotationRefs = listDicts(dict, 'Annots')
       .filter((annotation) => !isRemovedLink(annotation))

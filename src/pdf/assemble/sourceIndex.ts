@@ -15,7 +15,7 @@ import { ResourcePruner } from './resourcePruner';
 import { indexStructure, type StructureIndex } from './structureTree';
 
 /** The page index of each page dictionary and annotation. */
-export type PageIndices = ReadonlyMap<PDFObject | undefined, number>;
+export type PageIndexes = ReadonlyMap<PDFObject | undefined, number>;
 
 /** What belongs to each page of a file. Built once, it serves any number of page selections. */
 export interface SourceIndex {
@@ -59,19 +59,19 @@ export async function indexSource(pdf: PdfFile, task: Task): Promise<SourceIndex
     throw new AppError('xfaOnlyForm', 'the pages of a dynamic XFA form are placeholders');
   }
 
-  const pageIndices = new Map<PDFObject | undefined, number>();
+  const pageIndexes = new Map<PDFObject | undefined, number>();
   const widgetsByPage: PDFDict[][] = [];
   for (const [pageIndex, { dict }] of pdf.getPages().entries()) {
     const annotations = listDicts(dict, 'Annots');
-    for (const object of [dict, ...annotations]) pageIndices.set(object, pageIndex);
+    for (const object of [dict, ...annotations]) pageIndexes.set(object, pageIndex);
     widgetsByPage.push(annotations.filter((item) => getName(item, 'Subtype') === 'Widget'));
     if (task.isCheckpointDue()) await task.checkpoint();
   }
 
-  const destinations = await indexDestinations(pdf, pageIndices, task);
+  const destinations = await indexDestinations(pdf, pageIndexes, task);
   const outline = await indexOutline(catalog, destinations, task);
-  const fields = await indexFields(catalog, widgetsByPage, pageIndices, task);
-  const structure = await indexStructure(catalog, pageIndices, task);
+  const fields = await indexFields(catalog, widgetsByPage, pageIndexes, task);
+  const structure = await indexStructure(catalog, pageIndexes, task);
   const treeValues = new Set(
     [outline, fields, structure.tree].flatMap((tree) => tree.nodes.map((node) => node.value)),
   );
@@ -85,6 +85,6 @@ export async function indexSource(pdf: PdfFile, task: Task): Promise<SourceIndex
     pageLabels: readPageLabels(pdf),
     resourcePruner: new ResourcePruner(),
     isPageData: (dict) =>
-      pageIndices.has(dict) || treeValues.has(dict) || PAGE_DATA_TYPES.has(getName(dict, 'Type')),
+      pageIndexes.has(dict) || treeValues.has(dict) || PAGE_DATA_TYPES.has(getName(dict, 'Type')),
   };
 }

@@ -11,7 +11,7 @@ import {
   type Subtree,
   type TreeNode,
 } from './pageLinkedTree';
-import type { PageIndices, Part } from './sourceIndex';
+import type { PageIndexes, Part } from './sourceIndex';
 
 /** The tags of an accessible PDF. Its leaves are marked content, annotations and empty elements. */
 export interface StructureIndex {
@@ -37,13 +37,13 @@ function listKids(value: PDFObject | undefined): PDFObject[] {
 
 export async function indexStructure(
   catalog: PDFDict,
-  pageIndices: PageIndices,
+  pageIndexes: PageIndexes,
   task: Task,
 ): Promise<StructureIndex> {
   const findDeclaredPage = (value: PDFObject, parent?: StructureNode): number | undefined => {
     const ownPageIndex =
       value instanceof PDFDict
-        ? (pageIndices.get(getDict(value, 'Obj')) ?? pageIndices.get(getDict(value, 'Pg')))
+        ? (pageIndexes.get(getDict(value, 'Obj')) ?? pageIndexes.get(getDict(value, 'Pg')))
         : undefined;
     return ownPageIndex ?? (parent && findDeclaredPage(parent.value, parent.parent));
   };

@@ -19,10 +19,10 @@ export async function mergePdfs(pdfs: readonly PdfFile[], task: Task): Promise<P
 
   const selections: SourcePages[] = [];
   for (const pdf of pdfs) {
-    const pageIndices = pdf.getPages().map((_, pageIndex) => pageIndex);
+    const pageIndexes = pdf.getPages().map((_, pageIndex) => pageIndex);
     selections.push({
       source: await indexSource(pdf, task),
-      pageIndices,
+      pageIndexes,
       includesDocumentData: true,
     });
   }

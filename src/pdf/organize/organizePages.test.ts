@@ -12,8 +12,8 @@ const linkedPdf = buildLinkedPdf(WORDS);
 
 const organize = (bytes, placements, password?) =>
   editBytes(bytes, (pdf, task) => organizePages(pdf, placements, task), password);
-const toPlacements = (indices) => indices.map((sourceIndex) => ({ sourceIndex, rotation: 0 }));
-const keepPages = (bytes, indices, password?) => organize(bytes, toPlacements(indices), password);
+const toPlacements = (indexes) => indexes.map((sourceIndex) => ({ sourceIndex, rotation: 0 }));
+const keepPages = (bytes, indexes, password?) => organize(bytes, toPlacements(indexes), password);
 
 describe('deleting a page that a link, a bookmark, a tag and a field refer to', () => {
   let output;

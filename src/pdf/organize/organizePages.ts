@@ -40,9 +40,9 @@ function removeMetadataThumbnails({ catalog, context }: PdfFile): void {
   setEntries(catalog, { Metadata: context.register(stream) });
 }
 
-async function keepPages(pdf: PdfFile, pageIndices: number[], task: Task): Promise<void> {
+async function keepPages(pdf: PdfFile, pageIndexes: number[], task: Task): Promise<void> {
   const source = await indexSource(pdf, task);
-  await assemblePages(pdf, [{ source, pageIndices, includesDocumentData: true }], {
+  await assemblePages(pdf, [{ source, pageIndexes, includesDocumentData: true }], {
     catalogKeys: KEPT_CATALOG_KEYS,
     task,
   });
@@ -52,8 +52,8 @@ async function keepPages(pdf: PdfFile, pageIndices: number[], task: Task): Promi
 /** Resolving a destination ties it to its page, even if it gave only the page's number. */
 async function resolveDestinations(pdf: PdfFile, task: Task): Promise<void> {
   const pages = pdf.getPages();
-  const pageIndices = new Map(pages.map(({ dict }, pageIndex) => [dict, pageIndex]));
-  const destinations = await indexDestinations(pdf, pageIndices, task);
+  const pageIndexes = new Map(pages.map(({ dict }, pageIndex) => [dict, pageIndex]));
+  const destinations = await indexDestinations(pdf, pageIndexes, task);
   await indexOutline(pdf.catalog, destinations, task);
   destinations.resolve(getValue(pdf.catalog, 'OpenAction'));
   for (const { dict } of pages) {
@@ -62,12 +62,12 @@ async function resolveDestinations(pdf: PdfFile, task: Task): Promise<void> {
   }
 }
 
-async function reorderPages(pdf: PdfFile, pageIndices: number[], task: Task): Promise<void> {
+async function reorderPages(pdf: PdfFile, pageIndexes: number[], task: Task): Promise<void> {
   await resolveDestinations(pdf, task);
   const labels = readPageLabels(pdf);
-  const reorderedLabels = pageIndices.map((pageIndex) => labels[pageIndex]);
+  const reorderedLabels = pageIndexes.map((pageIndex) => labels[pageIndex]);
   setEntries(pdf.catalog, { PageLabels: createPageLabelTree(pdf.context, reorderedLabels) });
-  pdf.setPages(pageIndices.map((pageIndex) => pdf.getPage(pageIndex)));
+  pdf.setPages(pageIndexes.map((pageIndex) => pdf.getPage(pageIndex)));
 }
 
 /**
@@ -80,16 +80,16 @@ export async function organizePages(
   task: Task,
 ): Promise<void> {
   if (placements.length === 0) throw new AppError('noPagesLeft', 'placements is empty');
-  const pageIndices = placements.map((placement) => placement.sourceIndex);
-  if (new Set(pageIndices).size < pageIndices.length) {
+  const pageIndexes = placements.map((placement) => placement.sourceIndex);
+  if (new Set(pageIndexes).size < pageIndexes.length) {
     throw new RangeError('placements has the same sourceIndex more than once');
   }
 
   for (const { sourceIndex, rotation } of placements) {
     if (rotation !== 0) rotatePage(pdf.getPage(sourceIndex), rotation);
   }
-  if (pageIndices.length < pdf.getPages().length) await keepPages(pdf, pageIndices, task);
-  else if (pageIndices.some((pageIndex, index) => pageIndex !== index)) {
-    await reorderPages(pdf, pageIndices, task);
+  if (pageIndexes.length < pdf.getPages().length) await keepPages(pdf, pageIndexes, task);
+  else if (pageIndexes.some((pageIndex, index) => pageIndex !== index)) {
+    await reorderPages(pdf, pageIndexes, task);
   }
 }

@@ -17,7 +17,7 @@ export async function createPageExtractor(pdf: PdfFile, task: Task): Promise<Pag
     const target = createPdf();
     target.security = pdf.security;
     target.usesObjectStreams = source.structure.root !== undefined || pdf.usesObjectStreams;
-    const selection = { source, pageIndices: [pageIndex], includesDocumentData: false };
+    const selection = { source, pageIndexes: [pageIndex], includesDocumentData: false };
     await assemblePages(target, [selection], { catalogKeys: PRESENTATION_KEYS, task });
     // Every file repeats the fonts and images that the pages share.
     await deflateStreams(target, task, deflateCache);
