@@ -7,7 +7,7 @@ export interface FieldSource {
   pageIndex?: number;
 }
 
-interface FormOptions {
+export interface FormOptions {
   /** One content stream for each A4 page, in which /F1 is Helvetica and /F2 is Helvetica-Bold. */
   contents?: string[];
   pageEntries?: string;
