@@ -36,9 +36,11 @@ const ROW_GAP_PX = 16;
 export type ScanWord = Omit<OcrWord, 'box'>;
 
 /** Returns the tile with its target relative to the start of its baseline. */
-function createTile({ quad, baseline, letterHeight, stretch, filter, opensZeros }: Strip): Tile {
+function createTile(strip: Strip): Tile {
+  const { quad, baseline, letterHeight, stretch, filter, opensZeros } = strip;
+  const heightPx = LETTER_HEIGHT_PX * (strip.scale ?? 1);
   const width = getQuadWidth(quad) * stretch;
-  const scale = Math.min(LETTER_HEIGHT_PX / letterHeight, MAX_TILE_WIDTH_PX / width);
+  const scale = Math.min(heightPx / letterHeight, MAX_TILE_WIDTH_PX / width);
   const target = {
     x: 0,
     y: -Math.round(baseline * scale),

@@ -8,7 +8,7 @@ import { arrangeStrips, type ScanWord } from './mosaic';
 import { openScan, type RecognitionContext, type Scan } from './scan';
 import { createStrips, getStripLength, measureLetterWidth, type Strip } from './strips';
 
-const SAMPLE_LINE_COUNT = 4;
+const SAMPLE_LINE_COUNT = 3;
 const LARGE_SAMPLE_LINE_COUNT = 12;
 const FALLBACK_MODES = ['crosswise', 'blurred'] as const;
 /** A multiple of the letter height: about four words. */

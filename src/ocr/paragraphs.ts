@@ -44,17 +44,18 @@ export function splitParagraphs<Line extends TextLine>(lines: readonly Line[]): 
     const neighbors = lines.slice(Math.max(0, index - NEIGHBOR_COUNT), index + NEIGHBOR_COUNT + 1);
     const pitch = getPitch(line, next);
     const endsSentence = SENTENCE_END.test(line.words.at(-1)!.text);
+    const isMidSentence = !endsSentence && /^\p{Ll}/u.test(next.words[0]!.text);
+    const hasOtherSize =
+      Math.max(line.height, next.height) > MAX_HEIGHT_RATIO * Math.min(line.height, next.height);
     const startsColumn = pitch <= 0;
     const isIndented = next.left - line.left > MIN_INDENT * next.height;
     return (
       line.isRow ||
       next.isRow ||
-      Math.max(line.height, next.height) > MAX_HEIGHT_RATIO * Math.min(line.height, next.height) ||
       pitch > MAX_PITCH_GROWTH * usualPitch ||
       LIST_MARKER.test(next.words[0]!.text) ||
       (endsSentence && (startsColumn || isIndented)) ||
-      (isEndedEarly(line, next, neighbors) &&
-        (endsSentence || !/^\p{Ll}/u.test(next.words[0]!.text)))
+      (!isMidSentence && (hasOtherSize || isEndedEarly(line, next, neighbors)))
     );
   });
 }

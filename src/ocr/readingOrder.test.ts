@@ -25,6 +25,11 @@ const LAYOUTS = {
     [createColumn('a', 8), 50, 0],
     [createColumn('b', 8), 200, 0.4],
   ],
+  'a heading close above columns, of which the second starts higher': [
+    [[HEADING], 80, 0],
+    [createColumn('a', 8), 50, 1.2],
+    [createColumn('b', 8), 200, 1.1],
+  ],
   'a heading between two pairs of columns': [
     [createColumn('a', 5), 50, 0],
     [createColumn('b', 5), 200, 0],
@@ -41,6 +46,37 @@ const LAYOUTS = {
     [createColumn('a', 3), 50, 0],
     [createColumn('b', 3), 50, 11],
     [createColumn('c', 14), 200, 0],
+  ],
+  'a short line between loosely justified ones': [
+    [
+      [
+        ...createColumn('a', 4),
+        'forbid    all   of the rest',
+        'of it.',
+        'the     next    part starts',
+        ...createColumn('b', 4),
+      ],
+      50,
+      0,
+    ],
+    [createColumn('c', 11), 200, 0],
+  ],
+  'columns that narrow around a caption': [
+    [
+      [...createColumn('a', 3), ...Array(6).fill('and so it goes on'), ...createColumn('b', 3)],
+      50,
+      0,
+    ],
+    [
+      [
+        ...createColumn('c', 3),
+        ...Array(6).fill('          and so it goes on'),
+        ...createColumn('d', 3),
+      ],
+      200,
+      0,
+    ],
+    [['View of', 'The Bay'], 172, 5.5],
   ],
   'a table between paragraphs': [
     [[HEADING], 50, 0],
@@ -73,7 +109,7 @@ test.each(Object.entries(LAYOUTS))(
       typesetBlock(lines, x, getY(lineIndex)),
     );
     const expectedLines = blocks.flatMap(([lines]) =>
-      lines.map((line) => line.replace(/ +/g, ' ')),
+      lines.map((line) => line.trim().replace(/ +/g, ' ')),
     );
 
     fc.assert(

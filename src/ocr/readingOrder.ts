@@ -7,6 +7,7 @@ import { findTextLines, type PositionedWord, type TextLine } from './textLines';
 /** Distances between the centres of lines, as multiples of their height. */
 const MAX_PARAGRAPH_PITCH = 1.6;
 const MAX_COLUMN_PITCH = 4;
+const MAX_HEIGHT_ERROR = 1.4;
 
 function sharesColumn(first: TextLine, second: TextLine): boolean {
   return first.left < second.right && second.left < first.right;
@@ -17,7 +18,10 @@ function sharesRow(first: TextLine, second: TextLine): boolean {
 }
 
 function getPitch(upper: TextLine, lower: TextLine): number {
-  return (lower.centerY - upper.centerY) / Math.min(upper.height, lower.height);
+  // A line without ascenders measures low, so the larger height counts unless it is a heading's.
+  const smaller = Math.min(upper.height, lower.height);
+  const height = Math.min(Math.max(upper.height, lower.height), MAX_HEIGHT_ERROR * smaller);
+  return (lower.centerY - upper.centerY) / height;
 }
 
 /** A line is read after those above it in its column, and after those to its left in its row. */
@@ -35,6 +39,21 @@ function isJustAbove(upper: TextLine, lower: TextLine): boolean {
   );
 }
 
+/** Text that flows around a picture or a caption is followed to the end of its column. */
+function continuesRun(
+  run: readonly TextLine[],
+  below: TextLine,
+  unread: readonly TextLine[],
+): boolean {
+  const previous = run.at(-1)!;
+  const startsEarlierColumn = (line: TextLine) =>
+    line.right <= below.left && sharesRow(line, below) && sharesColumn(previous, line);
+  const isRival = (line: TextLine) =>
+    line.words.length > 1 && (isJustAbove(line, below) || startsEarlierColumn(line));
+  const isWithinRun = run.some(({ right }) => below.right <= right + 2 * below.height);
+  return isJustAbove(previous, below) && isWithinRun && !unread.some(isRival);
+}
+
 /** `run` is the latest lines that followed each other closely. `unread` is sorted from the top. */
 function chooseNext<Line extends TextLine>(run: readonly Line[], unread: readonly Line[]): Line {
   const isReady = (line: Line) => !unread.some((other) => precedes(other, line));
@@ -43,14 +62,7 @@ function chooseNext<Line extends TextLine>(run: readonly Line[], unread: readonl
     previous &&
     unread.find((line) => sharesColumn(previous, line) && line.centerY > previous.centerY);
   if (previous && below) {
-    // Text that flows around a picture or a caption is followed to the end of its column.
-    const isWithinRun = run.some(({ right }) => below.right <= right + 2 * below.height);
-    if (
-      isJustAbove(previous, below) &&
-      isWithinRun &&
-      !unread.some((line) => isJustAbove(line, below))
-    )
-      return below;
+    if (continuesRun(run, below, unread)) return below;
     const isInColumn =
       getPitch(previous, below) <= MAX_COLUMN_PITCH ||
       unread.some((line) => line !== below && sharesRow(line, below));

@@ -14,7 +14,7 @@ import { splitParagraphs } from './paragraphs';
 import { orderWords } from './readingOrder';
 import { rereadDoubtfulWords } from './rereading';
 import type { RecognitionContext, Scan } from './scan';
-import { createStrips, narrowProse, normalizeWidths, sortStrips } from './strips';
+import { correctHeights, createStrips, normalizeWidths, shrinkProse, sortStrips } from './strips';
 
 const MIN_LINE_CONFIDENCE = 0.3;
 /** An illegible page is probably a picture, whose texture would take a long time to read. */
@@ -50,16 +50,17 @@ async function readLineByLine(
   const sortedStrips = sortStrips(createStrips(selectedLines, isFlipped), isFlipped);
   const strips = normalizeWidths(sortedStrips, letterWidth);
 
-  const mosaics = arrangeStrips(narrowProse(strips, letterWidth));
+  const mosaics = arrangeStrips(shrinkProse(strips, letterWidth));
   const firstReading = await scan.readMosaics(mosaics, onRendered);
   const wordsByStrip = await rereadDoubtfulWords(strips, firstReading, (passages) =>
     scan.readMosaics(arrangeStrips(passages)),
   );
 
   const minConfidence = isLegible ? MIN_LINE_CONFIDENCE : MIN_ILLEGIBLE_LINE_CONFIDENCE;
-  return wordsByStrip.flatMap((words) =>
-    dropNoise(languages[0] === 'en' ? restorePronouns(words) : words, minConfidence),
-  );
+  return strips.flatMap((strip, index) => {
+    const words = correctHeights(strip, wordsByStrip[index] ?? []);
+    return dropNoise(languages[0] === 'en' ? restorePronouns(words) : words, minConfidence);
+  });
 }
 
 /** Puts the words in reading order and in displayed coordinates. */

@@ -6,12 +6,17 @@ import { getQuadCenter, getQuadHeight, getQuadPoint, getQuadWidth, turnQuad } fr
 import { CJK_CHARACTER } from '../core/scripts';
 import { splitBetween } from '../core/splitBetween';
 import { getWeightedMedian } from '../core/weightedMedian';
+import { ASCENT, DESCENT } from '../pdf/text-layer/model';
 import type { ScanLine, Tile } from '../services/ocrImageCalls';
 import type { ScanWord } from './mosaic';
 
 /** A line's own measure is unreliable, since it may have no ascenders or may have brackets. */
 const MIN_BODY_HEIGHT_RATIO = 0.62;
 const MAX_BODY_HEIGHT_RATIO = 1.3;
+const MIN_X_HEIGHT_RATIO = 0.52;
+const MAX_SHORT_LETTER_RUN = 16;
+const LETTER_HEIGHT_PER_FONT_SIZE = 0.72;
+const SHORT_LETTERS = /^[acegm-su-z.,:;-]+$/;
 const MAX_DOUBTFUL_BLOB_COUNT = 2;
 const MAX_BASELINE_OFFSET = 0.35;
 
@@ -21,6 +26,7 @@ const PROSE_LETTER_WIDTH = 0.52;
 /** In multiples of the letter height. */
 const MIN_PROSE_STRIP_LENGTH = 15;
 const MIN_DENSE_PAGE_LENGTH = 700;
+const PROSE_SCALE = 0.75;
 const MIN_PROSE_STRETCH = 0.62;
 const MIN_STRETCH = 0.8;
 const MAX_STRETCH = 1.4;
@@ -35,6 +41,8 @@ export interface Strip extends Pick<Tile, 'filter' | 'opensZeros'> {
   letterHeight: number;
   /** Scales the width relative to the height. */
   stretch: number;
+  /** Scales the standard size of letters. */
+  scale?: number;
   /** It may be a speck or part of a drawing. */
   isDoubtful: boolean;
 }
@@ -52,6 +60,28 @@ export function getWordOffset(strip: Strip, word: ScanWord, fraction: number): n
   );
 }
 
+/** The engine underestimates the size of a line without tall letters, which the strip knows. */
+export function correctHeights(strip: Strip, words: readonly ScanWord[]): readonly ScanWord[] {
+  if (!words.every(({ text }) => SHORT_LETTERS.test(text))) return words;
+  const fontSize = strip.letterHeight / LETTER_HEIGHT_PER_FONT_SIZE;
+  return words.map((word) => {
+    const getPoint = (fraction: number, rise: number) =>
+      getQuadPoint(strip.quad, {
+        x: getWordOffset(strip, word, fraction) / getQuadWidth(strip.quad),
+        y: (strip.baseline - rise * fontSize) / getQuadHeight(strip.quad),
+      });
+    return {
+      ...word,
+      quad: [
+        getPoint(0, ASCENT),
+        getPoint(1, ASCENT),
+        getPoint(1, -DESCENT),
+        getPoint(0, -DESCENT),
+      ],
+    };
+  });
+}
+
 /** Returns a strip for each of `lines`, in the same order. */
 export function createStrips(lines: readonly ScanLine[], isFlipped: boolean): Strip[] {
   const strips = lines.map(({ quad, blobCount, metrics, flippedMetrics }): Strip => ({
@@ -62,9 +92,11 @@ export function createStrips(lines: readonly ScanLine[], isFlipped: boolean): St
     isDoubtful: blobCount <= MAX_DOUBTFUL_BLOB_COUNT,
   }));
   const bodyHeight = getWeightedMedian(strips, ({ letterHeight }) => letterHeight, getStripLength);
-  return strips.map((strip) => {
+  return strips.map((strip, index) => {
+    const mayLackAscenders = lines[index]!.blobCount <= MAX_SHORT_LETTER_RUN;
+    const minRatio = mayLackAscenders ? MIN_X_HEIGHT_RATIO : MIN_BODY_HEIGHT_RATIO;
     const ratio = strip.letterHeight / bodyHeight;
-    const isBodyText = ratio >= MIN_BODY_HEIGHT_RATIO && ratio <= MAX_BODY_HEIGHT_RATIO;
+    const isBodyText = ratio >= minRatio && ratio <= MAX_BODY_HEIGHT_RATIO;
     return isBodyText ? { ...strip, letterHeight: bodyHeight } : strip;
   });
 }
@@ -123,16 +155,18 @@ export function normalizeWidths(strips: readonly Strip[], letterWidth: number | 
 }
 
 /**
- * The engine's time grows with the width of its input, and it reads sentences just as well when
- * they are narrowed. It loses the decimal points of narrowed figures, so short strips are kept.
+ * The engine's time grows with the size of its input, and it reads sentences just as well when they
+ * are smaller and narrower. It would lose the decimal points of figures, so short strips are kept.
  */
-export function narrowProse(
+export function shrinkProse(
   strips: readonly Strip[],
   letterWidth: number | null,
 ): readonly Strip[] {
   if (!letterWidth || sumBy(strips, getStripLength) < MIN_DENSE_PAGE_LENGTH) return strips;
   const stretch = clamp(PROSE_LETTER_WIDTH / letterWidth, MIN_PROSE_STRETCH, 1);
   return strips.map((strip) =>
-    getStripLength(strip) >= MIN_PROSE_STRIP_LENGTH ? { ...strip, stretch } : strip,
+    getStripLength(strip) >= MIN_PROSE_STRIP_LENGTH
+      ? { ...strip, stretch, scale: PROSE_SCALE }
+      : strip,
   );
 }

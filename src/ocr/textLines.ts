@@ -101,8 +101,9 @@ function followChannel(gap: Channel, phrases: readonly TextLine[], minWidth: num
   const passed: TextLine[] = [];
   for (const phrase of phrases) {
     if (phrase.right > left && phrase.left < right) {
-      if (phrase.left - left > right - phrase.right) right = phrase.left;
-      else left = phrase.right;
+      // A column's left edge is straight, so the channel keeps to the right where it can.
+      if (right - phrase.right >= minWidth) left = phrase.right;
+      else right = phrase.left;
       if (right - left < minWidth) {
         // The row that closes the channel is not beside it.
         return passed.filter(
@@ -156,7 +157,7 @@ function isGutter(
     ...followChannel(gap, near.slice(0, index).reverse(), minWidth).reverse(),
     ...followChannel(gap, near.slice(index), minWidth),
   ];
-  const x = (gap.left + gap.right) / 2;
+  const x = gap.right - minWidth;
   const isOnLeft = ({ left, right }: TextLine) => left + right < 2 * x;
   const leftSide = selectBordering(passed.filter(isOnLeft), x);
   const rightSide = selectBordering(

@@ -1,4 +1,4 @@
-import { getQuadHeight } from '../../../src/core/quads';
+import { getQuadHeight, getQuadWidth } from '../../../src/core/quads';
 import type { Mosaic, Tile } from '../../../src/services/ocrImageCalls';
 import type { Imaging, Mat } from '../imaging/imaging';
 import { findPercentileLevel } from '../imaging/operations';
@@ -30,13 +30,13 @@ function renderTile(
 ): Mat {
   const { cv, createMat } = imaging;
   // Warping only interpolates, so large print is warped at its own size and then averaged down.
-  const factor = Math.max(1, Math.round(getQuadHeight(source) / target.height));
+  const getWarpedLength = (sourceLength: number, length: number) =>
+    length * Math.max(1, Math.round(sourceLength / length));
   const tile = warpPage(imaging, scan, source, {
-    width: factor * target.width,
-    height: factor * target.height,
+    width: getWarpedLength(getQuadWidth(source), target.width),
+    height: getWarpedLength(getQuadHeight(source), target.height),
   });
-  if (factor > 1)
-    cv.resize(tile, tile, new cv.Size(target.width, target.height), 0, 0, cv.INTER_AREA);
+  cv.resize(tile, tile, new cv.Size(target.width, target.height), 0, 0, cv.INTER_AREA);
   if (filter === 'none') return tile;
   stretchContrast(tile);
   if (opensZeros) openZeros(imaging, tile);
