@@ -39,6 +39,7 @@ export default defineConfig({
       },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: `${SCREENSHOT_DIRECTORY}/**` },
+    { name: 'timing', testDir: 'bench/screens', timeout: 1_800_000 },
     { name: 'light', testDir: SCREENSHOT_DIRECTORY, use: { deviceScaleFactor: 2 } },
     {
       name: 'dark',

@@ -1,3 +1,10 @@
 const { name, slug, version } = require('../app.json').expo;
 
-module.exports = { name, slug, version, platforms: ['web'], userInterfaceStyle: 'automatic' };
+module.exports = {
+  name,
+  slug,
+  version,
+  platforms: ['web'],
+  userInterfaceStyle: 'automatic',
+  web: { favicon: '../assets/splash-icon.png' },
+};
