@@ -12,7 +12,6 @@ const lightColors = {
   onPrimary: '#FFFFFF',
   primaryMuted: '#EEF2FF',
   success: '#059669',
-  warning: '#D97706',
   warningText: '#92400E',
   warningMuted: '#FEF3C7',
   danger: '#DC2626',
@@ -39,7 +38,6 @@ const darkColors: Colors = {
   onPrimary: '#0F172A',
   primaryMuted: '#1E1B4B',
   success: '#34D399',
-  warning: '#FBBF24',
   warningText: '#FCD34D',
   warningMuted: '#3B2A06',
   danger: '#F87171',
@@ -56,8 +54,6 @@ export const colorSchemes = { light: lightColors, dark: darkColors };
 /** Colors of what looks the same in both themes: pages, photos and the gradient. */
 export const fixedColors = {
   paper: '#FFFFFF',
-  /** Guide lines and hints on paper. */
-  onPaperMuted: '#64748B',
   onAccent: '#FFFFFF',
   /** Background of a control on the gradient. */
   accentControl: 'rgba(15, 23, 42, 0.22)',
