@@ -100,6 +100,18 @@ test('highlights can be undone, and recoloured or removed after saving', async (
   expect(annotation['/C'].map((component) => Math.round(component * 255))).toEqual([255, 64, 129]);
 });
 
+test('the zoom buttons scale the page and mark nothing', async ({ page }) => {
+  await openHighlight(page);
+  const getPageWidth = async () => (await getBox(getListedPage(page, 0))).width;
+  const initialWidth = await getPageWidth();
+
+  await tapButton(page, 'Zoom in');
+  await expect.poll(getPageWidth).toBeCloseTo(initialWidth * 2, 0);
+  await tapButton(page, 'Zoom out');
+  await expect.poll(getPageWidth).toBeCloseTo(initialWidth, 0);
+  await expect(page.getByTestId('highlight')).toHaveCount(0);
+});
+
 test('zooming and scrolling mark nothing, and leaving with a highlight asks first', async ({
   page,
 }) => {

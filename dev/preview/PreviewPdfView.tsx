@@ -50,6 +50,7 @@ export function PreviewPdfView({
         ref={listRef}
         renderedDocument={renderedDocument}
         initialPageIndex={pageIndex}
+        hidesZoomButtons
         onPageChange={(index) => {
           shownPageIndex.current = index;
           onPageChange(index);

@@ -74,6 +74,18 @@ test('a screen reader moves to the next page', async () => {
   expect(onPageChange.mock.calls).toEqual([[1]]);
 });
 
+test('the zoom buttons double the scale and restore it', async () => {
+  const renderOverlay = jest.fn(() => null);
+  const getScale = () => renderOverlay.mock.lastCall[0].scale;
+  await renderList({ renderOverlay });
+  fireEvent.press(screen.getByLabelText('Zoom in'));
+  await settle();
+  expect(getScale()).toBe(2);
+  fireEvent.press(screen.getByLabelText('Zoom out'));
+  await settle();
+  expect(getScale()).toBe(1);
+});
+
 test('a drag that the handler takes arrives in page coordinates and does not scroll', async () => {
   const dragHandler = { onStart: jest.fn(() => true), onMove: jest.fn(), onEnd: jest.fn() };
   const onPageChange = jest.fn();

@@ -16,12 +16,14 @@ import {
   getVisibleRegion,
   type PageLayout,
   type Viewport,
+  zoomViewport,
 } from './pageLayout';
 import { ScrollIndicator } from './ScrollIndicator';
 import type { PageListProps } from './types';
 import { usePageEvents } from './usePageEvents';
 import { useViewport } from './useViewport';
 import { useViewportGesture } from './useViewportGesture';
+import { ZoomButtons } from './ZoomButtons';
 
 const SETTLE_DELAY_MS = 120;
 /** Pages mounted on each side of the visible ones. */
@@ -46,6 +48,7 @@ export function PageViewport({
   layout,
   currentPageIndex,
   hidesHighlights,
+  hidesZoomButtons,
   renderOverlay,
   dragHandler,
   onPageChange,
@@ -118,6 +121,18 @@ export function PageViewport({
     scrollTo(getViewportForPage(layout, getViewport(), pageIndex), pageIndex);
   }
 
+  function zoomBy(factor: number) {
+    const current = getViewport();
+    // At the top of the list the first lines stay in view; elsewhere the middle does.
+    const focalPoint = {
+      x: viewportSize.width / 2,
+      y: Math.min(current.y, viewportSize.height / 2),
+    };
+    const zoomed = zoomViewport(current, current.zoom * factor, focalPoint);
+    isUserScroll.current = true;
+    animateViewport(clampViewport(contentHeight, viewportSize, zoomed));
+  }
+
   useImperativeHandle(ref, () => ({
     scrollToPage,
     scrollToRect: (pageIndex, rect) =>
@@ -161,25 +176,28 @@ export function PageViewport({
   const startIndex = Math.max(0, firstVisibleIndex - OVERSCAN_PAGE_COUNT);
   const endIndex = Math.min(layout.frames.length, lastVisibleIndex + 1 + OVERSCAN_PAGE_COUNT);
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.viewport}>
-        {/* Screen readers cannot use the gestures. */}
-        <View
-          accessible
-          role="group"
-          aria-label="PDF content"
-          accessibilityActions={PAGING_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            scrollToPage(currentPageIndex + (nativeEvent.actionName === 'nextPage' ? 1 : -1))
-          }
-          style={StyleSheet.absoluteFill}
-        />
-        {Array.from({ length: endIndex - startIndex }, (_, index) =>
-          renderPage(startIndex + index),
-        )}
-        <ScrollIndicator layout={layout} viewport={viewport} isVisible={isMoving} />
-      </View>
-    </GestureDetector>
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.viewport}>
+          {/* Screen readers cannot use the gestures. */}
+          <View
+            accessible
+            role="group"
+            aria-label="PDF content"
+            accessibilityActions={PAGING_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) =>
+              scrollToPage(currentPageIndex + (nativeEvent.actionName === 'nextPage' ? 1 : -1))
+            }
+            style={StyleSheet.absoluteFill}
+          />
+          {Array.from({ length: endIndex - startIndex }, (_, index) =>
+            renderPage(startIndex + index),
+          )}
+          <ScrollIndicator layout={layout} viewport={viewport} isVisible={isMoving} />
+        </View>
+      </GestureDetector>
+      {!hidesZoomButtons && <ZoomButtons zoom={settledViewport.zoom} onZoom={zoomBy} />}
+    </>
   );
 }
 

@@ -41,6 +41,7 @@ export interface PageListProps {
   initialPageIndex?: number;
   /** Leaves Highlight annotations out of the page images. */
   hidesHighlights?: boolean;
+  hidesZoomButtons?: boolean;
   /** The result is drawn in a view that covers the page. */
   renderOverlay?: (info: OverlayInfo) => ReactNode;
   dragHandler?: DragHandler;
