@@ -27,12 +27,20 @@ async function buildTextSample(title: string, bodyHtml: string): Promise<Uint8Ar
   return writeBytes(await createTextPdf(textDocument, createNodeAssetLoader(), createTask()));
 }
 
+/** Ink blots on "deposit" and "first" in the lease's scan, which make the engine unsure of them. */
+const INK_BLOTS_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="400" fill="#333">
+<ellipse cx="512" cy="294" rx="13" ry="7" /><ellipse cx="396" cy="378" rx="10" ry="7" /></svg>`;
+
 /** A two-page scan without a text layer. */
-export async function buildLeaseScan(): Promise<Uint8Array> {
+async function buildLeaseScan(): Promise<Uint8Array> {
   const transformImage = (image: Sharp) => image.removeAlpha().blur(0.6).linear(0.88, 16);
-  return scanPdf(await buildTextSample('Lease agreement', LEASE_HTML.repeat(4)), {
-    transformImage,
-  });
+  const addInkBlots = (image: Sharp) =>
+    transformImage(image).composite([{ input: Buffer.from(INK_BLOTS_SVG), left: 0, top: 0 }]);
+  return scanPdf(
+    await buildTextSample('Lease agreement', LEASE_HTML.repeat(4)),
+    { transformImage: addInkBlots },
+    { transformImage },
+  );
 }
 
 /** Sample PDFs by file name, oldest first. */

@@ -7,9 +7,7 @@ import { needsSpaceBetween } from '../../core/scripts';
 import { groupParagraphs } from '../../ocr/paragraphs';
 import type { LayerWord } from '../../pdf/text-layer/model';
 import { createThemedStyles, spacing } from '../../theme';
-
-/** How far below the top edge the selected word is kept. */
-const SELECTION_OFFSET = 44;
+import { getTextHeight, isHeading } from './headings';
 
 interface WordProps {
   word: LayerWord;
@@ -49,22 +47,27 @@ export function RecognizedText({ words, selectedWord, onSelect }: RecognizedText
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const [layouts, setLayouts] = useState<Record<number, LayoutRectangle>>({});
+  const [viewportHeight, setViewportHeight] = useState(0);
   const paragraphs = groupParagraphs(words);
+  const textHeight = getTextHeight(words);
   const wordIndexes = new Map(words.map((word, index) => [word, index]));
 
   // Nested text has no layout of its own, so the word's position is estimated within its paragraph.
-  const scrollY = paragraphs.flatMap((paragraph, index) => {
+  const selectionY = paragraphs.flatMap((paragraph, index) => {
     const position = selectedWord ? paragraph.indexOf(selectedWord) : -1;
     const layout = layouts[index];
     return position >= 0 && layout ? layout.y + (layout.height * position) / paragraph.length : [];
   })[0];
   useEffect(() => {
-    if (scrollY !== undefined)
-      scrollRef.current?.scrollTo({ y: Math.max(0, scrollY - SELECTION_OFFSET) });
-  }, [scrollY]);
+    if (selectionY !== undefined)
+      scrollRef.current?.scrollTo({ y: Math.max(0, selectionY - viewportHeight / 2) });
+  }, [selectionY, viewportHeight]);
 
   return (
-    <Card style={styles.card}>
+    <Card
+      style={styles.card}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+    >
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="always"
@@ -73,7 +76,7 @@ export function RecognizedText({ words, selectedWord, onSelect }: RecognizedText
         {paragraphs.map((paragraph, paragraphIndex) => (
           <Text
             key={paragraphIndex}
-            variant="reading"
+            variant={isHeading(paragraph, textHeight) ? 'header' : 'reading'}
             style={styles.paragraph}
             onLayout={({ nativeEvent: { layout } }) =>
               setLayouts((previous) => ({ ...previous, [paragraphIndex]: layout }))

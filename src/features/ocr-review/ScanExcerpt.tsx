@@ -1,17 +1,16 @@
-import { medianBy } from 'es-toolkit/math';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { PageImage } from '../../components/page-list/PageImage';
 import { clamp, getBoundingRect, type Size } from '../../core/geometry';
-import { getQuadHeight } from '../../core/quads';
 import type { LayerWord } from '../../pdf/text-layer/model';
 import type { RenderedDocument } from '../../services/renderer';
-import { fixedColors } from '../../theme';
+import { fixedColors, spacing } from '../../theme';
+import { getTextHeight } from './headings';
 
 /** Height on screen of a typical line of the scan. */
-const LINE_HEIGHT = 17;
+const LINE_HEIGHT = 14;
 const MAX_PAGE_WIDTH = 1000;
 const OUTLINE_MARGIN = 3;
 
@@ -32,14 +31,20 @@ export function ScanExcerpt({
   const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
   const verticalRef = useRef<ScrollView>(null);
   const horizontalRef = useRef<ScrollView>(null);
-  const lineHeight = useMemo(() => medianBy(words, ({ quad }) => getQuadHeight(quad)), [words]);
+  const lineHeight = useMemo(() => getTextHeight(words), [words]);
+  const textLeft = useMemo(() => Math.min(...words.map(({ quad }) => quad[0].x)), [words]);
   const pageWidth = renderedDocument.pageSizes[pageIndex]?.width ?? 1;
   const width = Math.round(
     clamp((pageWidth * LINE_HEIGHT) / lineHeight, viewport.width, MAX_PAGE_WIDTH),
   );
   const scale = width / pageWidth;
   const bounds = getBoundingRect((selectedWord ?? words[0])?.quad ?? [{ x: 0, y: 0 }]);
-  const scrollX = Math.max(0, (bounds.x + bounds.width / 2) * scale - viewport.width / 2);
+  // The starts of the lines stay in view if the word fits beside them.
+  const lineStartX = textLeft * scale - spacing.md;
+  const fitsFromLineStart =
+    (bounds.x + bounds.width) * scale + spacing.xl <= lineStartX + viewport.width;
+  const centeredX = (bounds.x + bounds.width / 2) * scale - viewport.width / 2;
+  const scrollX = Math.max(0, fitsFromLineStart ? lineStartX : centeredX);
   const scrollY = Math.max(0, (bounds.y + bounds.height / 2) * scale - viewport.height / 2);
 
   useEffect(() => {
