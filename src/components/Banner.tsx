@@ -1,9 +1,12 @@
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { type Chip, IconChip } from './IconChip';
 import { Text } from './Text';
+
+/** In a narrower window, measured in unscaled text, the chip gives its room to the text. */
+const MIN_WIDTH_WITH_CHIP = 350;
 
 interface BannerProps {
   chip: Chip;
@@ -16,9 +19,11 @@ interface BannerProps {
 /** An inline notice with an optional next step. */
 export function Banner({ chip, title, message, action, style }: BannerProps) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasChip = !action || width / fontScale >= MIN_WIDTH_WITH_CHIP;
   return (
     <View aria-live="polite" style={[styles.banner, style]}>
-      <IconChip {...chip} />
+      {hasChip && <IconChip {...chip} />}
       <View style={styles.text}>
         <Text variant="strong">{title}</Text>
         {message ? (

@@ -20,7 +20,7 @@ export function ConfirmSheet({
   ...props
 }: ConfirmSheetProps) {
   return (
-    <Sheet {...props}>
+    <Sheet hidesCloseButton {...props}>
       <Text color="textSecondary">{message}</Text>
       <Button
         label={confirmLabel}

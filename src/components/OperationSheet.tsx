@@ -56,6 +56,7 @@ export function OperationSheet({
         isOpen={state === 'failed'}
         title={errorMessage}
         chip={{ icon: TriangleAlert, color: 'red' }}
+        hidesCloseButton
         onClose={operation.reset}
       >
         <Text color="textSecondary">{errorAdvice}</Text>

@@ -1,8 +1,10 @@
 import { Portal } from '@gorhom/portal';
+import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useId, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
+import { IconButton } from './IconButton';
 import { type Chip, IconChip } from './IconChip';
 import { SHEET_ANIMATION, SheetFrame } from './SheetFrame';
 import { Text } from './Text';
@@ -16,6 +18,8 @@ export interface SheetProps {
   chip?: Chip;
   /** Keeps `title` for screen readers only. */
   isTitleHidden?: boolean;
+  /** For a sheet whose `children` include a button that closes it. */
+  hidesCloseButton?: boolean;
   children: ReactNode;
 }
 
@@ -42,7 +46,7 @@ export function Sheet(props: SheetProps) {
   }, [isOpen]);
 
   if (!shownProps) return null;
-  const { title, subtitle, chip, isTitleHidden, children } = shownProps;
+  const { title, subtitle, chip, isTitleHidden, hidesCloseButton, children } = shownProps;
   const id = `${sheetId}-${opening.count}`;
   return (
     <Portal key={id} name={id}>
@@ -60,6 +64,15 @@ export function Sheet(props: SheetProps) {
                 </Text>
               ) : null}
             </View>
+            {onClose && !hidesCloseButton && (
+              <IconButton
+                icon={X}
+                variant="muted"
+                accessibilityLabel="Close sheet"
+                onPress={onClose}
+                style={styles.close}
+              />
+            )}
           </View>
         )}
         {children}
@@ -71,4 +84,5 @@ export function Sheet(props: SheetProps) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
+  close: { alignSelf: 'flex-start', marginHorizontal: -spacing.sm },
 });

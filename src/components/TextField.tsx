@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../theme';
+import { FieldLabel } from './FieldLabel';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
@@ -35,11 +36,7 @@ export function TextField({
   }, [error]);
   return (
     <View style={styles.field}>
-      {!isLabelHidden && (
-        <Text variant="metadata" color="textSecondary">
-          {label}
-        </Text>
-      )}
+      {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
       <View
         style={[
           styles.frame,

@@ -18,6 +18,7 @@ export function ImportFailureSheet({ result, onClose }: ImportFailureSheetProps)
   const { documents = [], failures = [] } = result ?? {};
   return (
     <Sheet
+      hidesCloseButton
       isOpen={failures.length > 0}
       title={`${formatCount(failures.length, 'file')} could not be imported`}
       subtitle={

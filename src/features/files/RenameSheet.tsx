@@ -58,6 +58,7 @@ interface RenameSheetProps {
 export function RenameSheet({ document, onClose }: RenameSheetProps) {
   return (
     <Sheet
+      hidesCloseButton
       isOpen={document !== undefined}
       title="Rename"
       chip={{ icon: Pencil, color: 'blue' }}

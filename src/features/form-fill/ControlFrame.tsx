@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { FieldLabel } from '../../components/FieldLabel';
 import { Text } from '../../components/Text';
 import { createThemedStyles, radii } from '../../theme';
 
@@ -15,17 +16,15 @@ interface ControlFrameProps {
 /** Gives a control that takes no typing the label, outline and hint of a `TextField`. */
 export function ControlFrame({ label, hint, isActive, children }: ControlFrameProps) {
   const styles = useStyles();
-  const renderNote = (text?: string) =>
-    text ? (
-      <Text variant="metadata" color="textSecondary">
-        {text}
-      </Text>
-    ) : null;
   return (
     <View style={styles.field}>
-      {renderNote(label)}
+      {label ? <FieldLabel>{label}</FieldLabel> : null}
       <Card style={[styles.frame, isActive && styles.activeFrame]}>{children}</Card>
-      {renderNote(hint)}
+      {hint ? (
+        <Text variant="metadata" color="textSecondary">
+          {hint}
+        </Text>
+      ) : null}
     </View>
   );
 }

@@ -49,7 +49,7 @@ export function OcrSheet({ document, isOpen, onClose, shouldStart }: OcrSheetPro
       <Sheet
         isOpen={isOpen || isReopened}
         title="Recognise text"
-        subtitle="Search and copy the words in a scan"
+        subtitle="Make a scan searchable"
         chip={OCR_CHIP}
         onClose={closeOptions}
       >

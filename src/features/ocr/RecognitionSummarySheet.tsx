@@ -63,8 +63,9 @@ export function RecognitionSummarySheet(props: RecognitionSummarySheetProps) {
       <Sheet
         isOpen={result !== undefined && result.wordCount > 0}
         title="Text recognised"
-        subtitle="Saved. You can now search and select it."
+        subtitle="Saved, and ready to search"
         chip={{ icon: Check, color: 'green' }}
+        hidesCloseButton
         onClose={onClose}
       >
         {result && <Summary {...props} result={result} />}
@@ -74,6 +75,7 @@ export function RecognitionSummarySheet(props: RecognitionSummarySheetProps) {
         title="No text found"
         subtitle="The PDF is unchanged"
         chip={{ icon: SearchX, color: 'slate' }}
+        hidesCloseButton
         onClose={onClose}
       >
         <Text color="textSecondary">
