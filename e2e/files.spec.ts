@@ -45,6 +45,12 @@ test('imports several files and names each one that failed', async ({ page }) =>
   await expect(page.getByText('Page 1 of 2')).toBeVisible();
 });
 
+test('a new user can import from Home', async ({ page }) => {
+  await openApp(page);
+  await pickFiles(page, 'Import a PDF', [createPickedFile('Lease.pdf', PDF)]);
+  await expect(getButton(page, 'Lease')).toContainText('2 pages');
+});
+
 test('an import on a full disk says so and leaves nothing', async ({ page }) => {
   await openFiles(page, undefined, { disk: 'full' });
   await pickFiles(page, 'Import', [createPickedFile('Lease.pdf', PDF)]);

@@ -1,14 +1,12 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import Download from 'lucide-react-native/icons/download';
 import Files from 'lucide-react-native/icons/files';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
-import { showErrorToast } from '../../components/Toast';
 import { formatNumber } from '../../core/format';
 import { useDocuments, useHasScanned } from '../../documents/hooks';
 import { spacing } from '../../theme';
@@ -69,19 +67,7 @@ function Documents({ selection }: { selection: Selection }) {
 export function FilesScreen() {
   const documents = useDocuments();
   const selection = useSelection(documents);
-  const { importFiles, sheets } = useImport();
-  // The picker rejects a second request while it is open.
-  const isPickingRef = useRef(false);
-
-  async function pickFiles() {
-    if (isPickingRef.current) return;
-    isPickingRef.current = true;
-    const result = await getDocumentAsync({ type: 'application/pdf', multiple: true }).catch(
-      showErrorToast,
-    );
-    isPickingRef.current = false;
-    if (result?.assets) await importFiles(result.assets);
-  }
+  const { pickFiles, sheets } = useImport();
 
   const header = selection.isActive ? (
     <SelectionHeader selection={selection} />

@@ -1,8 +1,9 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import Download from 'lucide-react-native/icons/download';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { OperationSheet } from '../../components/OperationSheet';
-import { showToast } from '../../components/Toast';
+import { showErrorToast, showToast } from '../../components/Toast';
 import { formatCount } from '../../core/format';
 import type { ImportResult } from '../../documents/files/importFiles';
 import { useLibrary } from '../../documents/hooks';
@@ -21,6 +22,8 @@ export function useImport() {
   const library = useLibrary();
   const operation = useOperation();
   const [failedResult, setFailedResult] = useState<ImportResult>();
+  // The picker rejects a second request while it is open.
+  const isPickingRef = useRef(false);
 
   async function importFiles(files: readonly ExternalFile[]): Promise<Document[]> {
     const result = await operation.run('Importing', (task) => library.importFiles(files, task));
@@ -30,11 +33,21 @@ export function useImport() {
     return result.documents;
   }
 
+  async function pickFiles() {
+    if (isPickingRef.current) return;
+    isPickingRef.current = true;
+    const result = await getDocumentAsync({ type: 'application/pdf', multiple: true }).catch(
+      showErrorToast,
+    );
+    isPickingRef.current = false;
+    if (result?.assets) await importFiles(result.assets);
+  }
+
   const sheets = (
     <>
       <OperationSheet operation={operation} chip={{ icon: Download, color: 'indigo' }} />
       <ImportFailureSheet result={failedResult} onClose={() => setFailedResult(undefined)} />
     </>
   );
-  return { importFiles, sheets };
+  return { importFiles, pickFiles, sheets };
 }

@@ -1,3 +1,4 @@
+import Download from 'lucide-react-native/icons/download';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import { ScrollView, View } from 'react-native';
 
@@ -10,6 +11,7 @@ import { formatCount } from '../../core/format';
 import { useDocuments, useHasScanned } from '../../documents/hooks';
 import { type Document, isDamaged } from '../../documents/model';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { useImport } from '../files/useImport';
 import { useAppNavigation } from '../routes';
 
 const RECENT_DOCUMENT_COUNT = 5;
@@ -41,7 +43,7 @@ function RecentDocument({ document }: { document: Document }) {
   );
 }
 
-function FirstRunHint() {
+function FirstRunHint({ onImport }: { onImport: () => void }) {
   const styles = useStyles();
   return (
     <View style={styles.hint}>
@@ -52,6 +54,14 @@ function FirstRunHint() {
       <Text variant="metadata" color="textSecondary" isCentered>
         Start with text, your voice or a photo.{'\n'}No account, and it works offline.
       </Text>
+      <Button
+        label="Import a PDF"
+        icon={Download}
+        variant="secondary"
+        size="small"
+        onPress={onImport}
+        style={styles.importButton}
+      />
     </View>
   );
 }
@@ -61,6 +71,7 @@ export function RecentDocuments() {
   const navigation = useAppNavigation();
   const documents = useDocuments().slice(0, RECENT_DOCUMENT_COUNT);
   const hasScanned = useHasScanned();
+  const { pickFiles, sheets } = useImport();
   const isEmpty = documents.length === 0;
   return (
     <View>
@@ -78,7 +89,7 @@ export function RecentDocuments() {
           />
         )}
       </View>
-      {isEmpty && hasScanned && <FirstRunHint />}
+      {isEmpty && hasScanned && <FirstRunHint onImport={pickFiles} />}
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -89,6 +100,7 @@ export function RecentDocuments() {
           <RecentDocument key={document.id} document={document} />
         ))}
       </ScrollView>
+      {sheets}
     </View>
   );
 }
@@ -106,10 +118,11 @@ const useStyles = createThemedStyles((colors) => ({
   rowContent: { gap: spacing.md, paddingHorizontal: spacing.lg },
   document: { width: THUMBNAIL_WIDTH },
   name: { marginTop: 6, fontWeight: '600' },
+  importButton: { marginTop: spacing.xs },
   hint: {
     alignItems: 'center',
     gap: 6,
-    padding: spacing.xl,
+    padding: spacing.lg,
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderColor: colors.border,
