@@ -11,9 +11,12 @@ export interface ContentOperation {
   end: number;
 }
 
+/** A null byte is white space, but a run of them is more likely image data. */
+const TEXT_BYTE = String.raw`(?:[\t\n\r -~]|\0(?!\0))`;
+
 /** Image data can contain "EI", so the bytes after it must also look like operators. */
 const INLINE_IMAGE_END = new RegExp(
-  String.raw`(?:${SPACE}|>)EI(?=$|${SPACE}(?:[\t\n\r -~]{10}|[\t\n\r -~]*$))`,
+  String.raw`(?:${SPACE}|>)EI(?=$|${SPACE}(?:${TEXT_BYTE}{10}|${TEXT_BYTE}*$))`,
   'g',
 );
 

@@ -46,6 +46,10 @@ test.each([
   ['an extra Q', 'Q 2 0 0 2 0 0 cm'],
   ['Q in strings, names and comments', '2 0 0 2 0 0 cm q BT /F1 1 Tf (Q(Q\\))Q) Tj ET /Q MP % Q\n'],
   ['Q in an inline image', '2 0 0 2 0 0 cm q BI /W 3 /H 1 /BPC 8 /CS /G ID  Q \nEI'],
+  [
+    'null bytes as white space behind an inline image',
+    'q BI /W 1 /H 1 /BPC 8 /CS /G ID x\nEI \0Q \0 2 0 0 2 0 0 cm',
+  ],
   ['a text array that is cut off', 'BT /F1 1 Tf [(cut) 20'],
 ])('appended content starts from the default state after %s', async (_, content) => {
   expectRectangle(await drawRectangle(buildContentPdf([content]), ''), BLACK);

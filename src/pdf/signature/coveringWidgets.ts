@@ -2,7 +2,7 @@ import { type PDFRef, PDFStream } from '@cantoo/pdf-lib';
 
 import { convertRectToQuad, getBoundingRect, type Rect } from '../../core/geometry';
 import { formatColor, formatRect } from '../forms/widgetGraphics';
-import type { Widget } from '../forms/widgets';
+import { FieldFlag, hasFieldFlag, type Widget } from '../forms/widgets';
 import { readBackgroundColor } from '../forms/widgetStyle';
 import { createFormEntries } from '../formXObject';
 import { formatMatrix, IDENTITY_MATRIX, type Matrix, transformPoint } from '../matrix';
@@ -14,7 +14,10 @@ import { getDict, getNumbers, setEntries, toName } from '../objects';
  * Takes the background away from a widget, for when a reader redraws it, and returns the
  * operators that paint the same background on the page.
  */
-export function detachBackground({ dict, bounds }: Widget): string {
+export function detachBackground(widget: Widget): string {
+  // A radio button's background is round, so a rectangle would show around it.
+  if (hasFieldFlag(widget, FieldFlag.radio)) return '';
+  const { dict, bounds } = widget;
   const color = readBackgroundColor(dict);
   // Other widgets may share the dictionary.
   const characteristics = getDict(dict, 'MK')?.clone();

@@ -169,6 +169,16 @@ describe('over a form field with a green background', () => {
   });
 });
 
+test('signing across a round radio button paints no square behind it', async () => {
+  const form = buildFormPdf([
+    { entries: '/T (a) /FT /Btn /Ff 32768 /Rect [90 682 130 722] /MK << /BG [0 1 0] >>' },
+  ]);
+
+  const output = await signBytes(form, [createPlacement(100, 100)]);
+
+  expect(renderPage(output, 0).getPixel(128, 122)).toEqual(renderPage(form, 0).getPixel(128, 122));
+});
+
 test('a protected file keeps its text and gains the ink', async () => {
   const password = 'abcd';
   const input = transformWithQpdf(buildTextPdf(['Lease']), [
