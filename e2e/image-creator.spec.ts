@@ -132,6 +132,20 @@ test('camera shots in a row become pages', async ({ page, context }) => {
   expect(readPdfInfo(await createPdf(page)).Pages).toBe('2');
 });
 
+test('removing a camera shot asks first', async ({ page, context }) => {
+  await context.grantPermissions(['camera']);
+  await tapButton(page, 'Camera');
+  await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
+  await tapButton(page, 'Take photo');
+  await page.getByText('1 photo').waitFor();
+  await tapButton(page, 'Done');
+
+  await tapButton(page, 'Remove image 1');
+  await expect(page.getByText('This shot is not saved anywhere else.')).toBeVisible();
+  await tapButton(page, 'Remove');
+  await expect(page.getByRole('heading', { name: 'No images yet' })).toBeVisible();
+});
+
 test('a denied camera leaves Photos usable', async ({ page, context }) => {
   await context.grantPermissions([]);
   await tapButton(page, 'Camera');

@@ -59,6 +59,9 @@ export function ImageCreatorScreen({ navigation }: ScreenProps<'ImageCreator'>) 
   const batch = useImageBatch();
   const imageCount = useStore(batch.store, ({ images }) => images.length);
   const hasReadableImage = useStore(batch.store, ({ images }) => images.some(isReadable));
+  const hasCameraShot = useStore(batch.store, ({ images }) =>
+    images.some((image) => image.isCameraShot),
+  );
   const { defaultPageSize, isScanCleanupEnabled, isRecognitionEnabled } = useSettings();
   useEffect(() => batch.setCleanupEnabled(isScanCleanupEnabled), [batch, isScanCleanupEnabled]);
   useEffect(() => () => void batch.clear(), [batch]);
@@ -70,7 +73,9 @@ export function ImageCreatorScreen({ navigation }: ScreenProps<'ImageCreator'>) 
   const { operation, createPdf } = useCreatePdf();
   const guard = useLeaveGuard(imageCount > 0, {
     title: 'Discard these images?',
-    message: 'Shots taken with the camera here are not saved anywhere else.',
+    message: hasCameraShot
+      ? 'Shots taken with the camera here are not saved anywhere else.'
+      : 'No PDF has been made yet. The originals stay in your photos.',
   });
 
   const scrollRef = useAnimatedRef<Animated.ScrollView>();

@@ -1,10 +1,11 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { spacing } from '../../theme';
 import { useAppNavigation } from '../routes';
 import { HOLD_DURATION_MS, ImageTile } from './ImageTile';
@@ -18,14 +19,27 @@ function GridCell({ imageId }: { imageId: string }) {
   const navigation = useAppNavigation();
   const index = useStore(batch.store, ({ images }) => images.findIndex(({ id }) => id === imageId));
   const image = useStore(batch.store, ({ images }) => images.find(({ id }) => id === imageId));
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   if (!image) return null;
+  const removeImage = () => void batch.remove([imageId]);
   return (
-    <ImageTile
-      image={image}
-      number={index + 1}
-      onOpen={() => navigation.navigate('ScanEditor', { imageId })}
-      onRemove={() => void batch.remove([imageId])}
-    />
+    <>
+      <ImageTile
+        image={image}
+        number={index + 1}
+        onOpen={() => navigation.navigate('ScanEditor', { imageId })}
+        onRemove={image.isCameraShot ? () => setIsConfirmingRemoval(true) : removeImage}
+      />
+      <ConfirmSheet
+        isOpen={isConfirmingRemoval}
+        title={`Remove image ${index + 1}?`}
+        message="This shot is not saved anywhere else."
+        confirmLabel="Remove"
+        isDestructive
+        onConfirm={removeImage}
+        onClose={() => setIsConfirmingRemoval(false)}
+      />
+    </>
   );
 }
 

@@ -51,7 +51,7 @@ export function Viewfinder({ onClose, onUnavailable }: ViewfinderProps) {
     void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
     try {
       const picture = await cameraRef.current?.takePictureAsync({ quality: JPEG_QUALITY });
-      if (picture) batch.add([picture]);
+      if (picture) batch.add([{ uri: picture.uri, isCameraShot: true }]);
     } catch {
       showToast('The photo could not be taken. Try again.', 'error');
     } finally {

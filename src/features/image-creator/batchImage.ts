@@ -5,6 +5,8 @@ import type { Photo } from './photo';
 export interface BatchImage {
   id: string;
   photo: Photo;
+  /** The batch holds the only copy of a camera shot. */
+  isCameraShot?: boolean;
   /** What the user changed in the page editor. It takes precedence over the automatic cleanup. */
   edits: Partial<ScanSettings>;
   /** What the photo takes in a PDF, or the size that the picker gave until it has been read. */

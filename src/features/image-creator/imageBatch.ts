@@ -23,7 +23,7 @@ export interface BatchState {
 export interface ImageBatch {
   store: StoreApi<BatchState>;
   /** Returns how many of `files` were refused, and deleted, because the batch is full. */
-  add(files: readonly { uri: string; fileSize?: number }[]): number;
+  add(files: readonly { uri: string; fileSize?: number; isCameraShot?: boolean }[]): number;
   remove(ids: readonly string[]): Promise<void>;
   move(id: string, toIndex: number): void;
   edit(id: string, edits: Partial<ScanSettings>): void;
@@ -105,9 +105,10 @@ export function createImageBatch(services: ImageServices): ImageBatch {
     store,
     remove,
     add(files) {
-      const addedImages = files.map(({ uri, fileSize = 0 }) => ({
+      const addedImages = files.map(({ uri, fileSize = 0, isCameraShot }) => ({
         id: createUuid(),
         photo: createPhoto(uri, services),
+        isCameraShot,
         sizeBytes: fileSize,
         edits: {},
       }));
