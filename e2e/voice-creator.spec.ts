@@ -1,7 +1,7 @@
 import { readPageTexts } from '../test/pdf/readers';
 import { getButton, openApp, setAppState, tapButton } from './support/app';
 import { getEditorBody, selectInEditor } from './support/editor';
-import { readDocument } from './support/storage';
+import { breakDatabase, readDocument } from './support/storage';
 import { expect, test } from './support/test';
 
 async function startDictation(page, query = {}) {
@@ -49,6 +49,18 @@ test('a language without an offline model offers the device language', async ({ 
   await expect(page.getByText('German (DE) is not available offline')).toBeVisible();
   await tapButton(page, 'Use English (UK)');
   await expect(page.getByTestId('transcript')).toContainText('Notes from');
+});
+
+test('a transcript that cannot be stored still opens in the editor', async ({ page }) => {
+  await openApp(page);
+  await tapButton(page, 'Voice');
+  await breakDatabase(page);
+  await tapButton(page, 'Start dictation');
+  await expect(page.getByTestId('transcript')).toContainText('The roof');
+  await tapButton(page, 'Stop dictation');
+
+  await expect(getEditorBody(page)).toContainText('The roof');
+  await expect(page.getByText('The phone may be out of space.')).toBeVisible();
 });
 
 test('speech survives the background and a restart as a draft', async ({ page }) => {

@@ -54,3 +54,12 @@ export function listFiles(
     return fileNames.sort();
   }, directoryName);
 }
+
+/** Makes every later database call fail. In a browser, SQLite runs in the page's only worker. */
+export async function breakDatabase(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    Worker.prototype.postMessage = () => {
+      throw new Error('database or disk is full');
+    };
+  });
+}

@@ -49,8 +49,15 @@ function DictationScreen() {
   const localeName = getLocaleName(locales.locale);
 
   function openEditor() {
-    if (!hasTranscript) navigation.replace('TextCreator');
-    else saveDraft(text).then(() => navigation.replace('TextCreator', { draftId }), showErrorToast);
+    if (!hasTranscript) return navigation.replace('TextCreator');
+    saveDraft(text).then(
+      () => navigation.replace('TextCreator', { draftId }),
+      // The Text Creator reports a draft that cannot be stored, and asks before it is left.
+      () =>
+        navigation.replace('TextCreator', {
+          initialText: { title: '', paragraphs: [text], origin: 'dictated' },
+        }),
+    );
   }
   const handleFinish = useEffectEvent(() => hasTranscript && openEditor());
 
