@@ -143,7 +143,7 @@ test('a signature and its image last across a restart until it is deleted', asyn
   await openSignatures();
   await tapButton(page, 'Draw a signature');
   await saveLShape(page);
-  await expect(page.getByText('Signature saved')).toBeVisible();
+  await expect(page.getByText('Added to your signatures')).toBeVisible();
 
   await openSignatures();
   expect(await listImages()).toHaveLength(1);

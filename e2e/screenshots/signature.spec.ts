@@ -70,8 +70,8 @@ test('saved signatures', async ({ page }) => {
   await tapButton(page, 'Draw a signature');
   await drawHandwriting(page);
   await tapButton(page, 'Save signature');
-  await page.getByText('Signature saved').waitFor();
-  await page.getByText('Signature saved').waitFor({ state: 'hidden' });
+  await page.getByText('Added to your signatures').waitFor();
+  await page.getByText('Added to your signatures').waitFor({ state: 'hidden' });
   await capture(page, 'signatures');
   await tapButton(page, 'Delete signature 1');
   await capture(page, 'signatures-delete');

@@ -56,7 +56,7 @@ export function SignaturePadScreen({ navigation }: ScreenProps<'SignaturePad'>) 
     });
     if (!signature) return;
     void notificationAsync(NotificationFeedbackType.Success);
-    showToast('Signature saved');
+    showToast('Added to your signatures');
     guard.allowLeave();
     navigation.goBack();
   }
