@@ -4,7 +4,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Languages from 'lucide-react-native/icons/languages';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
@@ -16,6 +16,7 @@ import { useKeepAwakeWhile } from '../../documents/useKeepAwakeWhile';
 import { useServices } from '../../services/context';
 import { spacing } from '../../theme';
 import { useAppNavigation } from '../routes';
+import { useAppStateChange } from '../useAppStateChange';
 import { DictationFailureSheet } from './DictationFailureSheet';
 import { DictationLanguageSheet } from './DictationLanguageSheet';
 import { createDictationSession, type SessionState } from './dictationSession';
@@ -66,12 +67,7 @@ function DictationScreen() {
   useEffect(() => {
     if (status === 'finished') handleFinish();
   }, [status]);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') session.pause();
-    });
-    return () => subscription.remove();
-  }, [session]);
+  useAppStateChange('background', () => session.pause());
 
   const editAction = hasTranscript && !isBusy ? { label: 'Edit', onPress: openEditor } : undefined;
   return (
