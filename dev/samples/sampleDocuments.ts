@@ -1,11 +1,9 @@
 import type { Sharp } from 'sharp';
 
-import { createTask } from '../../src/core/task';
-import { createTextPdf } from '../../src/pdf/text/createTextPdf';
 import { buildApplicationForm } from '../../test/forms/fixtures';
 import { scanPdf } from '../../test/ocr/scanPdf';
-import { protectBytes, writeBytes } from '../../test/pdf/memoryFiles';
-import { createNodeAssetLoader } from '../node/assetLoader';
+import { protectBytes } from '../../test/pdf/memoryFiles';
+import { exportHtml } from '../../test/text/exportHtml';
 
 const SAMPLE_PASSWORD = 'abcd';
 
@@ -22,9 +20,8 @@ const LETTER_HTML = `<p>I am writing to tell you that my address changes on <str
 const NOTES_HTML = `<h2>Decisions</h2>
 <ol><li>The roof needs two new tiles, and the gutter is blocked.</li><li>We ask for three quotes before Friday.</li><li>The garden gate is painted in spring.</li></ol>`;
 
-async function buildTextSample(title: string, bodyHtml: string): Promise<Uint8Array> {
-  const textDocument = { title, bodyHtml, pageSize: 'A4', margin: 'wide' } as const;
-  return writeBytes(await createTextPdf(textDocument, createNodeAssetLoader(), createTask()));
+function buildTextSample(title: string, bodyHtml: string): Promise<Uint8Array> {
+  return exportHtml(bodyHtml, { title, margin: 'wide' });
 }
 
 /** Ink blots on "deposit" and "first" in the lease's scan, which make the engine unsure of them. */
