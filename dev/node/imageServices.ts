@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import type { ImageServices } from '../../src/pdf/compress/imageEncoder';
+import type { ImageServices } from '../../src/services/imageServices';
 import { createNodeFileSystem } from './fileSystem';
 import { createNodeImageCodec } from './imageCodec';
 import { createNodeRenderer } from './renderer';

@@ -6,6 +6,11 @@ export type Matrix = readonly [a: number, b: number, c: number, d: number, e: nu
 
 export const IDENTITY_MATRIX: Matrix = [1, 0, 0, 1, 0, 0];
 
+/** Returns the identity unless there are exactly six `numbers`. */
+export function convertToMatrix(numbers: number[] | undefined): Matrix {
+  return numbers?.length === 6 ? (numbers as [...Matrix]) : IDENTITY_MATRIX;
+}
+
 /** Returns the transform that applies `first` and then `second`. */
 export function multiplyMatrices(first: Matrix, second: Matrix): Matrix {
   const [a, b, c, d, e, f] = first;

@@ -5,8 +5,9 @@ import type { DocumentLibrary } from '../../documents/library';
 import type { Document } from '../../documents/model';
 import type { DocumentEdit } from '../../documents/types';
 import { assertSmaller, compressPdf } from '../../pdf/compress/compressPdf';
-import { type ImageServices, withImageEncoder } from '../../pdf/compress/imageEncoder';
+import { withImageEncoder } from '../../pdf/compress/imageEncoder';
 import type { CompressionLevel } from '../../pdf/compress/levels';
+import type { ImageServices } from '../../services/imageServices';
 
 /** Saves a compressed copy with the same password. Resolves to null if it would not be smaller. */
 export async function compressDocument(

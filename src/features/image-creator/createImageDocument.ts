@@ -3,14 +3,11 @@ import { createSubtask, type Task } from '../../core/task';
 import type { Document } from '../../documents/model';
 import type { DocumentWriter } from '../../documents/types';
 import { type EmbeddableImage, rotateImage } from '../../pdf/images/embeddableImage';
-import {
-  createImageConverter,
-  type ImageConverter,
-  type ImageServices,
-} from '../../pdf/images/imageConverter';
+import { createImageConverter, type ImageConverter } from '../../pdf/images/imageConverter';
 import { createImagePdf } from '../../pdf/images/imagePdf';
 import type { ImagePageSize } from '../../pdf/images/pageLayout';
 import { exceedsSizeLimit, shrinkToLimit } from '../../pdf/images/sizeLimit';
+import type { ImageServices } from '../../services/imageServices';
 import { changesPixels } from '../../services/scanImageCalls';
 import { type BatchImage, getScanSettings, isReadable } from './batchImage';
 

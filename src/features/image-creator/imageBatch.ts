@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { hasErrorCode } from '../../core/errors';
 import { MAX_BATCH_IMAGE_COUNT } from '../../core/limits';
 import { getEmbeddedLength } from '../../pdf/images/embeddableImage';
-import type { ImageServices } from '../../pdf/images/imageConverter';
+import type { ImageServices } from '../../services/imageServices';
 import type { ScanFilter, ScanSettings } from '../../services/scanImageCalls';
 import { type BatchImage, getScanSettings, isPending } from './batchImage';
 import { createPhoto } from './photo';

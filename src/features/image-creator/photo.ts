@@ -2,7 +2,8 @@ import { getImageDataUri } from '../../core/encodedImage';
 import { AppError } from '../../core/errors';
 import type { Quad } from '../../core/geometry';
 import type { EmbeddableImage } from '../../pdf/images/embeddableImage';
-import { createImageConverter, type ImageServices } from '../../pdf/images/imageConverter';
+import { createImageConverter } from '../../pdf/images/imageConverter';
+import type { ImageServices } from '../../services/imageServices';
 import type { CallOptions } from '../../services/renderer';
 import { type ScanSettings, UNCHANGED_SETTINGS } from '../../services/scanImageCalls';
 

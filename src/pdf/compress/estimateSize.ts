@@ -1,3 +1,5 @@
+import { sum } from 'es-toolkit/math';
+
 import type { Task } from '../../core/task';
 import { getFilterNames } from '../filters/decodeStream';
 import type { PdfFile } from '../pdfFile';
@@ -27,10 +29,6 @@ interface WeightedImage {
   density: number;
 }
 
-function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
 /** An image's stored size shows how much detail it has; fewer pixels keep less of it. */
 function weighImage(image: CompressibleImage, level: CompressionLevel): WeightedImage {
   const { stream, sizePx } = image;
@@ -43,7 +41,7 @@ function weighImage(image: CompressibleImage, level: CompressionLevel): Weighted
 }
 
 /** Cuts the images, ordered from plain to detailed, into groups of about equal weight. */
-function stratify(images: WeightedImage[]): WeightedImage[][] {
+function stratifyImages(images: WeightedImage[]): WeightedImage[][] {
   if (images.length <= SAMPLE_COUNT) return images.map((image) => [image]);
   const strata = Array.from({ length: SAMPLE_COUNT }, (): WeightedImage[] => []);
   const totalWeight = sum(images.map(({ weight }) => weight));
@@ -86,7 +84,7 @@ export async function createSizeEstimator(
 
   return async (level) => {
     let saving = uncompressedBytes * DEFLATE_SAVING_RATIO;
-    for (const stratum of stratify(images.map((image) => weighImage(image, level)))) {
+    for (const stratum of stratifyImages(images.map((image) => weighImage(image, level)))) {
       saving += await estimateSaving(stratum, level);
     }
     return Math.round(sizeBytes - saving);

@@ -5,7 +5,7 @@ import type { Size } from '../../core/geometry';
 import type { Task } from '../../core/task';
 import { parseContentStream } from '../contentStream';
 import { decodeStream } from '../filters/decodeStream';
-import { IDENTITY_MATRIX, type Matrix, multiplyMatrices } from '../matrix';
+import { convertToMatrix, IDENTITY_MATRIX, type Matrix, multiplyMatrices } from '../matrix';
 import { getDict, getItems, getName, getNumber, getNumbers } from '../objects';
 import { readPageContent } from '../pageContent';
 import type { PdfPage } from '../pdfFile';
@@ -30,11 +30,6 @@ interface ContentSummary {
   hasVisibleText: boolean;
 }
 
-function toMatrix(numbers: number[] | undefined): Matrix {
-  const [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0] = numbers?.length === 6 ? numbers : [];
-  return [a, b, c, d, e, f];
-}
-
 async function summarizeContent(bytes: Uint8Array, task: Task): Promise<ContentSummary> {
   const summary: ContentSummary = {
     invocations: [],
@@ -51,7 +46,7 @@ async function summarizeContent(bytes: Uint8Array, task: Task): Promise<ContentS
       const numbers = operands.flatMap((item) =>
         item instanceof PDFNumber ? item.asNumber() : [],
       );
-      state = { ...state, matrix: multiplyMatrices(toMatrix(numbers), state.matrix) };
+      state = { ...state, matrix: multiplyMatrices(convertToMatrix(numbers), state.matrix) };
     } else if (operator === 'Tr' && lastOperand instanceof PDFNumber) {
       state = { ...state, textMode: lastOperand.asNumber() };
     } else if (operator === 'gs' && lastOperand instanceof PDFName) {
@@ -127,7 +122,10 @@ export class ImageDrawFinder {
       const summary =
         this.summaries.get(stream) ?? (await summarizeContent(decodeStream(stream), this.task));
       this.summaries.set(stream, summary);
-      const formMatrix = multiplyMatrices(toMatrix(getNumbers(stream.dict, 'Matrix')), matrix);
+      const formMatrix = multiplyMatrices(
+        convertToMatrix(getNumbers(stream.dict, 'Matrix')),
+        matrix,
+      );
       await this.collectDraws(summary, formResources, formMatrix, [...openForms, stream], draws);
       if (this.task.isCheckpointDue()) await this.task.checkpoint();
     }

@@ -3,9 +3,8 @@ import { v4 as createUuid } from 'uuid';
 
 import { hasErrorCode } from '../../core/errors';
 import type { Task } from '../../core/task';
-import { type FileSystem, withSink } from '../../services/fileSystem';
-import type { ImageCodec } from '../../services/imageCodec';
-import type { Renderer } from '../../services/renderer';
+import { withSink } from '../../services/fileSystem';
+import type { ImageServices } from '../../services/imageServices';
 import { ObjectCopier } from '../assemble/objectCopier';
 import { getFilterNames } from '../filters/decodeStream';
 import { type JpegLayout, parseJpeg } from '../images/jpeg';
@@ -20,12 +19,6 @@ import { type CompressionLevel, LEVEL_SETTINGS } from './levels';
 const INTERMEDIATE_JPEG_QUALITY = 0.95;
 /** Re-encoding loses quality, which a smaller saving does not justify. */
 const MAX_SIZE_RATIO = 0.95;
-
-export interface ImageServices {
-  fileSystem: FileSystem;
-  imageCodec: ImageCodec;
-  renderer: Renderer;
-}
 
 export interface EncodedJpeg extends JpegLayout {
   uri: string;

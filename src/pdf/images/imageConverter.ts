@@ -2,19 +2,14 @@ import { v4 as createUuid } from 'uuid';
 
 import type { EncodedImage } from '../../core/encodedImage';
 import { hasErrorCode } from '../../core/errors';
-import { type FileSystem, withSource } from '../../services/fileSystem';
-import type { ImageCodec, TranscodeOptions } from '../../services/imageCodec';
-import type { CallOptions, Renderer } from '../../services/renderer';
+import { withSource } from '../../services/fileSystem';
+import type { TranscodeOptions } from '../../services/imageCodec';
+import type { ImageServices } from '../../services/imageServices';
+import type { CallOptions } from '../../services/renderer';
 import { type RenderScanParams, UNCHANGED_SETTINGS } from '../../services/scanImageCalls';
 import { type EmbeddableImage, readEmbeddableImage } from './embeddableImage';
 import { detectImageFormat, FORMAT_HEADER_LENGTH, needsLosslessConversion } from './imageFormat';
 import { parsePng } from './png';
-
-export interface ImageServices {
-  fileSystem: FileSystem;
-  imageCodec: ImageCodec;
-  renderer: Pick<Renderer, 'call'>;
-}
 
 /** Makes embeddable images, and owns the temporary files that this takes. */
 export interface ImageConverter {

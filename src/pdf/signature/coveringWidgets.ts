@@ -5,7 +5,7 @@ import { formatColor, formatRect } from '../forms/widgetGraphics';
 import { FieldFlag, hasFieldFlag, type Widget } from '../forms/widgets';
 import { readBackgroundColor } from '../forms/widgetStyle';
 import { createFormEntries } from '../formXObject';
-import { formatMatrix, IDENTITY_MATRIX, type Matrix, transformPoint } from '../matrix';
+import { convertToMatrix, formatMatrix, type Matrix, transformPoint } from '../matrix';
 import { getDict, getNumbers, setEntries, toName } from '../objects';
 
 // Readers draw form widgets over the page's content, so an opaque one would hide a signature.
@@ -30,8 +30,7 @@ export function detachBackground(widget: Widget): string {
 /** Returns the matrix with which readers fit `appearance` onto `bounds`. */
 function getFittingMatrix({ dict }: PDFStream, bounds: Rect): Matrix | undefined {
   const [x = 0, y = 0, right = 0, top = 0] = getNumbers(dict, 'BBox') ?? [];
-  const numbers = getNumbers(dict, 'Matrix');
-  const matrix = numbers?.length === 6 ? (numbers as [...Matrix]) : IDENTITY_MATRIX;
+  const matrix = convertToMatrix(getNumbers(dict, 'Matrix'));
   const corners = convertRectToQuad({ x, y, width: right - x, height: top - y });
   const box = getBoundingRect(corners.map((corner) => transformPoint(matrix, corner)));
   if (box.width === 0 || box.height === 0) return undefined;
