@@ -1,7 +1,7 @@
 import { formatCount, formatDate, formatFileSize } from '../../core/format';
 import { type Document, isDamaged } from '../../documents/model';
 
-function describePages(document: Document): string {
+export function describePages(document: Document): string {
   if (isDamaged(document)) return 'Damaged';
   return document.pageCount === 0 ? 'Locked' : formatCount(document.pageCount, 'page');
 }

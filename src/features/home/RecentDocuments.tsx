@@ -7,25 +7,20 @@ import { DocumentThumbnail } from '../../components/DocumentThumbnail';
 import { Icon } from '../../components/Icon';
 import { Pressable } from '../../components/Pressable';
 import { Text } from '../../components/Text';
-import { formatCount } from '../../core/format';
 import { useDocuments, useHasScanned } from '../../documents/hooks';
-import { type Document, isDamaged } from '../../documents/model';
+import type { Document } from '../../documents/model';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { describePages } from '../files/describeDocument';
 import { useImport } from '../files/useImport';
 import { useAppNavigation } from '../routes';
 
 const RECENT_DOCUMENT_COUNT = 5;
 const THUMBNAIL_WIDTH = 100;
 
-function describeDocument(document: Document): string {
-  if (isDamaged(document)) return 'Damaged';
-  return document.pageCount === 0 ? 'Protected' : formatCount(document.pageCount, 'page');
-}
-
 function RecentDocument({ document }: { document: Document }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const description = describeDocument(document);
+  const description = describePages(document);
   return (
     <Pressable
       accessibilityLabel={`${document.name}, ${description}`}
