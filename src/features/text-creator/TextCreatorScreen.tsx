@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Type from 'lucide-react-native/icons/type';
@@ -27,6 +28,7 @@ import { PageOptions } from './PageOptions';
 import { RichTextEditor, type RichTextEditorHandle } from './RichTextEditor';
 import { TitleRow } from './TitleRow';
 import { useDraftSession } from './useDraftSession';
+import { useIsSpaceTight } from './useIsSpaceTight';
 
 const SUBTITLES: Record<SaveStatus, string> = {
   none: 'Saved as you type',
@@ -47,6 +49,7 @@ export function TextCreatorScreen({ navigation, route }: ScreenProps<'TextCreato
 
   const protectedDocumentId = route.params?.initialText?.protectedDocumentId;
   const isProtected = protectedDocumentId !== undefined;
+  const isSpaceTight = useIsSpaceTight();
   const guard = useLeaveGuard(!isEmpty && (isProtected || saveStatus === 'failed'), {
     title: 'Discard this text?',
     message: isProtected
@@ -89,7 +92,7 @@ export function TextCreatorScreen({ navigation, route }: ScreenProps<'TextCreato
       header={
         <ScreenHeader
           title="Text to PDF"
-          subtitle={isProtected ? 'Keeps the password' : SUBTITLES[saveStatus]}
+          subtitle={isProtected ? 'Not kept as a draft' : SUBTITLES[saveStatus]}
           action={{ label: 'Export PDF', onPress: exportPdf }}
         />
       }
@@ -101,6 +104,13 @@ export function TextCreatorScreen({ navigation, route }: ScreenProps<'TextCreato
       }
     >
       <PageOptions session={session} onOpenSheet={dismissKeyboard} />
+      {isProtected && !isSpaceTight && (
+        <Banner
+          chip={{ icon: Lock, color: 'indigo' }}
+          title="Text from a protected PDF"
+          message="The new PDF gets the same password."
+        />
+      )}
       {saveStatus === 'failed' && (
         <Banner
           chip={{ icon: TriangleAlert, color: 'red' }}
