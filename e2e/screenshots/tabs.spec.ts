@@ -37,3 +37,16 @@ test('home @main', async ({ page }) => {
   await tapButton(page, 'Back');
   await capture(page, 'home-draft');
 });
+
+test('error boundary', async ({ page }) => {
+  await openApp(page);
+  // The Text Creator generates its draft's identifier while it renders.
+  await page.evaluate(() => {
+    crypto.randomUUID = () => {
+      throw new Error('crypto.randomUUID is unavailable');
+    };
+  });
+  await tapButton(page, 'Text');
+  await getButton(page, 'Back to Sheaf').waitFor();
+  await capture(page, 'error-boundary');
+});

@@ -1,6 +1,10 @@
-import { openApp, tapButton } from '../support/app';
+import { buildScanPdf } from '../../test/ocr/scanPdf';
+import { encryptWithQpdf } from '../../test/pdf/readers';
+import { openApp, openAppWithDocument, tapButton } from '../support/app';
 import { capture } from '../support/capture';
 import { getEditorBody, pasteInEditor, selectInEditor, typeInEditor } from '../support/editor';
+import { startRecognition } from '../support/ocr';
+import { breakDatabase } from '../support/storage';
 import { test } from '../support/test';
 
 const LETTER_HTML =
@@ -36,6 +40,29 @@ test('lists and right-to-left text', async ({ page }) => {
   await capture(page, 'text-right-to-left');
   await tapButton(page, 'Discard draft');
   await capture(page, 'text-discard');
+});
+
+test('a draft that cannot be stored @main', async ({ page }) => {
+  await openTextCreator(page);
+  await breakDatabase(page);
+  await page.getByRole('textbox', { name: 'Title' }).fill('Letter to the bank');
+  await pasteInEditor(page, LETTER_HTML);
+  await page.getByText('The phone may be out of space.').waitFor();
+  await capture(page, 'text-draft-not-saved');
+});
+
+test('text from a protected PDF', async ({ page }) => {
+  const scan = await buildScanPdf([['The tenant pays a deposit of 1,200']]);
+  await openAppWithDocument(page, 'Lease', encryptWithQpdf(scan, 'abcd'), { ocr: 'fixed' });
+  await page.getByLabel('Password', { exact: true }).fill('abcd');
+  await tapButton(page, 'Open');
+  await startRecognition(page);
+  await tapButton(page, 'Check 2 words');
+  await tapButton(page, 'Edit as text');
+  await getEditorBody(page).getByText('The tenant').waitFor();
+  await capture(page, 'text-protected');
+  await tapButton(page, 'Back');
+  await capture(page, 'text-protected-discard');
 });
 
 test('failures', async ({ page }) => {

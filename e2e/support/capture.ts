@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
 
 const SETTLE_MS = 500;
+const LOADING_TIMEOUT_MS = 10_000;
 const LARGE_TEXT_SCALE = 1.3;
 
 /** Browsers have no system text size, so this scales each text element as a phone would. */
@@ -34,9 +35,19 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 }
 
+/** Waits for page images and thumbnails. A screen that is meant to be loading reaches the timeout. */
+async function waitForContent(page: Page): Promise<void> {
+  await page
+    .locator('[aria-busy="true"]:visible')
+    .first()
+    .waitFor({ state: 'detached', timeout: LOADING_TIMEOUT_MS })
+    .catch(() => undefined);
+}
+
 /** Writes screenshots/<project>/<name>.png and checks the screen's accessibility. */
 export async function capture(page: Page, name: string): Promise<void> {
   const projectName = test.info().project.name;
+  await waitForContent(page);
   if (projectName === 'large-text') await page.evaluate(scaleText, LARGE_TEXT_SCALE);
   await page.waitForTimeout(SETTLE_MS);
   await page.screenshot({ path: `screenshots/${projectName}/${name}.png` });

@@ -55,7 +55,7 @@ export function DocumentThumbnail({ document, width }: DocumentThumbnailProps) {
     );
   }
   return (
-    <View aria-hidden style={[styles.frame, size]}>
+    <View aria-hidden aria-busy={!uri && !isDamaged(document)} style={[styles.frame, size]}>
       <Icon icon={isDamaged(document) ? FileX : FileText} color="borderStrong" size={iconSize} />
       {uri && (
         <Image

@@ -51,7 +51,7 @@ export function LoadingState({ label }: { label: string }) {
   const styles = useStyles();
   const colors = useColors();
   return (
-    <View style={styles.container}>
+    <View aria-busy style={styles.container}>
       <ActivityIndicator accessibilityLabel={label} size="large" color={colors.primary} />
       <Text variant="metadata" color="textSecondary" isCentered>
         {label}

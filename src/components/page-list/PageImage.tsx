@@ -30,7 +30,7 @@ export function PageImage({ style, ...request }: PageImageProps) {
   const size = region ?? renderedDocument.pageSizes[pageIndex];
   const height = size ? (width * size.height) / size.width : width;
   return (
-    <View style={[styles.page, { width, height }, style]}>
+    <View aria-busy={!image && !hasFailed} style={[styles.page, { width, height }, style]}>
       {image && <PageBitmap uri={image.uri} />}
       {hasFailed && (
         <View accessible role="img" aria-label="This page could not be shown">
