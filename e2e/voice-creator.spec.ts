@@ -70,7 +70,8 @@ test('speech survives the background and a restart as a draft', async ({ page })
   await expect(page.getByText('Paused · tap to carry on')).toBeVisible();
   const transcript = await page.getByTestId('transcript').innerText();
   await tapButton(page, 'Back');
-  await getButton(page, 'Dictated draft').waitFor();
+  await tapButton(page, 'Dictated draft');
+  await expect(getEditorBody(page)).toHaveText(transcript);
 
   await openApp(page);
   await tapButton(page, 'Dictated draft');
