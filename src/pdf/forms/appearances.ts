@@ -1,8 +1,11 @@
-import { type PDFDict, type PDFRef, PDFStream } from '@cantoo/pdf-lib';
+import { type PDFDict, PDFName, type PDFRef, PDFStream } from '@cantoo/pdf-lib';
 
+import { hasErrorCode } from '../../core/errors';
 import type { Rotation } from '../../core/geometry';
+import { parseContentStream } from '../contentStream';
+import { decodeStream } from '../filters/decodeStream';
 import { createFormEntries } from '../formXObject';
-import { getOrCreateDict, setEntries } from '../objects';
+import { getDict, getOrCreateDict, setEntries } from '../objects';
 import { getOnState, OFF_STATE } from './buttonStates';
 import { drawValue, type TextTools } from './drawValue';
 import type { ChoiceField, TextField } from './model';
@@ -47,7 +50,22 @@ export function setValueAppearance(
   setEntries(widget.dict, { AP: { N: appearance }, AS: undefined });
 }
 
-/** Draws whichever states of a checkbox or radio button the file left undrawn. */
+/** Some producers draw the tick in a font that the file does not define, so readers show nothing. */
+function isDrawable(appearance: PDFStream, acroForm: PDFDict): boolean {
+  const resources = [getDict(appearance.dict, 'Resources'), getDict(acroForm, 'DR')];
+  const hasFont = (name: PDFName) => resources.some((dict) => getDict(dict, 'Font')?.has(name));
+  try {
+    return [...parseContentStream(decodeStream(appearance))].every(
+      ({ operator, operands: [name] }) =>
+        operator !== 'Tf' || (name instanceof PDFName && hasFont(name)),
+    );
+  } catch (error) {
+    if (hasErrorCode(error, 'damagedPdf')) return false;
+    throw error;
+  }
+}
+
+/** Draws whichever states of a checkbox or radio button have no drawable appearance. */
 export function addButtonAppearances(widget: Widget, widgetIndex: number, acroForm: PDFDict): void {
   const style = readWidgetStyle(widget, acroForm);
   const frame = drawFrame(style);
@@ -58,7 +76,8 @@ export function addButtonAppearances(widget: Widget, widgetIndex: number, acroFo
   ]);
   const states = getOrCreateDict(getOrCreateDict(widget.dict, 'AP'), 'N');
   for (const [state, content] of contents) {
-    const isDrawn = states.lookup(state) instanceof PDFStream;
-    if (!isDrawn) states.set(state, createAppearance(widget, style, content));
+    const appearance = states.lookup(state);
+    if (appearance instanceof PDFStream && isDrawable(appearance, acroForm)) continue;
+    states.set(state, createAppearance(widget, style, content));
   }
 }

@@ -7,6 +7,7 @@ import {
   formatButtonAppearances,
 } from '../../../test/forms/fixtures';
 import { readAppearanceStates, readFieldValues } from '../../../test/forms/readFields';
+import { replaceText } from '../../../test/pdf/fixtures';
 import { openBytes } from '../../../test/pdf/memoryFiles';
 import {
   checkPdf,
@@ -50,6 +51,17 @@ describe('buttons', () => {
 
     expect(readAppearanceStates(output)).toEqual(['/Yes']);
     expect(getInkBounds(output).width).toBeGreaterThan(20);
+  });
+
+  test('a checkbox whose tick is in an undefined font gets a visible one', async () => {
+    const source = { entries: `/T (a) /FT /Btn ${BUTTON} ${formatButtonAppearances('Yes')}` };
+    const input = replaceText(
+      buildFormPdf([source]),
+      /0\.5 0\.5 11 11 re S 3 3 6 6 re f/,
+      'BT /Missing 9 Tf (4) Tj ET    ',
+    );
+
+    expect(getInkBounds(await fillBytes(input, { a: true })).width).toBeGreaterThan(5);
   });
 
   test('choosing a radio button turns the others off', async () => {
