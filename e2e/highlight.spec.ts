@@ -10,12 +10,11 @@ import {
   findWordBox,
   getListedPage,
   getWordCenter,
-  pinchTouch,
   waitForPageWords,
 } from './support/pages';
 import { readDocument } from './support/storage';
 import { expect, test } from './support/test';
-import { dragTouch, getBox } from './support/touch';
+import { dragTouch, getBox, pinchTouch } from './support/touch';
 
 const EDGE_TOLERANCE_PT = 1;
 const lease = buildLeasePdf(2);

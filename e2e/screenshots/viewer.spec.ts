@@ -4,10 +4,11 @@ import { encryptWithQpdf } from '../../test/pdf/readers';
 import { buildLeasePdf } from '../../test/viewer/fixtures';
 import { openAppWithDocument, setAppState, tapButton } from '../support/app';
 import { capture } from '../support/capture';
-import { dragAcrossWords, pinchTouch, waitForPageImage, waitForPageWords } from '../support/pages';
+import { dragAcrossWords, waitForPageImage, waitForPageWords } from '../support/pages';
 import { submitViewerPassword } from '../support/protect';
 import { deleteDocument } from '../support/storage';
 import { expect, test } from '../support/test';
+import { pinchTouch } from '../support/touch';
 
 const lease = buildLeasePdf(6);
 const LONG_NAME = 'Lease agreement for the second-floor flat at 14 Harbour Road '

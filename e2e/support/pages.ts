@@ -6,7 +6,6 @@ import { readWordBoxes, type WordBox } from '../../test/pdf/readers';
 import { dragTouch, getBox } from './touch';
 
 const A4_WIDTH = 595;
-const PINCH_STEP_COUNT = 10;
 
 /** A page of the list that is on screen; screens below it keep their own lists. */
 export function getListedPage(page: Page, pageIndex: number): Locator {
@@ -43,20 +42,6 @@ export async function getScreenBox(page: Page, box: Rect, pageIndex = 0): Promis
 /** Returns the screen position of the centre of a word on the first page. */
 export async function getWordCenter(page: Page, bytes: Uint8Array, text: string): Promise<Point> {
   return getRectCenter(await getScreenBox(page, findWordBox(bytes, text)));
-}
-
-/** Moves two fingers apart or together horizontally, from one distance to another. */
-export async function pinchTouch(page: Page, center: Point, from: number, to: number) {
-  const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= PINCH_STEP_COUNT; step++) {
-    const radius = (from + ((to - from) * step) / PINCH_STEP_COUNT) / 2;
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [-1, 1].map((side, id) => ({ id, x: center.x + side * radius, y: center.y })),
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await session.detach();
 }
 
 export async function dragAcrossWords(page: Page, bytes: Uint8Array, first: string, last: string) {

@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { getRectCenter, interpolatePoint, type Point, type Rect } from '../../src/core/geometry';
 
 const FRAME_MS = 16;
+const PINCH_STEP_COUNT = 10;
 
 export async function getBox(locator: Locator): Promise<Rect> {
   const box = await locator.boundingBox();
@@ -45,5 +46,19 @@ export async function dragTouch(
   }
   await beforeRelease?.();
   await dispatch('touchEnd', []);
+  await session.detach();
+}
+
+/** Moves two fingers apart or together horizontally, from one distance to another. */
+export async function pinchTouch(page: Page, center: Point, from: number, to: number) {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= PINCH_STEP_COUNT; step++) {
+    const radius = (from + ((to - from) * step) / PINCH_STEP_COUNT) / 2;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [-1, 1].map((side, id) => ({ id, x: center.x + side * radius, y: center.y })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
