@@ -23,6 +23,11 @@ test.each([
     [FULL_LINE, 'first day.', 'Next the tenant agrees to pay it on the'],
     [2, 1],
   ],
+  [
+    'a loosely justified line',
+    [FULL_LINE, 'the           original         documents', FULL_LINE],
+    [3],
+  ],
   ['list items', [`1. ${FULL_LINE}`, `2. ${FULL_LINE}`], [1, 1]],
   [
     'table rows',

@@ -34,6 +34,11 @@ function isEndedEarly(line: TextLine, next: TextLine, neighbors: readonly TextLi
   );
 }
 
+/** Tells a table's row from a loosely justified line, which has wide gaps too. */
+function hasFigures({ words }: TextLine): boolean {
+  return words.some(({ text }) => /\d/.test(text));
+}
+
 /** Groups lines that are in reading order. */
 export function splitParagraphs<Line extends TextLine>(lines: readonly Line[]): Line[][] {
   const pitches = lines.slice(1).map((line, index) => getPitch(lines[index]!, line));
@@ -50,8 +55,7 @@ export function splitParagraphs<Line extends TextLine>(lines: readonly Line[]): 
     const startsColumn = pitch <= 0;
     const isIndented = next.left - line.left > MIN_INDENT * next.height;
     return (
-      line.isRow ||
-      next.isRow ||
+      [line, next].some((row) => row.isRow && (!isMidSentence || hasFigures(row))) ||
       pitch > MAX_PITCH_GROWTH * usualPitch ||
       LIST_MARKER.test(next.words[0]!.text) ||
       (endsSentence && (startsColumn || isIndented)) ||

@@ -12,6 +12,8 @@ export interface ScanOptions {
   /** Turns the pixels clockwise, like a sheet fed into the scanner sideways. */
   rotation?: Rotation;
   dpi?: number;
+  /** Adds the gray paper and sensor noise of a real scan. */
+  hasGrain?: boolean;
   /** Degrades the image of each page. */
   transformImage?: (image: Sharp) => Sharp;
   /** Replaces the default MediaBox. The image stays at `origin`. */
@@ -21,14 +23,24 @@ export interface ScanOptions {
   overlay?: string;
 }
 
+async function addGrain(png: Buffer): Promise<Buffer> {
+  const { width, height } = await sharp(png).metadata();
+  const noise = { type: 'gaussian', mean: 240, sigma: 6 } as const;
+  const input = { create: { width, height, channels: 3, background: 'white', noise } } as const;
+  return sharp(png)
+    .composite([{ input, blend: 'multiply' }])
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+}
+
 async function formatImage(
   print: EncodedImage,
-  { rotation = 0, transformImage = (image) => image }: ScanOptions,
+  { rotation = 0, hasGrain, transformImage = (image) => image }: ScanOptions,
 ) {
   const degraded = await transformImage(sharp(getImageBytes(print)))
     .png({ compressionLevel: 0 })
     .toBuffer();
-  const { data, info } = await sharp(degraded)
+  const { data, info } = await sharp(hasGrain ? await addGrain(degraded) : degraded)
     .rotate(rotation)
     .toColourspace('b-w')
     .jpeg()
