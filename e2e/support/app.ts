@@ -69,7 +69,7 @@ export async function openAppWithDocument(
 export async function pickFiles(
   page: Page,
   buttonLabel: string,
-  files: PickedFile[],
+  files: PickedFile[] | string[],
 ): Promise<void> {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
