@@ -3,6 +3,10 @@ import { PDFContext, type PDFObject } from '@cantoo/pdf-lib';
 import { decodeBinaryText } from './binaryText';
 import { ObjectParser, SPACE } from './objectParser';
 
+export const SHOW_TEXT_OPERATORS = new Set(['Tj', 'TJ', "'", '"']);
+/** The operand of `Tr` that neither fills nor strokes. */
+export const INVISIBLE_TEXT_MODE = 3;
+
 export interface ContentOperation {
   operator: string;
   operands: PDFObject[];

@@ -3,7 +3,7 @@ import { PDFDict, PDFName, PDFNumber, PDFRef, PDFStream } from '@cantoo/pdf-lib'
 import { AppError } from '../../core/errors';
 import type { Size } from '../../core/geometry';
 import type { Task } from '../../core/task';
-import { parseContentStream } from '../contentStream';
+import { INVISIBLE_TEXT_MODE, parseContentStream, SHOW_TEXT_OPERATORS } from '../contentStream';
 import { decodeStream } from '../filters/decodeStream';
 import { convertToMatrix, IDENTITY_MATRIX, type Matrix, multiplyMatrices } from '../matrix';
 import { getDict, getItems, getName, getNumber, getNumbers } from '../objects';
@@ -13,8 +13,6 @@ import type { PdfPage } from '../pdfFile';
 /** Forms that draw each other many times would otherwise take exponential time. */
 const MAX_DRAW_COUNT = 1_000_000;
 const MAX_FORM_DEPTH = 64;
-const INVISIBLE_TEXT_MODE = 3;
-const TEXT_OPERATORS = new Set(['Tj', 'TJ', "'", '"']);
 
 export interface ImageDraw {
   ref: PDFRef;
@@ -56,7 +54,7 @@ async function summarizeContent(bytes: Uint8Array, task: Task): Promise<ContentS
     } else if ((operator === 'scn' || operator === 'SCN') && lastOperand instanceof PDFName) {
       // A pattern ignores the current matrix.
       summary.invocations.push({ category: 'Pattern', name: lastOperand, matrix: IDENTITY_MATRIX });
-    } else if (TEXT_OPERATORS.has(operator) && state.textMode !== INVISIBLE_TEXT_MODE) {
+    } else if (SHOW_TEXT_OPERATORS.has(operator) && state.textMode !== INVISIBLE_TEXT_MODE) {
       summary.hasVisibleText = true;
     }
     if (task.isCheckpointDue()) await task.checkpoint();

@@ -2,16 +2,19 @@ import { type PDFDict, PDFName, PDFNumber, PDFStream } from '@cantoo/pdf-lib';
 
 import { AppError } from '../../core/errors';
 import { decodeBinaryText, encodeBinaryText } from '../binaryText';
-import { type ContentOperation, parseContentStream } from '../contentStream';
+import {
+  type ContentOperation,
+  INVISIBLE_TEXT_MODE,
+  parseContentStream,
+  SHOW_TEXT_OPERATORS,
+} from '../contentStream';
 import { decodeStream } from '../filters/decodeStream';
 import { getDict, getName, setEntries } from '../objects';
 import { detachDict, readPageContent } from '../pageContent';
 import type { PdfPage } from '../pdfFile';
 import { getLayerInfo } from './textLayer';
 
-const INVISIBLE_MODE = 3;
 const MAX_FORM_VISIT_COUNT = 1000;
-const SHOW_OPERATORS = ['Tj', 'TJ', "'", '"'];
 /** After these, the text position no longer depends on the width of earlier text. */
 const POSITION_OPERATORS = ['BT', 'ET', 'Td', 'TD', 'Tm', 'T*', "'", '"'];
 
@@ -76,8 +79,8 @@ function cleanContent(
     const { operator } = operation;
     const [operand] = operation.operands;
     if (POSITION_OPERATORS.includes(operator)) removable.push(...pending.splice(0));
-    if (SHOW_OPERATORS.includes(operator)) {
-      if (mode === INVISIBLE_MODE) pending.push(operation);
+    if (SHOW_TEXT_OPERATORS.has(operator)) {
+      if (mode === INVISIBLE_TEXT_MODE) pending.push(operation);
       else pending = [];
     } else if (operator === 'q') savedModes.push(mode);
     else if (operator === 'Q') mode = savedModes.pop() ?? mode;

@@ -2,6 +2,7 @@ import { type PDFDict, PDFHexString, type PDFRef, PDFStream } from '@cantoo/pdf-
 
 import { convertRectToQuad, getBoundingRect, mapQuad } from '../../core/geometry';
 import { decodeStream } from '../filters/decodeStream';
+import { createFormEntries } from '../formXObject';
 import { getBoolean, getDict, getNumber, getText } from '../objects';
 import { addPageResource, appendPageContent, detachDict } from '../pageContent';
 import { getPageTransform } from '../pageTransform';
@@ -64,9 +65,7 @@ function embedLayer(page: PdfPage, displayedWords: readonly LayerWord[]): PDFRef
   const characters = [...new Set(` ${words.map(({ text }) => text).join('')}`)];
   const bounds = getBoundingRect(convertRectToQuad({ x: 0, y: 0, ...size }).map(toUserSpace));
   const form = context.flateStream(formatLayerContent(words, characters), {
-    Type: 'XObject',
-    Subtype: 'Form',
-    BBox: [bounds.x, bounds.y, bounds.x + bounds.width, bounds.y + bounds.height],
+    ...createFormEntries(bounds),
     Resources: { Font: { [FONT_RESOURCE_NAME]: embedGlyphlessFont(context, characters) } },
     [LAYER_KEY]: {
       Characters: PDFHexString.fromText(characters.join('')),

@@ -9,6 +9,7 @@ import {
 import type { Imaging, Mat } from '../imaging/imaging';
 import type { PdfiumPage } from '../pdfium/document';
 import { getHeap, withMemory } from '../pdfium/library';
+import { WHITE } from '../pdfium/render';
 import {
   clipToPage,
   getVisibleArea,
@@ -25,7 +26,6 @@ const MAX_DECORATION_PATH_COUNT = 20;
 /** PDFium rounds an image's bounds outwards, and would resample one that ended on a pixel edge. */
 const EDGE_INSET_PX = 0.05;
 const FPDF_BITMAP_GRAY = 1;
-const WHITE = 0xffffffff;
 
 export interface RenderedScan {
   image: Mat;
