@@ -25,7 +25,7 @@ function getPitch(upper: TextLine, lower: TextLine): number {
 }
 
 /** A line is read after those above it in its column, and after those to its left in its row. */
-function precedes(first: TextLine, second: TextLine): boolean {
+function isReadBefore(first: TextLine, second: TextLine): boolean {
   return sharesColumn(first, second)
     ? first.centerY < second.centerY
     : first.left < second.left && sharesRow(first, second);
@@ -56,7 +56,7 @@ function continuesRun(
 
 /** `run` is the latest lines that followed each other closely. `unread` is sorted from the top. */
 function chooseNext<Line extends TextLine>(run: readonly Line[], unread: readonly Line[]): Line {
-  const isReady = (line: Line) => !unread.some((other) => precedes(other, line));
+  const isReady = (line: Line) => !unread.some((other) => isReadBefore(other, line));
   const previous = run.at(-1);
   const below =
     previous &&

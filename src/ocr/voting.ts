@@ -49,7 +49,7 @@ const getText = (words: readonly ScanWord[]) => words.map(({ text }) => text).jo
  * Chooses the letters and digits that the most confidence stands behind. Among the readings that
  * agree on them, it prefers the most separators: the engine drops more than it invents.
  */
-function vote(readings: ScanWord[][]): ScanWord[] {
+function selectByVote(readings: ScanWord[][]): ScanWord[] {
   const getKey = (words: ScanWord[]) => getText(words).replace(/[^\p{L}\p{N}]/gu, '');
   const getWeight = (words: ScanWord[]) => BASE_VOTE_WEIGHT + getMeanConfidence(words) ** 2;
   const countSeparators = (words: ScanWord[]) => getText(words).match(INNER_SEPARATOR)?.length ?? 0;
@@ -69,5 +69,5 @@ function vote(readings: ScanWord[][]): ScanWord[] {
 
 /** Combines several readings of `strip` word by word. */
 export function mergeReadings(strip: Strip, readings: ScanWord[][]): ScanWord[] {
-  return alignReadings(strip, readings).flatMap(vote);
+  return alignReadings(strip, readings).flatMap(selectByVote);
 }

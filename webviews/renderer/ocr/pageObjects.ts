@@ -66,7 +66,7 @@ export function listPageObjects(page: PdfiumPage): PageObjects {
   const { pdfium, handle } = page;
   const objects: PageObjects = { images: [], pathCount: 0, textObjects: [], watermarkObjects: [] };
 
-  function visit(object: number, parentMatrix: Matrix): void {
+  function visitObject(object: number, parentMatrix: Matrix): void {
     const type = pdfium.FPDFPageObj_GetType(object);
     if (isWatermarkObject(pdfium, object)) objects.watermarkObjects.push(object);
     else if (type === FPDF_PAGEOBJ_TEXT) objects.textObjects.push(object);
@@ -83,14 +83,14 @@ export function listPageObjects(page: PdfiumPage): PageObjects {
       const matrix = multiplyMatrices(readMatrix(page, object), parentMatrix);
       const childCount = pdfium.FPDFFormObj_CountObjects(object);
       for (let index = 0; index < childCount; index++) {
-        visit(pdfium.FPDFFormObj_GetObject(object, index), matrix);
+        visitObject(pdfium.FPDFFormObj_GetObject(object, index), matrix);
       }
     }
   }
 
   const objectCount = pdfium.FPDFPage_CountObjects(handle);
   for (let index = 0; index < objectCount; index++) {
-    visit(pdfium.FPDFPage_GetObject(handle, index), IDENTITY_MATRIX);
+    visitObject(pdfium.FPDFPage_GetObject(handle, index), IDENTITY_MATRIX);
   }
   return objects;
 }

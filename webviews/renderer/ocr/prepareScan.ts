@@ -86,7 +86,7 @@ function chooseScale({ width, height }: Size, glyphSize: number): number {
 }
 
 /** Turns the image so that the direction `angleDegrees` becomes horizontal. */
-function straighten(imaging: Imaging, source: PlacedImage, angleDegrees: number): PlacedImage {
+function deskewImage(imaging: Imaging, source: PlacedImage, angleDegrees: number): PlacedImage {
   const quarterTurns = 90 * Math.round(angleDegrees / 90);
   const degrees =
     Math.abs(angleDegrees - quarterTurns) < MIN_SKEW_DEGREES ? quarterTurns : angleDegrees;
@@ -133,7 +133,7 @@ export function prepareScan(
   const glyphSize = sourceGlyphSize * scale;
 
   const scaled = { ...page, image: scaleImage(imaging, flattened, scale) };
-  const prepared = straighten(
+  const prepared = deskewImage(
     imaging,
     scaled,
     (print?.angleDegrees ?? 0) + (mode === 'crosswise' ? 90 : 0),
