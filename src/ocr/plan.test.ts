@@ -1,4 +1,3 @@
-import { createNodeRenderer } from '../../dev/node/renderer';
 import { buildScanPdf } from '../../test/ocr/scanPdf';
 import { typesetLine } from '../../test/ocr/words';
 import {
@@ -8,6 +7,7 @@ import {
   formatRawStream,
 } from '../../test/pdf/fixtures';
 import { editBytes, openBytes } from '../../test/pdf/memoryFiles';
+import { openRenderedBytes } from '../../test/viewer/renderedBytes';
 import { createTask } from '../core/task';
 import { writeTextLayer } from '../pdf/text-layer/textLayer';
 import { isUnrecognizedScan } from './pageContent';
@@ -64,9 +64,7 @@ test.each([
   '%s has the expected status and banner',
   async (_title, buildPdf, expectedStatus, expectsBanner) => {
     const bytes = await buildPdf();
-    const document = await createNodeRenderer({ readBytes: async () => bytes }).openDocument(
-      'input',
-    );
+    const document = await openRenderedBytes(bytes);
 
     expect(await planRecognition(await openBytes(bytes), document, createTask())).toEqual([
       expectedStatus,

@@ -1,8 +1,8 @@
 import { createFakeOcr, FIXED_LINES } from '../../dev/fakes/ocr';
-import { createNodeRenderer } from '../../dev/node/renderer';
 import { recognizeBytes } from '../../test/ocr/recognizeBytes';
 import { buildScanPdf } from '../../test/ocr/scanPdf';
 import { checkPdf, expandPdf, readPageTexts, renderPage } from '../../test/pdf/readers';
+import { openRenderedBytes } from '../../test/viewer/renderedBytes';
 import { createTask } from '../core/task';
 import { recognizePages } from './recognizeDocument';
 
@@ -45,7 +45,7 @@ test('progress names each page and the words so far', async () => {
 
 test('only the next page is prepared while one is read', async () => {
   const bytes = await buildScan(3);
-  const document = await createNodeRenderer({ readBytes: async () => bytes }).openDocument('input');
+  const document = await openRenderedBytes(bytes);
   const events = [];
   const call = (name, params, options) => {
     if (name === 'analyzeScan' && params.mode === 'normal')

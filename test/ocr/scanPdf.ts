@@ -1,9 +1,9 @@
 import sharp, { type Sharp } from 'sharp';
 
-import { createNodeRenderer } from '../../dev/node/renderer';
 import { type EncodedImage, getImageBytes } from '../../src/core/encodedImage';
 import type { Rotation, Size } from '../../src/core/geometry';
 import { buildRawPdf, buildTextPdf, formatRawStream } from '../pdf/fixtures';
+import { openRenderedBytes } from '../viewer/renderedBytes';
 
 const A4: Size = { width: 595, height: 842 };
 const DEFAULT_DPI = 150;
@@ -72,7 +72,7 @@ export async function scanPdf(
   pdf: Uint8Array,
   ...optionsList: (ScanOptions | undefined)[]
 ): Promise<Uint8Array> {
-  const document = await createNodeRenderer({ readBytes: async () => pdf }).openDocument('input');
+  const document = await openRenderedBytes(pdf);
   const objects: string[] = [];
   const kids: string[] = [];
   for (const pageIndex of document.pageSizes.keys()) {

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { createNodeRenderer } from '../../../dev/node/renderer';
 import { typesetBlock, typesetLine } from '../../../test/ocr/words';
 import { buildContentPdf } from '../../../test/pdf/fixtures';
 import { editBytes, openBytes } from '../../../test/pdf/memoryFiles';
@@ -12,6 +11,7 @@ import {
   renderPage,
   transformWithQpdf,
 } from '../../../test/pdf/readers';
+import { openRenderedBytes } from '../../../test/viewer/renderedBytes';
 import {
   convertRectToQuad,
   getBoundingRect,
@@ -29,7 +29,7 @@ const writeLayer = (words, input = buildContentPdf([GRAY_BOX])) =>
 const openPage = async (bytes) => (await openBytes(bytes)).getPage(0);
 
 async function readWithPdfium(bytes) {
-  const document = await createNodeRenderer({ readBytes: async () => bytes }).openDocument('input');
+  const document = await openRenderedBytes(bytes);
   const text = await document.getPageText(0);
   await document.close();
   return text;
