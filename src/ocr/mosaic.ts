@@ -5,6 +5,7 @@ import {
   clamp,
   convertRectToQuad,
   getDistance,
+  getRectCenter,
   mapQuad,
   type Point,
   type Quad,
@@ -128,13 +129,7 @@ function splitAmongTiles(word: OcrWord, tiles: readonly Tile[]): [Tile, ScanWord
 
 function assignToTiles(word: OcrWord, tiles: readonly Tile[]): [Tile, ScanWord][] {
   const { box, ...scanWord } = word;
-  const covered = tiles.filter(
-    ({ target }) =>
-      getDistanceToRect(
-        { x: target.x + target.width / 2, y: target.y + target.height / 2 },
-        box,
-      ) === 0,
-  );
+  const covered = tiles.filter(({ target }) => getDistanceToRect(getRectCenter(target), box) === 0);
   if (covered.length > 1) return splitAmongTiles(word, covered);
   const nearest = minBy(tiles, ({ target }) => getDistanceToRect(getQuadCenter(word.quad), target));
   return nearest ? [[nearest, scanWord]] : [];

@@ -1,4 +1,10 @@
-import { mapQuad, normalizeRotation, rotatePoint, type Rotation } from '../core/geometry';
+import {
+  convertToRadians,
+  mapQuad,
+  normalizeRotation,
+  rotatePoint,
+  type Rotation,
+} from '../core/geometry';
 import { applyHomography } from '../core/quads';
 import { groupWords, type LayerWord } from '../pdf/text-layer/model';
 import { dropNoise, restorePronouns } from './cleanLine';
@@ -65,7 +71,7 @@ async function readLineByLine(
 
 /** Puts the words in reading order and in displayed coordinates. */
 function createLayerWords(scanWords: ScanWord[], { scan, direction }: ScanSample): LayerWord[] {
-  const angle = (direction * Math.PI) / 180;
+  const angle = convertToRadians(direction);
   const uprightWords = scanWords.map((word) => ({
     ...word,
     quad: mapQuad(word.quad, (point) => rotatePoint(point, -angle)),

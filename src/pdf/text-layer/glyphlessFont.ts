@@ -44,7 +44,7 @@ function computeChecksum(fields: readonly number[]): number {
   );
 }
 
-export function buildGlyphlessProgram(): Uint8Array {
+function buildGlyphlessProgram(): Uint8Array {
   const tables = Object.entries(TABLES);
   // Version, table count and the three binary search parameters for that count.
   const directory = [1, 0, tables.length, 64, 2, 32];

@@ -14,6 +14,7 @@ import {
 import { openRenderedBytes } from '../../../test/viewer/renderedBytes';
 import {
   convertRectToQuad,
+  convertToRadians,
   getBoundingRect,
   getDistance,
   mapQuad,
@@ -106,7 +107,7 @@ test('any words read back with their text, marks and position', async () => {
         ...record,
         quad: mapQuad(
           convertRectToQuad({ x: 300, y: 20 * index, width: 40, height: 12 }),
-          (point) => rotatePoint(point, (degrees * Math.PI) / 180),
+          (point) => rotatePoint(point, convertToRadians(degrees)),
         ),
         lineIndex: index,
         paragraphIndex: index >> 1,

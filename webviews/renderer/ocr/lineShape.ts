@@ -31,7 +31,7 @@ export interface LineShape {
   baseline: number;
 }
 
-export const getCenterX = ({ left, right }: { left: number; right: number }) => (left + right) / 2;
+const getCenterX = ({ left, right }: { left: number; right: number }) => (left + right) / 2;
 
 /** The median slope between letters half a line apart, which descenders do not disturb. */
 function fitSlope(letters: readonly Blob[]): number {

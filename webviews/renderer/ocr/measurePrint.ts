@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit/array';
 import { range, sumBy } from 'es-toolkit/math';
 
-import { rotatePoint } from '../../../src/core/geometry';
+import { convertToRadians, rotatePoint } from '../../../src/core/geometry';
 import { getWeightedMedian } from '../../../src/core/weightedMedian';
 import type { Imaging, Mat } from '../imaging/imaging';
 import { dropTexture } from './dropTexture';
@@ -74,8 +74,8 @@ interface Grid {
 /** The ink count changes most from row to row when the rows lie along the lines of print. */
 function scoreGrid(points: readonly number[], grid: Grid): number {
   const { cellLength, cellHeight, radius } = grid;
-  const along = rotatePoint({ x: 1, y: 0 }, (grid.columnDegrees * Math.PI) / 180);
-  const across = rotatePoint({ x: 0, y: 1 }, (grid.rowDegrees * Math.PI) / 180);
+  const along = rotatePoint({ x: 1, y: 0 }, convertToRadians(grid.columnDegrees));
+  const across = rotatePoint({ x: 0, y: 1 }, convertToRadians(grid.rowDegrees));
   const rowCount = Math.ceil((2 * radius) / cellHeight) + 1;
   const cells = new Int32Array(rowCount * (Math.ceil((2 * radius) / cellLength) + 1));
   for (let index = 0; index < points.length; index += 2) {

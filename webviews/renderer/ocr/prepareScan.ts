@@ -1,5 +1,6 @@
 import {
   convertRectToQuad,
+  convertToRadians,
   getBoundingRect,
   mapQuad,
   type Quad,
@@ -91,7 +92,7 @@ function deskewImage(imaging: Imaging, source: PlacedImage, angleDegrees: number
   const degrees =
     Math.abs(angleDegrees - quarterTurns) < MIN_SKEW_DEGREES ? quarterTurns : angleDegrees;
   if (degrees === 0) return source;
-  const angle = (degrees * Math.PI) / 180;
+  const angle = convertToRadians(degrees);
   const bounds = getBoundingRect(
     getOutline(source.image.size()).map((point) => rotatePoint(point, -angle)),
   );
