@@ -1,5 +1,5 @@
 import type { Point } from '../core/geometry';
-import { formatNumbers } from './numberFormat';
+import { formatOperands } from './numberFormat';
 
 /** An affine transform in the order of the `cm` operator's operands. */
 export type Matrix = readonly [a: number, b: number, c: number, d: number, e: number, f: number];
@@ -44,5 +44,5 @@ export function transformPoint(matrix: Matrix, { x, y }: Point): Point {
 }
 
 export function formatMatrix(matrix: Matrix): string {
-  return formatNumbers(matrix, 6);
+  return formatOperands(matrix, 6);
 }

@@ -1,5 +1,5 @@
 import type { Rect } from '../../core/geometry';
-import { formatNumber, formatNumbers } from '../numberFormat';
+import { formatOperand, formatOperands } from '../numberFormat';
 import type { Border, DeviceColor, WidgetStyle } from './widgetStyle';
 
 // Content stream fragments in an appearance's space: the origin is at the bottom left.
@@ -14,16 +14,16 @@ const BEVEL_COLORS: Record<string, [DeviceColor, DeviceColor] | undefined> = {
 
 /** Sets both the fill color and the stroke color. */
 export function formatColor(color: DeviceColor): string {
-  const fill = `${formatNumbers(color)} ${FILL_OPERATOR_BY_COMPONENT_COUNT[color.length]}`;
+  const fill = `${formatOperands(color)} ${FILL_OPERATOR_BY_COMPONENT_COUNT[color.length]}`;
   return `${fill} ${fill.toUpperCase()}`;
 }
 
 export function formatRect({ x, y, width, height }: Rect): string {
-  return `${formatNumbers([x, y, width, height])} re`;
+  return `${formatOperands([x, y, width, height])} re`;
 }
 
 function formatPolyline(points: [x: number, y: number][]): string {
-  return points.map((point, index) => `${formatNumbers(point)} ${index ? 'l' : 'm'}`).join(' ');
+  return points.map((point, index) => `${formatOperands(point)} ${index ? 'l' : 'm'}`).join(' ');
 }
 
 function getInsetRect({ size }: WidgetStyle, inset: number): Rect {
@@ -51,14 +51,14 @@ function drawBorder(style: WidgetStyle, cellCount: number): string[] {
   const { size, border } = style;
   if (!border.color || border.width === 0) return [];
   const edge = getInsetRect(style, border.width / 2);
-  const dashPattern = border.style === 'D' ? formatNumbers(border.dashPattern) : '';
+  const dashPattern = border.style === 'D' ? formatOperands(border.dashPattern) : '';
   const operations = [
-    `${formatColor(border.color)} ${formatNumber(border.width)} w [${dashPattern}] 0 d`,
+    `${formatColor(border.color)} ${formatOperand(border.width)} w [${dashPattern}] 0 d`,
   ];
   if (border.style === 'U') {
     return [
       ...operations,
-      `0 ${formatNumber(edge.y)} m ${formatNumbers([size.width, edge.y])} l S`,
+      `0 ${formatOperand(edge.y)} m ${formatOperands([size.width, edge.y])} l S`,
     ];
   }
   operations.push(`${formatRect(edge)} S`);
@@ -66,7 +66,7 @@ function drawBorder(style: WidgetStyle, cellCount: number): string[] {
   if (size.width / cellCount > 2 * border.width) {
     for (let index = 1; index < cellCount; index++) {
       const x = (index * size.width) / cellCount;
-      operations.push(`${formatNumber(x)} 0 m ${formatNumbers([x, size.height])} l S`);
+      operations.push(`${formatOperand(x)} 0 m ${formatOperands([x, size.height])} l S`);
     }
   }
   const bevelColors = BEVEL_COLORS[border.style];
@@ -91,6 +91,6 @@ const BUTTON_MARKS = {
 export function drawButtonMark(style: WidgetStyle, mark: keyof typeof BUTTON_MARKS): string {
   const { width, height } = style.size;
   const side = Math.min(width, height);
-  const matrix = formatNumbers([side, 0, 0, side, (width - side) / 2, (height - side) / 2]);
+  const matrix = formatOperands([side, 0, 0, side, (width - side) / 2, (height - side) / 2]);
   return `q ${matrix} cm ${formatColor(style.textColor)} 1 J 1 j ${BUTTON_MARKS[mark]} Q`;
 }

@@ -10,7 +10,7 @@ import {
 
 import { getBoundingRect, mapQuad, type Quad } from '../../core/geometry';
 import { convertRectToArray, createFormEntries } from '../formXObject';
-import { formatNumbers } from '../numberFormat';
+import { formatOperands } from '../numberFormat';
 import { getArray, getDict, setEntries } from '../objects';
 import { getPageTransform } from '../pageTransform';
 import type { PdfFile, PdfPage } from '../pdfFile';
@@ -21,7 +21,7 @@ import { findHighlightAnnotations, readUserSpaceQuads } from './readHighlights';
 const PRINT_FLAG = 4;
 
 function formatPath(quad: Quad): string {
-  const segments = quad.map(({ x, y }, index) => `${formatNumbers([x, y])} ${index ? 'l' : 'm'}`);
+  const segments = quad.map(({ x, y }, index) => `${formatOperands([x, y])} ${index ? 'l' : 'm'}`);
   return `${segments.join(' ')} h`;
 }
 
@@ -32,7 +32,7 @@ function paintAnnotation(annotation: PDFDict, colour: string): void {
   const bounds = getBoundingRect(quads.flat());
   const rgb = colorToComponents(colorString(colour).rgb);
   // One fill for all of the quads, so that overlapping lines are not painted twice.
-  const content = `/Highlight gs ${formatNumbers(rgb)} rg\n${quads.map(formatPath).join('\n')}\nf`;
+  const content = `/Highlight gs ${formatOperands(rgb)} rg\n${quads.map(formatPath).join('\n')}\nf`;
   const appearance = context.stream(content, {
     ...createFormEntries(bounds),
     Resources: { ExtGState: { Highlight: { BM: 'Multiply', ca: HIGHLIGHT_OPACITY } } },

@@ -6,7 +6,7 @@ import type { Task } from '../../core/task';
 import { readPageWidgets } from '../forms/widgets';
 import { createFormEntries } from '../formXObject';
 import { formatMatrix, type Matrix, multiplyMatrices } from '../matrix';
-import { formatNumbers } from '../numberFormat';
+import { formatOperands } from '../numberFormat';
 import { addPageResource, appendPageContent } from '../pageContent';
 import { getPageTransform } from '../pageTransform';
 import type { PdfFile } from '../pdfFile';
@@ -56,7 +56,7 @@ export async function drawSignatures(
       getInkToDisplayedMatrix(placement),
       getPageTransform(page).displayedToUser,
     );
-    const components = formatNumbers(colorToComponents(colorString(color).rgb));
+    const components = formatOperands(colorToComponents(colorString(color).rgb));
     const inkState = `${formatMatrix(matrix)} cm ${components} rg`;
 
     const coveringWidgets = readPageWidgets(pdf, pageIndex).filter(

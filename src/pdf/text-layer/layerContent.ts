@@ -6,7 +6,7 @@ import { needsSpaceBetween, RIGHT_TO_LEFT_CHARACTER } from '../../core/scripts';
 import { formatHex } from '../cidFont';
 import { parseContentStream } from '../contentStream';
 import { IDENTITY_MATRIX, invertMatrix, type Matrix, transformPoint } from '../matrix';
-import { formatNumber, formatNumbers } from '../numberFormat';
+import { formatOperand, formatOperands } from '../numberFormat';
 import { getBoolean, getNumber, isString } from '../objects';
 import { measureText } from './glyphlessFont';
 import { ASCENT, DESCENT, groupWords, type LayerWord } from './model';
@@ -66,7 +66,7 @@ function formatLine(line: readonly LayerWord[], encodeText: (text: string) => st
   const round = (value: number) => Math.round(10 * value) / 10;
 
   const operations = [
-    `${formatNumbers(matrix.slice(0, 4), 4)} ${formatNumbers(matrix.slice(4), 1)} Tm`,
+    `${formatOperands(matrix.slice(0, 4), 4)} ${formatOperands(matrix.slice(4), 1)} Tm`,
   ];
   let previous = { x: 0, y: 0, size: 0 };
   line.forEach((word, index) => {
@@ -83,8 +83,8 @@ function formatLine(line: readonly LayerWord[], encodeText: (text: string) => st
     const scale = (100 * width) / (size * measureText(word.text));
     if (size !== previous.size) operations.push(`/${FONT_RESOURCE_NAME} ${size} Tf`);
     operations.push(
-      `${formatProperties(word)} ${formatNumbers([x - previous.x, y - previous.y], 1)} Td ` +
-        `${formatNumber(scale, scale < 50 ? 2 : 0)} Tz` +
+      `${formatProperties(word)} ${formatOperands([x - previous.x, y - previous.y], 1)} Td ` +
+        `${formatOperand(scale, scale < 50 ? 2 : 0)} Tz` +
         `<${encodeText(reverseIfRightToLeft(word.text) + (hasSpace ? ' ' : ''))}>Tj`,
     );
     previous = { x, y, size };

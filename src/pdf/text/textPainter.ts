@@ -1,7 +1,7 @@
 import type { PDFContext, PDFRef } from '@cantoo/pdf-lib';
 
 import type { FontName } from '../../services/assetLoader';
-import { formatNumber, formatNumbers } from '../numberFormat';
+import { formatOperand, formatOperands } from '../numberFormat';
 import { toName } from '../objects';
 import { FontSubset } from './fontSubset';
 import { type Cluster, type GlyphRun, type StyledFont, type TextLine, UNITS_PER_EM } from './model';
@@ -56,9 +56,9 @@ export class TextPainter {
   private beginText(font: StyledFont, fontSize: number, x: number, y: number): string {
     const skew = font.hasSyntheticItalic ? SYNTHETIC_ITALIC_SKEW * fontSize : 0;
     const stroke = font.hasSyntheticBold
-      ? `${formatNumber(SYNTHETIC_BOLD_STROKE_WIDTH * fontSize)} w 1 j ${FILL_AND_STROKE_MODE} Tr `
+      ? `${formatOperand(SYNTHETIC_BOLD_STROKE_WIDTH * fontSize)} w 1 j ${FILL_AND_STROKE_MODE} Tr `
       : '';
-    const matrix = formatNumbers([fontSize, 0, skew, fontSize, x, y]);
+    const matrix = formatOperands([fontSize, 0, skew, fontSize, x, y]);
     return `q BT ${stroke}/${this.getSubset(font.typeface).resourceName} 1 Tf ${matrix} Tm[`;
   }
 
