@@ -35,11 +35,14 @@ export function useReview(documentId: string) {
     setReview({ savedPages, state: createReviewState(savedPages, openDocument.pageIndex) });
   }
 
-  const dispatch = useCallback((action: ReviewAction) => {
-    setReview(
-      (previous) => previous && { ...previous, state: reduceReview(previous.state, action) },
-    );
-  }, []);
+  const dispatch = useCallback(
+    (action: ReviewAction) => {
+      setReview(
+        (previous) => previous && { ...previous, state: reduceReview(previous.state, action) },
+      );
+    },
+    [setReview],
+  );
 
   const state = savedPages && review?.state;
   const changedPages =

@@ -28,8 +28,9 @@ beforeAll(() => {
 afterAll(() => rmSync(directory, { recursive: true }));
 
 function editInLimitedProcess(input) {
-  const nodeArguments = [`--max-old-space-size=${HEAP_LIMIT_MB}`, scriptPath];
-  return JSON.parse(execFileSync(process.execPath, nodeArguments, { input }));
+  const command = [process.execPath, `--max-old-space-size=${HEAP_LIMIT_MB}`, scriptPath];
+  // On Linux a direct child inherits this process's peak memory, so a shell starts it.
+  return JSON.parse(execFileSync('sh', ['-c', '"$@" || exit', 'sh', ...command], { input }));
 }
 
 test.each([
