@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { transform: expoTransform } = require('jest-expo/jest-preset');
 
 const roots = ['src', 'webviews', 'dev', 'scripts', 'test'].map((name) => `<rootDir>/${name}`);
@@ -51,6 +52,8 @@ const deviceTests = '<rootDir>/src/device/**/*.test.ts?(x)';
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   projects: [
     {
       // jest-expo's UTF-8-only TextDecoder breaks PDFium, so logic runs under plain Node.

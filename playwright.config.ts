@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import { defineConfig } from '@playwright/test';
 
-const PORT = 8090;
+const PORT = Number(process.env.TEST_PORT ?? 8090);
 const SCREENSHOT_DIRECTORY = 'e2e/screenshots';
 
 /** Set PREVIEW_URL to test a running `npm run dev` in place of a fresh build. */

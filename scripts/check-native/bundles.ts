@@ -13,7 +13,9 @@ export function checkBundles(): void {
   const bytecodeFlags =
     process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   runTool([
-    ...'expo export --platform ios --platform android --source-maps --output-dir'.split(' '),
+    ...'expo export --platform ios --platform android --max-workers 2 --source-maps --output-dir'.split(
+      ' ',
+    ),
     OUTPUT_DIRECTORY,
     ...bytecodeFlags,
   ]);

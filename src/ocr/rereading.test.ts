@@ -62,7 +62,7 @@ test.each([
   expect(words).toMatchObject([{ text: 'deposit', isUncertain }]);
 });
 
-test('only a doubtful word and its neighbours are read again', async () => {
+test('only a doubtful word and its neighbors are read again', async () => {
   const text = 'aaaa bbbb cccc dddd eeee ffff gggg hhhh iiii jjjj';
   const words = createReading(text, 0.96).map((word) =>
     word.text === 'eeee' ? { ...word, confidence: 0.5 } : word,
