@@ -37,9 +37,9 @@ test('viewer, its modes and highlight @main', async ({ page }) => {
   await tapButton(page, 'Done');
 
   await waitForPageImage(page);
-  await pinchTouch(page, { x: 120, y: 140 }, 60, 200);
   await page.touchscreen.tap(160, 300);
   await expect(page.getByRole('button', { name: 'Share' })).toBeHidden();
+  await pinchTouch(page, { x: 120, y: 140 }, 60, 200);
   await capture(page, 'viewer-zoomed-without-bars');
   await page.touchscreen.tap(160, 300);
 
