@@ -14,7 +14,8 @@ import { createTask } from '../../src/core/task';
 import { inspectPdf } from '../../src/pdf/reader/inspectPdf';
 import { openPdf } from '../../src/pdf/reader/openPdf';
 import { writePdf } from '../../src/pdf/writer/writePdf';
-import { createMemorySink, createMemorySource } from '../node/memoryIo';
+import { createMemorySource } from '../../src/services/fileSystem';
+import { createMemorySink } from '../node/memoryIo';
 import type { BatchOperation } from './types';
 
 const OPERATION_NAMES = readdirSync(join(__dirname, 'operations')).map((name) => parse(name).name);

@@ -58,6 +58,14 @@ export interface FileSystem {
   clearTemporaryFiles(): Promise<void>;
 }
 
+export function createMemorySource(bytes: Uint8Array): ByteSource {
+  return {
+    size: bytes.length,
+    read: (offset, length) => bytes.subarray(offset, offset + length),
+    close() {},
+  };
+}
+
 /** Opens the file at `uri`, and closes it whether or not `read` succeeds. */
 export async function withSource<Result>(
   fileSystem: FileSystem,

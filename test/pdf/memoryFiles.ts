@@ -1,9 +1,10 @@
-import { createMemorySink, createMemorySource } from '../../dev/node/memoryIo';
+import { createMemorySink } from '../../dev/node/memoryIo';
 import { createTask, type Task } from '../../src/core/task';
 import type { PdfFile } from '../../src/pdf/pdfFile';
 import { openPdf } from '../../src/pdf/reader/openPdf';
 import { createSecurity } from '../../src/pdf/security/security';
 import { writePdf } from '../../src/pdf/writer/writePdf';
+import { createMemorySource } from '../../src/services/fileSystem';
 
 export function openBytes(bytes: Uint8Array, password?: string): Promise<PdfFile> {
   return openPdf(createMemorySource(bytes), { password });

@@ -1,5 +1,5 @@
-import { createMemorySource } from '../../dev/node/memoryIo';
 import { createChunkReader } from '../../src/renderer/chunkReader';
+import { createMemorySource } from '../../src/services/fileSystem';
 import { readFile } from './fileReader';
 
 const bytes = Buffer.alloc(1_600_001, 'chunks');

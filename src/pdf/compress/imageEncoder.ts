@@ -3,11 +3,11 @@ import { v4 as createUuid } from 'uuid';
 
 import { hasErrorCode } from '../../core/errors';
 import type { Task } from '../../core/task';
-import { withSink } from '../../services/fileSystem';
+import { createMemorySource, withSink } from '../../services/fileSystem';
 import type { ImageServices } from '../../services/imageServices';
 import { ObjectCopier } from '../assemble/objectCopier';
 import { getFilterNames } from '../filters/decodeStream';
-import { type JpegLayout, parseJpeg } from '../images/jpeg';
+import { type JpegLayout, parseJpegHeader } from '../images/jpeg';
 import { getValue } from '../objects';
 import { addPageResource, appendPageContent } from '../pageContent';
 import { createPdf } from '../pdfFile';
@@ -29,11 +29,6 @@ export interface EncodedJpeg extends JpegLayout {
 
 function readRanges(bytes: Uint8Array, { ranges }: JpegLayout): Uint8Array[] {
   return ranges.map(({ offset, length }) => bytes.subarray(offset, offset + length));
-}
-
-function parseJpegBytes(bytes: Uint8Array): JpegLayout {
-  const read = (offset: number, length: number) => bytes.subarray(offset, offset + length);
-  return parseJpeg({ size: bytes.length, read, close: () => undefined });
 }
 
 function countComponents({ dict }: PDFStream): number | undefined {
@@ -95,7 +90,7 @@ export class ImageEncoder {
         await this.deleteFile(uri);
         return null;
       }
-      const layout = parseJpegBytes(bytes);
+      const layout = parseJpegHeader(createMemorySource(bytes));
       const keepsColorSpace =
         isExtracted && layout.componentCount === countComponents(image.stream);
       return { ...layout, uri, sizeBytes: bytes.length, keepsColorSpace };
@@ -129,7 +124,7 @@ export class ImageEncoder {
   /** PDF ignores a JPEG's orientation and profile and the codec would apply them, so both are cut. */
   private async extractJpeg({ stream, sizePx }: CompressibleImage, uri: string): Promise<boolean> {
     const bytes = stream.getContents();
-    const layout = parseJpegBytes(bytes);
+    const layout = parseJpegHeader(createMemorySource(bytes));
     if (layout.widthPx !== sizePx.width || layout.heightPx !== sizePx.height) return false;
     if (layout.componentCount !== countComponents(stream)) return false;
     await withSink(this.services.fileSystem, uri, async (sink) => {

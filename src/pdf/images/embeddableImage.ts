@@ -17,7 +17,7 @@ const ORIENTATION_CYCLES: Orientation[][] = [
   [2, 7, 4, 5],
 ];
 
-/** Reads only the headers. Fails with `unreadableImage` unless `uri` is a JPEG or an opaque PNG. */
+/** Decodes nothing. Fails with `unreadableImage` unless `uri` is a JPEG or an opaque PNG. */
 export function readEmbeddableImage(fileSystem: FileSystem, uri: string): Promise<EmbeddableImage> {
   return withSource(fileSystem, uri, async (source) => {
     const format = detectImageFormat(source.read(0, FORMAT_HEADER_LENGTH));

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { createMemorySource } from '../../../dev/node/memoryIo';
 import {
   createQuadrantImage,
   decodeBitmap,
@@ -8,6 +7,7 @@ import {
   insertSegment,
   LOCATION_EXIF,
 } from '../../../test/images/fixtures';
+import { createMemorySource } from '../../services/fileSystem';
 import { parseJpeg } from './jpeg';
 
 const APP1 = 0xe1;
@@ -44,6 +44,15 @@ test.each([
     'a wrongly indexed gain map',
     (jpeg, second) => Buffer.concat([addPictureIndex(jpeg, 9), second]),
   ],
+  ['an undeclared image', (jpeg, second) => Buffer.concat([jpeg, second])],
+  [
+    'a video that ends like a JPEG',
+    (jpeg) => Buffer.concat([jpeg, Buffer.from(`ftypmp42${GPS_MARKER}\xff\xd9`, 'latin1')]),
+  ],
+  [
+    'an image that the index counts as part of the first',
+    (jpeg, second) => Buffer.concat([addPictureIndex(jpeg, second.length), second]),
+  ],
   ['a depth map declared in XMP', (jpeg, second) => Buffer.concat([addXmp(jpeg), second])],
 ])('removing %s leaves the bytes of the bare image', async (_, addMetadata) => {
   const jpeg = await createJpeg();
@@ -67,6 +76,24 @@ test('metadata between the scans of a progressive JPEG is removed', async () => 
   );
 
   expect(stripped).toEqual(jpeg);
+});
+
+test('the bytes of an end marker in a segment between scans do not end the image', async () => {
+  const jpeg = await createJpeg({ progressive: true });
+  const offset = jpeg.lastIndexOf(Buffer.from([0xff, 0xda]));
+  const comment = insertSegment(Buffer.alloc(0), COMMENT, Buffer.from([0xff, 0xd9]));
+
+  const stripped = stripMetadata(
+    Buffer.concat([jpeg.subarray(0, offset), comment, jpeg.subarray(offset)]),
+  );
+
+  expect(stripped).toEqual(jpeg);
+});
+
+test('an image without an end marker, followed by another, is not embedded', async () => {
+  const bytes = Buffer.concat([(await createJpeg()).subarray(0, -2), await createTaggedJpeg()]);
+
+  expect(() => parseJpegBytes(bytes)).toThrow(/second JPEG/);
 });
 
 test('fill bytes before a marker are accepted', async () => {

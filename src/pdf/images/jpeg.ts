@@ -2,7 +2,7 @@ import { concatBytes, createView } from '@noble/ciphers/utils.js';
 
 import type { ByteSource } from '../../services/fileSystem';
 import { type FileRange, createImageError, hasSignature, readRange } from './binary';
-import { hasLocation, type Orientation, readOrientation, readPrimaryImageLength } from './tiff';
+import { type Orientation, readOrientation } from './tiff';
 
 export interface JpegLayout {
   /** Stored size, before `orientation` is applied. */
@@ -36,6 +36,7 @@ const Marker = {
   huffmanTable: 0xc4,
   firstRestart: 0xd0,
   lastRestart: 0xd7,
+  startOfImage: 0xd8,
   endOfImage: 0xd9,
   startOfScan: 0xda,
   quantizationTable: 0xdb,
@@ -82,6 +83,9 @@ function isNeededForDecoding(segment: Segment): boolean {
 function readSegment(source: ByteSource, offset: number): Segment {
   const [prefix, marker = 0] = readRange(source, { offset, length: MARKER_LENGTH });
   if (prefix !== MARKER_PREFIX) throw createImageError(`no JPEG marker at offset ${offset}`);
+  if (marker === Marker.startOfImage) {
+    throw createImageError(`second JPEG at offset ${offset} starts before the first one ends`);
+  }
   // Any number of fill bytes may precede a marker.
   if (marker === MARKER_PREFIX) return { marker, offset, length: 1, payload: new Uint8Array() };
   if (marker === Marker.endOfImage) {
@@ -109,33 +113,21 @@ function findScanEnd(source: ByteSource, startOffset: number): number {
   throw createImageError(`JPEG scan at offset ${startOffset} is truncated`);
 }
 
-/**
- * Locates the end marker from the header alone, since searching a photo for it takes about 10 ms
- * per megabyte on Hermes. Null if the header leaves it in doubt: a progressive file has segments
- * between its scans, XMP can declare appended images, and an undeclared image appended to a
- * geotagged photo could repeat its location.
- */
-function findDeclaredEnd(source: ByteSource, header: Segment[], scanOffset: number): number | null {
-  if (header.some(({ marker }) => marker === Marker.progressiveFrame)) return null;
-  const [pictureIndex] = findPayloads(header, Marker.app2, 'MPF\0');
-  const hasXmp = header.some((segment) => isLabeled(segment, Marker.app1, 'http://ns.adobe.com/'));
-  const isGeotagged = findPayloads(header, Marker.app1, 'Exif\0\0').some(hasLocation);
-  if ((hasXmp || isGeotagged) && !pictureIndex) return null;
-  const imageLength = pictureIndex ? (readPrimaryImageLength(pictureIndex) ?? 0) : source.size;
-  const offset = imageLength - MARKER_LENGTH;
-  if (offset < scanOffset || imageLength > source.size) return null;
-  return hasSignature(source.read(offset, MARKER_LENGTH), '\xff\xd9') ? offset : null;
+/** Takes everything up to a final end marker as one scan. Searches if there is no such marker. */
+function findFinalEndMarker(source: ByteSource, startOffset: number): number {
+  const offset = source.size - MARKER_LENGTH;
+  const isEnd =
+    offset >= startOffset && hasSignature(source.read(offset, MARKER_LENGTH), '\xff\xd9');
+  return isEnd ? offset : findScanEnd(source, startOffset);
 }
 
-/** Reads up to the end of the first image. A scan's segment includes its entropy-coded data. */
-function readSegments(source: ByteSource): Segment[] {
+/** Reads up to the first end marker. A scan's segment includes its entropy-coded data. */
+function readSegments(source: ByteSource, findEnd: typeof findScanEnd): Segment[] {
   const segments: Segment[] = [];
   for (let offset = MARKER_LENGTH; segments.length < MAX_SEGMENT_COUNT;) {
     const segment = readSegment(source, offset);
     if (segment.marker === Marker.startOfScan) {
-      const scanOffset = offset + segment.length;
-      const end = findDeclaredEnd(source, segments, scanOffset) ?? findScanEnd(source, scanOffset);
-      segment.length = end - offset;
+      segment.length = findEnd(source, offset + segment.length) - offset;
     }
     segments.push(segment);
     if (segment.marker === Marker.endOfImage) return segments;
@@ -177,13 +169,12 @@ function readIccProfile(segments: Segment[], componentCount: 1 | 3 | 4): Uint8Ar
   return isValid ? profile : null;
 }
 
-/** Fails with `unreadableImage` unless `source` is a JPEG that a PDF can hold as it is. */
-export function parseJpeg(source: ByteSource): JpegLayout {
+function readLayout(source: ByteSource, findEnd: typeof findScanEnd): JpegLayout {
   const startOfImage = { offset: 0, length: MARKER_LENGTH };
   if (!hasSignature(readRange(source, startOfImage), '\xff\xd8')) {
     throw createImageError('source does not start with the JPEG signature');
   }
-  const segments = readSegments(source);
+  const segments = readSegments(source, findEnd);
   const frame = readFrame(segments);
   const [exif] = findPayloads(segments, Marker.app1, 'Exif\0\0');
   const isAdobe = findPayloads(segments, Marker.app14, 'Adobe').length > 0;
@@ -197,4 +188,20 @@ export function parseJpeg(source: ByteSource): JpegLayout {
       ...segments.filter(isNeededForDecoding).map(({ offset, length }) => ({ offset, length })),
     ],
   };
+}
+
+/**
+ * Fails with `unreadableImage` unless `source` is a JPEG that a PDF can hold as it is. Every byte
+ * of the image is searched, since no header proves that nothing was appended to it.
+ */
+export function parseJpeg(source: ByteSource): JpegLayout {
+  return readLayout(source, findScanEnd);
+}
+
+/**
+ * Like `parseJpeg`, without the search of about 7 ms per megabyte on Hermes. `ranges` can include
+ * appended data, so they are for a decoder only and must not be copied into a PDF.
+ */
+export function parseJpegHeader(source: ByteSource): JpegLayout {
+  return readLayout(source, findFinalEndMarker);
 }

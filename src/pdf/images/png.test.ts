@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { createMemorySource } from '../../../dev/node/memoryIo';
 import { createQuadrantImage } from '../../../test/images/fixtures';
+import { createMemorySource } from '../../services/fileSystem';
 import { parsePng } from './png';
 
 const parsePngBytes = (bytes) => parsePng(createMemorySource(bytes));

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { createMemorySource } from '../../../dev/node/memoryIo';
 import { replaceText } from '../../../test/pdf/fixtures';
 import { openBytes, rewriteBytes } from '../../../test/pdf/memoryFiles';
 import { encryptWithQpdf, transformWithQpdf } from '../../../test/pdf/readers';
 import { buildConfidentialPdf, QPDF_ENCRYPTIONS } from '../../../test/pdf/sampleFiles';
 import { AppError } from '../../core/errors';
+import { createMemorySource } from '../../services/fileSystem';
 import { decodeBinaryText, encodeBinaryText } from '../binaryText';
 import { inspectPdf } from './inspectPdf';
 

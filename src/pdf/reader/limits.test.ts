@@ -5,11 +5,11 @@ import { join } from 'node:path';
 
 import { buildSync } from 'esbuild';
 
-import { createMemorySource } from '../../../dev/node/memoryIo';
 import { BOMB_BUILDERS } from '../../../test/pdf/bombs';
 import { buildRawPdf, buildTextPdf } from '../../../test/pdf/fixtures';
 import { rewriteBytes } from '../../../test/pdf/memoryFiles';
 import { MAX_EDITABLE_BYTES } from '../../core/limits';
+import { createMemorySource } from '../../services/fileSystem';
 import { decodeBinaryText, encodeBinaryText } from '../binaryText';
 import { inspectPdf } from './inspectPdf';
 import { openPdf } from './openPdf';

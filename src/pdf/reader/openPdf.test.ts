@@ -1,4 +1,3 @@
-import { createMemorySource } from '../../../dev/node/memoryIo';
 import { buildTwoPagePdf } from '../../../test/pages/linkedPdf';
 import {
   buildRawPdf,
@@ -14,6 +13,7 @@ import {
   readPageTexts,
   transformWithQpdf,
 } from '../../../test/pdf/readers';
+import { createMemorySource } from '../../services/fileSystem';
 import { decodeBinaryText, encodeBinaryText } from '../binaryText';
 import { getDict, getNumber, getNumbers } from '../objects';
 import { inspectPdf } from './inspectPdf';

@@ -1,4 +1,3 @@
-import { createMemorySource } from '../../../dev/node/memoryIo';
 import {
   buildRawPdf,
   buildTextPdf,
@@ -27,6 +26,7 @@ import {
   QPDF_ENCRYPTIONS,
 } from '../../../test/pdf/sampleFiles';
 import { createTask } from '../../core/task';
+import { createMemorySource } from '../../services/fileSystem';
 import { getStream, setEntries } from '../objects';
 import { createPdf } from '../pdfFile';
 import { inspectPdf } from '../reader/inspectPdf';
