@@ -30,10 +30,12 @@ export interface RenderScanParams {
   maxSidePx?: number;
 }
 
-/** Both calls fail with `unreadableImage`. */
+/** Each call fails with `unreadableImage`. */
 export interface ScanImageCalls {
   /** Returns `ScanSettings.corners`: null unless a page is found with confidence. */
   detectPage(params: { uri: string }): Quad | null;
   /** The result is opaque, with white behind the photo's transparency. */
   renderScan(params: RenderScanParams): EncodedImage;
+  /** Checks the checksums and the compressed rows. Platform decoders accept some damaged files. */
+  verifyPng(params: { uri: string }): void;
 }

@@ -8,7 +8,7 @@ import type { ImageServices } from '../../services/imageServices';
 import type { CallOptions } from '../../services/renderer';
 import { type RenderScanParams, UNCHANGED_SETTINGS } from '../../services/scanImageCalls';
 import { type EmbeddableImage, readEmbeddableImage } from './embeddableImage';
-import { detectImageFormat, FORMAT_HEADER_LENGTH, needsLosslessConversion } from './imageFormat';
+import { chooseOutputFormat, detectImageFormat, FORMAT_HEADER_LENGTH } from './imageFormat';
 import { parsePng } from './png';
 
 /** Makes embeddable images, and owns the temporary files that this takes. */
@@ -55,13 +55,19 @@ export function createImageConverter({
     const header = await withSource(fileSystem, uri, async (source) =>
       source.read(0, FORMAT_HEADER_LENGTH),
     );
-    if (detectImageFormat(header) === 'png') return loadPng(uri);
+    if (detectImageFormat(header) === 'png') {
+      await renderer.call('verifyPng', { uri });
+      return loadPng(uri);
+    }
     try {
       return await readEmbeddableImage(fileSystem, uri);
     } catch (error) {
       if (!hasErrorCode(error, 'unreadableImage')) throw error;
       // Besides other formats, the codec reads JPEGs that are slightly damaged or unusually coded.
-      return transcode(uri, { format: needsLosslessConversion(header) ? 'png' : 'jpeg' });
+      const format = await withSource(fileSystem, uri, async (source) =>
+        chooseOutputFormat(source),
+      );
+      return transcode(uri, { format });
     }
   }
 

@@ -130,6 +130,9 @@ test.each([
   ['PNG', (image) => image.png()],
   ['palette PNG', (image) => image.png({ palette: true })],
   ['WebP', (image) => image.webp()],
+  ['GIF', (image) => image.gif()],
+  ['TIFF', (image) => image.tiff({ compression: 'lzw' })],
+  ['HEIF', (image) => image.heif({ compression: 'av1' })],
 ])('a transparent %s has white behind it', async (_, encode) => {
   const background = { r: 0, g: 0, b: 0, alpha: 0 };
   const image = createSolidImage(COLORS.blue, 40, 40).extend({ right: 40, background });
@@ -137,6 +140,12 @@ test.each([
   const page = renderAt72Dpi(await convertFiles([encode(image).toBuffer()]));
 
   expect(getQuadrantColors(page)).toEqual(['blue', 'white', 'blue', 'white']);
+});
+
+test.each(['tiff', 'avif', 'webp'])('an opaque %s photo is stored as JPEG', async (format) => {
+  const pdf = await convertFiles([createQuadrantImage().toFormat(format).toBuffer()]);
+
+  expect(pdf.includes('DCTDecode')).toBe(true);
 });
 
 test('a half-transparent pixel is blended with white', async () => {
@@ -193,4 +202,11 @@ test.each([
   ],
 ])('%s is unreadable', async (_, createFile) => {
   await expect(convertFiles([createFile()])).rejects.toMatchObject({ code: 'unreadableImage' });
+});
+
+test('a PNG with one changed byte in its rows is unreadable', async () => {
+  const png = await createQuadrantImage().png({ compressionLevel: 0 }).toBuffer();
+  png[png.length >> 1] ^= 0xff;
+
+  await expect(convertFiles([png])).rejects.toMatchObject({ code: 'unreadableImage' });
 });

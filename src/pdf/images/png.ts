@@ -1,7 +1,6 @@
 import { createView } from '@noble/ciphers/utils.js';
 
 import type { ByteSource } from '../../services/fileSystem';
-import { decodeBinaryText } from '../binaryText';
 import { type FileRange, createImageError, readRange } from './binary';
 import { type Orientation, readOrientation } from './tiff';
 
@@ -36,16 +35,16 @@ const OPAQUE_BIT_DEPTHS = new Map([
 ]);
 
 /** `offset` and `length` cover the chunk's data. */
-interface Chunk extends FileRange {
+export interface PngChunk extends FileRange {
   type: string;
 }
 
-function readChunks(source: ByteSource): Chunk[] {
-  const chunks: Chunk[] = [];
+export function readPngChunks(source: ByteSource): PngChunk[] {
+  const chunks: PngChunk[] = [];
   for (let offset = SIGNATURE_LENGTH; chunks.length < MAX_CHUNK_COUNT;) {
     const header = readRange(source, { offset, length: CHUNK_HEADER_LENGTH });
     const length = createView(header).getUint32(0);
-    const type = decodeBinaryText(header.subarray(4));
+    const type = String.fromCharCode(...header.subarray(4));
     if (type === 'IEND') return chunks;
     chunks.push({ type, offset: offset + CHUNK_HEADER_LENGTH, length });
     offset += CHUNK_HEADER_LENGTH + length + CHECKSUM_LENGTH;
@@ -55,10 +54,10 @@ function readChunks(source: ByteSource): Chunk[] {
 
 /**
  * Returns null for a PNG with transparency or interlacing, whose rows a PDF cannot hold as they
- * are. Fails with `unreadableImage` if the file is damaged.
+ * are. Fails with `unreadableImage` if its structure is damaged; the rows are not checked.
  */
 export function parsePng(source: ByteSource): PngLayout | null {
-  const chunks = readChunks(source);
+  const chunks = readPngChunks(source);
   const readChunk = (type: string) => {
     const chunk = chunks.find((candidate) => candidate.type === type);
     return chunk ? readRange(source, chunk) : null;

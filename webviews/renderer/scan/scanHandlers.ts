@@ -10,6 +10,7 @@ import { convertPixelsToMat } from '../imaging/operations';
 import { cleanPhoto } from './cleanPhoto';
 import { DETECTION_SIDE_PX, detectPage } from './detectPage';
 import { encodeOpaquePng, fillTransparency } from './opaqueImage';
+import { verifyPng } from './verifyPng';
 
 /** A 12 MP photo in full: over 300 dpi for an A4 page that fills it. */
 const MAX_PHOTO_SIDE_PX = 4096;
@@ -49,5 +50,8 @@ export const scanHandlers: ImageHandlers<ScanImageCalls> = {
     return params.format === 'png'
       ? encodeOpaquePng(image, params.settings.filter === 'blackAndWhite')
       : context.encodeImage(image, 'jpeg', JPEG_QUALITY);
+  },
+  async verifyPng({ uri }, context) {
+    verifyPng(await context.readFile(uri));
   },
 };
