@@ -28,7 +28,7 @@ function RecentDocument({ document }: { document: Document }) {
       style={styles.document}
     >
       <DocumentThumbnail document={document} width={THUMBNAIL_WIDTH} />
-      <Text variant="metadata" numberOfLines={1} style={styles.name}>
+      <Text variant="metadata" numberOfLines={2} style={styles.name}>
         {document.name}
       </Text>
       <Text variant="metadata" color="textSecondary" numberOfLines={1}>
