@@ -8,7 +8,8 @@ export const test = baseTest.extend({
     const errors: string[] = [];
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
     page.on('console', (message) => {
-      if (message.type() === 'error') console.error(`console.error in the app: ${message.text()}`);
+      if (message.type() !== 'error') return;
+      console.error(`console.error in the app: ${message.text()} (${message.location().url})`);
     });
     await runTest(page);
     expect(errors).toEqual([]);
