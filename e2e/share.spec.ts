@@ -5,7 +5,8 @@ import sharp from 'sharp';
 
 import { buildNumberedPdf } from '../test/documents/fixtures';
 import { encryptWithQpdf, readPageTexts, readPdfInfo } from '../test/pdf/readers';
-import { openAppWithDocument, tapButton } from './support/app';
+import { fillField, openAppWithDocument, tapButton } from './support/app';
+import { openProtectedDocument } from './support/protect';
 import { listFiles } from './support/storage';
 import { expect, test } from './support/test';
 
@@ -56,4 +57,17 @@ test('exports the selected pages as images in one file', async ({ page }) => {
     width: 1653,
   });
   await expect.poll(() => listFiles(page, 'temporary')).toEqual([]);
+});
+
+test('a protected PDF can be renamed on the way to sharing it, and stays open', async ({
+  page,
+}) => {
+  await openProtectedDocument(page, 'Scan', PDF, 'abcd');
+  await tapButton(page, 'Share');
+  await tapButton(page, 'Rename');
+  await fillField(page, 'Name', 'Signed lease');
+  await tapButton(page, 'Save');
+
+  expect((await downloadFile(page, 'Share PDF')).name).toBe('Signed lease.pdf');
+  await expect(page.getByRole('img', { name: 'Protected', exact: true })).toBeVisible();
 });

@@ -15,7 +15,7 @@ function RenameForm({ document, onClose }: { document: Document; onClose: () => 
   const [name, setName] = useState(document.name);
   const [error, setError] = useState<string>();
 
-  async function rename() {
+  async function saveName() {
     const problem = describeNameProblem(name);
     if (problem) return setError(problem);
     try {
@@ -41,9 +41,9 @@ function RenameForm({ document, onClose }: { document: Document; onClose: () => 
           setName(text);
           setError(undefined);
         }}
-        onSubmitEditing={rename}
+        onSubmitEditing={saveName}
       />
-      <Button label="Save" onPress={rename} />
+      <Button label="Save" onPress={saveName} />
       <Button label="Cancel" variant="secondary" onPress={onClose} />
     </>
   );

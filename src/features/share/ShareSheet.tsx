@@ -1,5 +1,6 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
@@ -15,6 +16,7 @@ import { useLibrary } from '../../documents/hooks';
 import type { Document } from '../../documents/model';
 import { useOperation } from '../../documents/useOperation';
 import { useServices } from '../../services/context';
+import { RenameSheet } from '../files/RenameSheet';
 import { ImageExportForm } from './ImageExportForm';
 import { exportPageImages, type ImageExportRequest } from './pageImages';
 import { createPrintCopy } from './printCopy';
@@ -34,10 +36,10 @@ export function ShareSheet({ document, isOpen, onClose }: ShareSheetProps) {
   const { fileSystem, sharing } = useServices();
   const operation = useOperation();
   const sharePdf = useSharePdf();
-  const [isExporting, setIsExporting] = useState(false);
+  const [step, setStep] = useState<'menu' | 'exportImages' | 'rename'>('menu');
 
   function closeSheet() {
-    setIsExporting(false);
+    setStep('menu');
     onClose();
   }
 
@@ -63,14 +65,15 @@ export function ShareSheet({ document, isOpen, onClose }: ShareSheetProps) {
     const file = await operation.run('Exporting images', (task) =>
       exportPageImages(fileSystem, request, task),
     );
-    if (file) deleteAfter(sharing.shareFile(file), file.uri);
+    if (!file) return;
+    deleteAfter(sharing.shareFile({ ...file, isDecrypted: document.isProtected }), file.uri);
   }
 
   const size = formatFileSize(document.sizeBytes);
   return (
     <>
       <Sheet
-        isOpen={isOpen && !isExporting}
+        isOpen={isOpen && step === 'menu'}
         title="Share"
         subtitle={document.name}
         chip={SHARE_CHIP}
@@ -80,7 +83,7 @@ export function ShareSheet({ document, isOpen, onClose }: ShareSheetProps) {
           <ListRow
             title="Share PDF"
             subtitle={document.isProtected ? `${size} · keeps its password` : size}
-            chip={{ icon: FileText, color: 'blue' }}
+            chip={{ icon: FileText, color: 'indigo' }}
             onPress={shareDocument}
           />
           <ListRow title="Print" chip={{ icon: Printer, color: 'cyan' }} onPress={printDocument} />
@@ -88,18 +91,28 @@ export function ShareSheet({ document, isOpen, onClose }: ShareSheetProps) {
             title="Export pages as images"
             subtitle="PNG or JPEG"
             chip={IMAGES_CHIP}
-            onPress={() => setIsExporting(true)}
+            onPress={() => setStep('exportImages')}
+          />
+          <ListRow
+            title="Rename"
+            subtitle="The name that others will see"
+            chip={{ icon: Pencil, color: 'blue' }}
+            onPress={() => setStep('rename')}
           />
         </Card>
       </Sheet>
       <Sheet
-        isOpen={isOpen && isExporting}
+        isOpen={isOpen && step === 'exportImages'}
         title="Export pages as images"
         chip={IMAGES_CHIP}
         onClose={closeSheet}
       >
         <ImageExportForm document={document} onExport={exportImages} />
       </Sheet>
+      <RenameSheet
+        document={isOpen && step === 'rename' ? document : undefined}
+        onClose={() => setStep('menu')}
+      />
       <OperationSheet operation={operation} chip={SHARE_CHIP} />
     </>
   );

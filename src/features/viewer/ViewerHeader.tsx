@@ -1,5 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Lock from 'lucide-react-native/icons/lock';
 import Search from 'lucide-react-native/icons/search';
 import SquareDashedText from 'lucide-react-native/icons/square-dashed-text';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +18,7 @@ interface ViewerHeaderProps {
   /** Omitted while the document cannot be read. */
   controls?: {
     pageLabel: string;
+    isProtected: boolean;
     onGoToPage: () => void;
     onSelectText: () => void;
     onSearch: () => void;
@@ -41,6 +43,11 @@ export function ViewerHeader({ title, controls }: ViewerHeaderProps) {
         {controls && (
           <>
             <View style={styles.pageLabel}>
+              {controls.isProtected && (
+                <View role="img" accessible accessibilityLabel="Protected" style={styles.lock}>
+                  <Icon icon={Lock} color="textSecondary" size={13} />
+                </View>
+              )}
               <Text
                 variant="metadata"
                 color="textSecondary"
@@ -80,6 +87,7 @@ const styles = StyleSheet.create({
   side: { flexGrow: 1, flexBasis: 0, minWidth: sizes.touchTarget },
   actions: { flexDirection: 'row', justifyContent: 'flex-end', minWidth: sizes.touchTarget * 2 },
   pageLabel: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
+  lock: { marginRight: 2 },
   shrinking: { flexShrink: 1 },
   titles: {
     flexShrink: 1,
