@@ -88,16 +88,14 @@ export async function createDocumentLibrary(services: LibraryServices): Promise<
     });
   }
 
-  /** A change that finds its file missing or altered has found the list out of date. */
-  async function completeChange<Result>(change: Promise<Result>): Promise<Result> {
-    try {
-      return await change;
-    } catch (error) {
-      if (hasErrorCode(error, 'fileMissing', 'fileChanged')) await refresh();
-      throw error;
-    } finally {
-      await updateDerivedData();
-    }
+  /** An operation that finds its file missing or altered has found the list out of date. */
+  async function refreshIfOutdated(error: unknown): Promise<never> {
+    if (hasErrorCode(error, 'fileMissing', 'fileChanged')) await refresh();
+    throw error;
+  }
+
+  function completeChange<Result>(change: Promise<Result>): Promise<Result> {
+    return change.catch(refreshIfOutdated).finally(updateDerivedData);
   }
 
   return {
@@ -110,7 +108,7 @@ export async function createDocumentLibrary(services: LibraryServices): Promise<
     getDocument: catalog.find,
     getUri: directory.getUri,
     refresh,
-    readDocument: writer.readDocument,
+    readDocument: (...parameters) => writer.readDocument(...parameters).catch(refreshIfOutdated),
     createDocument: (...parameters) => completeChange(writer.createDocument(...parameters)),
     createDocuments: (...parameters) => completeChange(writer.createDocuments(...parameters)),
     editDocument: (...parameters) => completeChange(writer.editDocument(...parameters)),

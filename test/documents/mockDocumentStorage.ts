@@ -33,4 +33,5 @@ export const DocumentStorage: typeof NativeDocumentStorage = {
   takeOpenedUrls: jest.fn(() => []),
   describeOpenedFile: jest.fn(),
   copyOpenedFile: jest.fn(),
+  scheduleExportDeletion: jest.fn(),
 };

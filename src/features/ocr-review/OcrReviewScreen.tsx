@@ -11,6 +11,7 @@ import { useLeaveGuard } from '../../components/useLeaveGuard';
 import { formatCount, formatNumber } from '../../core/format';
 import type { ScreenProps } from '../routes';
 import { useDocumentEditor } from '../useDocumentEditor';
+import { createCorrectionEdit } from './correctionEdit';
 import { ExportButtons } from './ExportButtons';
 import { RecognizedText } from './RecognizedText';
 import { ReviewControls } from './ReviewControls';
@@ -45,7 +46,8 @@ export function OcrReviewScreen({ navigation, route }: ScreenProps<'OcrReview'>)
   const page = state?.pages[state.listIndex];
 
   async function saveCorrections() {
-    const savedDocument = await editor.save('Saving corrections', { apply: review.applyChanges });
+    const edit = createCorrectionEdit(review.changedPages);
+    const savedDocument = await editor.save('Saving corrections', edit);
     if (!savedDocument) return;
     guard.allowLeave();
     showToast('Corrections saved');

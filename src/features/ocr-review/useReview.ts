@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import type { Task } from '../../core/task';
 import { useDocumentData } from '../../documents/useDocumentData';
 import type { PdfFile } from '../../pdf/pdfFile';
-import { readTextLayer, writeTextLayer } from '../../pdf/text-layer/textLayer';
+import { readTextLayer } from '../../pdf/text-layer/textLayer';
 import type { RenderedDocument } from '../../services/renderer';
 import {
   createReviewState,
@@ -48,12 +48,5 @@ export function useReview(documentId: string) {
   const changedPages =
     state?.pages.filter((page, index) => page !== review?.savedPages[index]) ?? [];
 
-  async function applyChanges(pdf: PdfFile, task: Task) {
-    for (const { pageIndex, words } of changedPages) {
-      writeTextLayer(pdf.getPage(pageIndex), words);
-      await task.checkpoint();
-    }
-  }
-
-  return { ...openDocument, state, dispatch, hasChanges: changedPages.length > 0, applyChanges };
+  return { ...openDocument, state, dispatch, hasChanges: changedPages.length > 0, changedPages };
 }

@@ -14,7 +14,7 @@ import { useDocumentData } from '../../documents/useDocumentData';
 import { planRecognition, selectPages } from '../../ocr/plan';
 import { describePlan } from './descriptions';
 import { ScanLanguageRow } from './ScanLanguageRow';
-import type { RecognitionRequest } from './useRecognition';
+import type { RecognitionRequest } from './recognitionEdit';
 
 interface OcrOptionsProps {
   documentId: string;

@@ -1,29 +1,15 @@
 import { useState } from 'react';
 
 import { Button } from '../../components/Button';
-import { AppError } from '../../core/errors';
-import type { Task } from '../../core/task';
 import type { Document } from '../../documents/model';
 import { useSettings } from '../../documents/settings';
 import { useOpenDocument } from '../../documents/useOpenDocument';
-import { planRecognition, selectPages } from '../../ocr/plan';
-import {
-  applyRecognition,
-  type RecognitionProgress,
-  type RecognitionResult,
-  recognizePages,
-} from '../../ocr/recognizeDocument';
-import type { PdfFile } from '../../pdf/pdfFile';
+import type { RecognitionProgress, RecognitionResult } from '../../ocr/recognizeDocument';
 import { useServices } from '../../services/context';
 import { useDocumentEditor } from '../useDocumentEditor';
 import { RecognitionDetails } from './RecognitionDetails';
+import { createRecognitionEdit, type RecognitionRequest } from './recognitionEdit';
 import { resolveScanLanguages } from './scanLanguages';
-
-export interface RecognitionRequest {
-  /** Defaults to the scans that have no text yet. */
-  pageIndexes?: number[];
-  shouldTurnUpright: boolean;
-}
 
 interface Outcome {
   result: RecognitionResult;
@@ -46,38 +32,19 @@ export function useRecognition(documentId: string, failureCloseLabel: string | u
     failureCloseLabel,
   });
 
-  async function recognizeRequestedPages(pdf: PdfFile, request: RecognitionRequest, task: Task) {
-    if (!renderedDocument) {
-      throw new AppError(
-        'rendererUnavailable',
-        `documentId ${documentId} is not open in the renderer`,
-      );
-    }
-    const pageIndexes =
-      request.pageIndexes ??
-      selectPages(await planRecognition(pdf, renderedDocument, task), { isRedo: false });
-    const languages = resolveScanLanguages(
-      useSettings.getState().scanLanguage,
-      await ocr.listLanguages(),
-    );
-    return recognizePages(
-      { ocr, renderedDocument, pageIndexes, languages, onProgress: setProgress },
-      task,
-    );
-  }
-
   async function start(request: RecognitionRequest): Promise<void> {
     setLastRequest(request);
     setProgress(undefined);
     let result: RecognitionResult | undefined;
-    const savedDocument = await editor.save('Recognising text', {
-      async apply(pdf, task) {
-        result = await recognizeRequestedPages(pdf, request, task);
-        if (result.wordCount === 0)
-          throw new AppError('cancelled', 'wordCount is 0, so nothing is saved');
-        await applyRecognition(pdf, result, request, task);
-      },
+    const edit = createRecognitionEdit(request, {
+      ocr,
+      renderedDocument,
+      selectLanguages: (supportedLanguages) =>
+        resolveScanLanguages(useSettings.getState().scanLanguage, supportedLanguages),
+      onProgress: setProgress,
+      onResult: (recognized) => (result = recognized),
     });
+    const savedDocument = await editor.save('Recognising text', edit);
     if (result && (savedDocument || result.wordCount === 0)) setOutcome({ result, savedDocument });
   }
 
