@@ -1,7 +1,7 @@
 import { DocumentStorage } from '../../modules/document-storage';
 import type { DirectoryName } from '../services/fileSystem';
 
-/** The cache subdirectory of the exports that other apps may still be reading. */
+/** The cache subdirectory of the exports that other apps may still read. Kotlin names it too. */
 export const SHARED_COPIES_CACHE_NAME = 'SharedCopies';
 
 let directoryUris: Record<DirectoryName, string> | undefined;

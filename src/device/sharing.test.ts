@@ -3,6 +3,7 @@ import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Platform } from 'react-native';
 
+import { DocumentStorage } from '../../modules/document-storage';
 import { createDeviceFileSystem } from './fileSystem';
 import { createDeviceSharing } from './sharing';
 
@@ -56,30 +57,61 @@ if (Platform.OS === 'ios') {
   });
 
   describe('a temporary export', () => {
+    const MINUTE_MS = 60_000;
     const fileSystem = createDeviceFileSystem();
+    const getTemporaryUri = () => fileSystem.getUri('temporary', 'Lease [1].zip');
     const getSharedFile = () => new File(shareAsync.mock.lastCall[0]);
 
-    beforeEach(async () => {
-      jest.useFakeTimers();
-      const uri = fileSystem.getUri('temporary', 'Lease [1].zip');
+    async function shareExport(options) {
+      const uri = getTemporaryUri();
       await fileSystem.writeBytes(uri, Uint8Array.of(1, 2));
-      await createDeviceSharing().shareFile({ uri, type: 'zip' });
-      await fileSystem.delete(uri);
-    });
+      await createDeviceSharing().shareFile({ uri, type: 'zip', ...options });
+    }
 
+    beforeEach(() => jest.useFakeTimers());
     afterEach(() => jest.useRealTimers());
 
-    test('stays readable under its name after the caller deletes it', async () => {
+    test('stays readable under its name after the dialog closes', async () => {
+      await shareExport();
       expect(getSharedFile().name).toBe('Lease [1].zip');
       expect([...(await getSharedFile().bytes())]).toEqual([1, 2]);
     });
 
-    test('is deleted after a timeout', () => {
-      jest.runOnlyPendingTimers();
-      expect(getSharedFile().exists).toBe(false);
+    test('leaves no second copy in the temporary directory', async () => {
+      await shareExport();
+      expect(await fileSystem.getInfo(getTemporaryUri())).toBeNull();
+    });
+
+    test('outlasts a dialog that stays open for an hour', async () => {
+      shareAsync.mockImplementationOnce(async () => jest.advanceTimersByTime(60 * MINUTE_MS));
+      await shareExport();
+      expect(getSharedFile().exists).toBe(true);
+    });
+
+    test.each([
+      { isDecrypted: false, minuteCount: 10 },
+      { isDecrypted: true, minuteCount: 1 },
+    ])(
+      'with isDecrypted $isDecrypted is deleted $minuteCount min after the dialog closes',
+      async ({ isDecrypted, minuteCount }) => {
+        await shareExport({ isDecrypted });
+        jest.advanceTimersByTime(minuteCount * MINUTE_MS - 1);
+        expect(getSharedFile().exists).toBe(true);
+        jest.advanceTimersByTime(1);
+        expect(getSharedFile().exists).toBe(false);
+      },
+    );
+
+    test('is given a system alarm for its deletion if it is decrypted', async () => {
+      await shareExport({ isDecrypted: true });
+      expect(DocumentStorage.scheduleExportDeletion).toHaveBeenCalledWith(
+        getSharedFile().parentDirectory.name,
+        10 * MINUTE_MS,
+      );
     });
 
     test('is deleted with the temporary files at the next launch', async () => {
+      await shareExport();
       await fileSystem.clearTemporaryFiles();
       expect(getSharedFile().exists).toBe(false);
     });

@@ -4,10 +4,15 @@ import { shareAsync, type SharingOptions } from 'expo-sharing';
 import { AppState, Platform } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
+import { DocumentStorage } from '../../modules/document-storage';
 import type { SharedFile, SharedFileType, Sharing } from '../services/sharing';
 import { getDirectoryUri, SHARED_COPIES_CACHE_NAME } from './directories';
 
-const SHARED_COPY_LIFETIME_MS = 10 * 60_000;
+/** These two count from the closing of the dialog. */
+const DELETION_DELAY_MS = 10 * 60_000;
+const DECRYPTED_DELETION_DELAY_MS = 60_000;
+/** Counts from the opening of the dialog, whether or not the user returns to the app. */
+const DECRYPTED_MAX_LIFETIME_MS = 10 * 60_000;
 
 const SHARING_OPTIONS: Record<SharedFileType, SharingOptions> = {
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
@@ -16,23 +21,30 @@ const SHARING_OPTIONS: Record<SharedFileType, SharingOptions> = {
   zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
 };
 
-/** Returns the URI of a copy with the same name, which a timer or the next launch deletes. */
-async function createSharedCopy(uri: string): Promise<string> {
-  const directory = new Directory(Paths.cache, SHARED_COPIES_CACHE_NAME, createUuid());
-  directory.create({ intermediates: true });
-  setTimeout(() => directory.exists && directory.delete(), SHARED_COPY_LIFETIME_MS);
-  const copy = new File(directory.uri.replace(/\/$/, '') + uri.slice(uri.lastIndexOf('/')));
-  await new File(uri).copy(copy);
-  return copy.uri;
-}
-
 /**
  * The caller deletes a temporary file when the dialog closes, but on Android a target such as
- * Bluetooth or an upload reads it later.
+ * Bluetooth or an upload opens it later. So the file moves to the cache and is deleted from there.
  */
-async function openShareDialog({ uri, type }: SharedFile): Promise<void> {
-  const needsCopy = Platform.OS === 'android' && uri.startsWith(getDirectoryUri('temporary'));
-  await shareAsync(needsCopy ? await createSharedCopy(uri) : uri, SHARING_OPTIONS[type]);
+async function shareTemporaryFile({ uri, type, isDecrypted }: SharedFile): Promise<void> {
+  const directoryName = createUuid();
+  const directory = new Directory(Paths.cache, SHARED_COPIES_CACHE_NAME, directoryName);
+  const sharedUri = directory.uri.replace(/\/$/, '') + uri.slice(uri.lastIndexOf('/'));
+  // JavaScript's timers stop in the background and end with the process; a system alarm does not.
+  if (isDecrypted) DocumentStorage.scheduleExportDeletion(directoryName, DECRYPTED_MAX_LIFETIME_MS);
+  try {
+    directory.create({ intermediates: true });
+    await new File(uri).move(new File(sharedUri));
+    await shareAsync(sharedUri, SHARING_OPTIONS[type]);
+  } finally {
+    const delayMs = isDecrypted ? DECRYPTED_DELETION_DELAY_MS : DELETION_DELAY_MS;
+    setTimeout(() => directory.exists && directory.delete(), delayMs);
+  }
+}
+
+function openShareDialog(file: SharedFile): Promise<void> {
+  return Platform.OS === 'android' && file.uri.startsWith(getDirectoryUri('temporary'))
+    ? shareTemporaryFile(file)
+    : shareAsync(file.uri, SHARING_OPTIONS[file.type]);
 }
 
 /** iOS reports a dismissed dialog as an error. */

@@ -3,6 +3,8 @@ export type SharedFileType = 'pdf' | 'png' | 'jpeg' | 'zip';
 export interface SharedFile {
   uri: string;
   type: SharedFileType;
+  /** Marks a temporary export of a protected PDF. Sharing may move it, to delete it sooner. */
+  isDecrypted?: boolean;
 }
 
 /**
