@@ -3,6 +3,7 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { expo } from '../../app.json';
 import { readLibraryManifests } from './autolinking';
 import { runTool } from './commands';
 
@@ -47,6 +48,12 @@ function checkAndroidProject(readFile: ReadFile) {
   assert.match(appManifest, /android:allowBackup="false"/);
   assert.match(appManifest, /android:mimeType="application\/pdf"/);
   assert.match(readFile('android/gradle.properties'), /barcode-scanner-enabled=false/);
+  assert.match(
+    readFile(
+      `android/app/src/main/java/${expo.android.package.replaceAll('.', '/')}/MainActivity.kt`,
+    ),
+    /savedInstanceState != null\) intent\.data = null.*super\.onCreate/s,
+  );
 
   const storageManifest =
     manifests.find((manifest) => manifest.includes('DOCUMENTS_PROVIDER')) ?? '';
