@@ -15,6 +15,8 @@ const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u06
 const INVISIBLE_CHARACTERS = /[\u0640\u200b-\u200f\u2060\ufeff]/g;
 const HYPHENS = /[-\u00ad\u2010\u2011]/g;
 const TRAILING_HYPHEN = /\S[-\u00ad\u2010\u2011]$/;
+/** Printable ASCII without spaces or hyphens, in which only the case can change. */
+const ASCII_WORD = /^[!-,.-~]*$/;
 
 /** Characters that Unicode normalization does not reduce to what people type for them. */
 const SUBSTITUTES: Record<string, string> = {
@@ -35,6 +37,7 @@ const SUBSTITUTED_CHARACTERS = new RegExp(`[${Object.keys(SUBSTITUTES).join('')}
 
 /** Removes case, accents, ligatures, hyphens and repeated white space. */
 export function normalizeSearchText(text: string): string {
+  if (ASCII_WORD.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

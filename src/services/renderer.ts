@@ -25,8 +25,11 @@ export interface PageCalls {
   renderPage(params: PageParams & RenderOptions): EncodedImage;
   getPageWords(params: PageParams): PageWord[];
   getPageText(params: PageParams): string;
-  /** The `text` of `createSearchableText`, which the worker computes faster than the app. */
-  getSearchableText(params: PageParams): string;
+  /**
+   * The `text` of `createSearchableText` for the pages from `startIndex` up to `endIndex`, exclusive.
+   * Stops early, after at least one page, so that other calls can run. A damaged page is empty.
+   */
+  getSearchableTexts(params: { startIndex: number; endIndex: number }): string[];
 }
 
 /**

@@ -146,6 +146,18 @@ describe('renderPage', () => {
   });
 });
 
+test('getSearchableTexts gives a page that cannot be loaded no text', async () => {
+  const document = await openRenderedBytes(
+    buildRawPdf([
+      '<< /Type /Catalog /Pages 2 0 R >>',
+      '<< /Type /Pages /Kids [3 0 R 9 0 R] /Count 2 >>',
+      '<< /Type /Page /Parent 2 0 R >>',
+    ]),
+  );
+  await expect(document.getPageWords(1)).rejects.toMatchObject({ code: 'damagedPdf' });
+  expect(await document.call('getSearchableTexts', { startIndex: 1, endIndex: 2 })).toEqual(['']);
+});
+
 describe('getPageWords', () => {
   test.each([0, 90, 180, 270])(
     'agrees with poppler on a cropped page rotated by %i',

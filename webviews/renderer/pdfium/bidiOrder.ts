@@ -8,8 +8,10 @@ function getDirection({ text }: { text: string }): Direction | undefined {
 }
 
 export function hasMixedDirections(words: readonly { text: string }[]): boolean {
-  const directions = words.map(getDirection);
-  return directions.includes('ltr') && directions.includes('rtl');
+  return (
+    words.some(({ text }) => RIGHT_TO_LEFT_CHARACTER.test(text)) &&
+    words.some((word) => getDirection(word) === 'ltr')
+  );
 }
 
 /** The direction of the words at both ends if they agree, or else of most of the words. */

@@ -56,6 +56,10 @@ function createFileAccess(pdfium: Pdfium, bytes: Uint8Array) {
   };
 }
 
+function roundToDeviceUnit(value: number): number {
+  return Math.round(value * DEVICE_UNITS_PER_POINT) / DEVICE_UNITS_PER_POINT;
+}
+
 function describePage(pdfium: Pdfium, handle: number, formHandle: number): PdfiumPage {
   const size = {
     width: pdfium.FPDF_GetPageWidthF(handle),
@@ -88,14 +92,11 @@ function describePage(pdfium: Pdfium, handle: number, formHandle: number): Pdfiu
     callPageToDevice(1, 0),
     callPageToDevice(0, 1),
   ];
-  const getCoordinate = ({ x, y }: Point, axis: keyof Point) => {
-    const offset =
-      x * Math.round(xUnit[axis] - origin[axis]) + y * Math.round(yUnit[axis] - origin[axis]);
-    return Math.round((origin[axis] + offset) * DEVICE_UNITS_PER_POINT) / DEVICE_UNITS_PER_POINT;
-  };
-  const convertToDisplayed = (point: Point) => ({
-    x: getCoordinate(point, 'x'),
-    y: getCoordinate(point, 'y'),
+  const [a, b] = [Math.round(xUnit.x - origin.x), Math.round(xUnit.y - origin.y)];
+  const [c, d] = [Math.round(yUnit.x - origin.x), Math.round(yUnit.y - origin.y)];
+  const convertToDisplayed = ({ x, y }: Point) => ({
+    x: roundToDeviceUnit(origin.x + (x * a + y * c)),
+    y: roundToDeviceUnit(origin.y + (x * b + y * d)),
   });
   return { pdfium, handle, formHandle, size, convertToDisplayed };
 }

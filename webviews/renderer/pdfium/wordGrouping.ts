@@ -49,13 +49,19 @@ export function getCellSize(boundingSize: Size, center: Point, origin: Point, an
   return { width, height: (boundingSize.width + boundingSize.height) / (cosine + sine) - width };
 }
 
+/** Most text is horizontal, and this runs several times for each character. */
+function turnPoint(point: Point, angle: number): Point {
+  return angle === 0 ? point : rotatePoint(point, angle);
+}
+
 function getCell({ center, size: { width, height } }: PageCharacter, frameAngle: number): Cell {
-  const { x, y } = rotatePoint(center, -frameAngle);
+  const { x, y } = turnPoint(center, -frameAngle);
   return { left: x - width / 2, right: x + width / 2, bottom: y - height / 2, top: y + height / 2 };
 }
 
 function getBoundary(previous: PageCharacter, next: PageCharacter): Boundary {
-  if (Math.cos(next.angle - previous.angle) < Math.cos(MAX_ANGLE_CHANGE)) return 'baseline';
+  const angleChange = next.angle - previous.angle;
+  if (angleChange !== 0 && Math.cos(angleChange) < Math.cos(MAX_ANGLE_CHANGE)) return 'baseline';
   const first = getCell(previous, previous.angle);
   const second = getCell(next, previous.angle);
   const lineHeight = Math.max(first.top - first.bottom, second.top - second.bottom);
@@ -82,17 +88,18 @@ function createWord(
     top = Math.max(top, cell.top);
   }
   const isRightToLeft = (cells.at(-1)?.right ?? 0) < (cells[0]?.right ?? 0);
-  const getFraction = (x: number) => Math.round(((x - left) / (right - left || 1)) * 100) / 100;
   const characterEdges: number[] = [];
+  let text = '';
   cells.forEach((cell, index) => {
-    const edge = getFraction(isRightToLeft ? cell.right : cell.left);
-    characterEdges.push(edge);
-    const isSurrogatePair = characters[index]?.text.length === 2;
-    if (isSurrogatePair) characterEdges.push(edge);
+    const fraction = ((isRightToLeft ? cell.right : cell.left) - left) / (right - left || 1);
+    text += characters[index]!.text;
+    // A surrogate pair has two edges.
+    while (characterEdges.length < text.length)
+      characterEdges.push(Math.round(fraction * 100) / 100);
   });
   characterEdges.push(isRightToLeft ? 0 : 1);
   return {
-    text: characters.map(({ text }) => text).join(''),
+    text,
     quad: mapQuad(
       [
         { x: left, y: top },
@@ -100,7 +107,7 @@ function createWord(
         { x: right, y: bottom },
         { x: left, y: bottom },
       ],
-      (corner) => rotatePoint(corner, angle),
+      (corner) => turnPoint(corner, angle),
     ),
     characterEdges,
     left,
@@ -136,18 +143,21 @@ export function groupWords(
   characters: readonly PageCharacter[],
   convertPoint: (point: Point) => Point,
 ): PageWord[] {
-  let nextLineIndex = 0;
-  return splitBaselines(characters)
-    .flatMap((words) => (hasMixedDirections(words) ? reorderMixedLine(words) : words))
-    .map(({ text, quad, characterEdges, boundaryAfter }) => {
-      const lineIndex = nextLineIndex;
-      if (boundaryAfter === 'column' || boundaryAfter === 'baseline') nextLineIndex++;
-      return {
+  const pageWords: PageWord[] = [];
+  let lineIndex = 0;
+  for (const words of splitBaselines(characters)) {
+    const orderedWords = hasMixedDirections(words) ? reorderMixedLine(words) : words;
+    for (const { text, quad, characterEdges, boundaryAfter } of orderedWords) {
+      const hasSpaceAfter = boundaryAfter !== 'character';
+      pageWords.push({
         text,
         quad: mapQuad(quad, convertPoint),
         characterEdges,
         lineIndex,
-        hasSpaceAfter: boundaryAfter !== 'character',
-      };
-    });
+        hasSpaceAfter,
+      });
+      if (boundaryAfter === 'column' || boundaryAfter === 'baseline') lineIndex++;
+    }
+  }
+  return pageWords;
 }

@@ -77,7 +77,7 @@ describe('searchDocument', () => {
   const bytes = buildTextPdf(['Deposit and deposit', 'Rent', 'The de-\nposit', 'Repairs']);
   const request = { normalizedQuery: 'deposit', startPageIndex: 1 };
 
-  test('reports the first match after the current page before it has read the rest', async () => {
+  test('reports the first match after the current page before it has searched the rest', async () => {
     const reports = [];
     await searchDocument(
       await openRenderedBytes(bytes),
@@ -91,6 +91,22 @@ describe('searchDocument', () => {
       searchedPageCount: 2,
     });
     expect(reports.at(-1)).toMatchObject({ matchCounts: [2, 0, 1, 0], searchedPageCount: 4 });
+  });
+
+  test('reads each page once, however few pages a call returns', async () => {
+    const readIndexes = [];
+    const renderedDocument = {
+      pageSizes: Array(5).fill({}),
+      async call(_name, { startIndex, endIndex }) {
+        const indexes = [startIndex, startIndex + 1].filter((index) => index < endIndex);
+        readIndexes.push(indexes);
+        return indexes.map(() => 'deposit');
+      },
+    };
+
+    await searchDocument(renderedDocument, request, () => {}, createTask());
+
+    expect(readIndexes).toEqual([[1, 2], [3, 4], [0]]);
   });
 
   test('stops when it is cancelled', async () => {

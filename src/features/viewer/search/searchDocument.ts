@@ -1,9 +1,9 @@
-import { hasErrorCode } from '../../../core/errors';
 import type { Task } from '../../../core/task';
 import type { RenderedDocument } from '../../../services/renderer';
 import { findMatchOffsets, type MatchCounts, type MatchPosition } from './matches';
 
 const REPORT_INTERVAL_MS = 150;
+const MAX_BATCH_PAGE_COUNT = 100;
 
 export interface SearchResults {
   matchCounts: MatchCounts;
@@ -12,20 +12,28 @@ export interface SearchResults {
   searchedPageCount: number;
 }
 
-const searchableTexts = new WeakMap<RenderedDocument, string[]>();
+/** The texts that have been read, by page index. */
+const searchableTexts = new WeakMap<RenderedDocument, Map<number, string>>();
 
-/** A page that cannot be loaded counts as empty, so that the other pages are still searched. */
-async function readSearchableText(
+/** Adds the page at `startIndex` to `texts`, with the unread pages that the same call returns. */
+async function readMoreTexts(
   renderedDocument: RenderedDocument,
-  pageIndex: number,
+  texts: Map<number, string>,
+  startIndex: number,
   signal: AbortSignal,
-): Promise<string> {
-  try {
-    return await renderedDocument.call('getSearchableText', { pageIndex }, { signal });
-  } catch (error) {
-    if (hasErrorCode(error, 'damagedPdf')) return '';
-    throw error;
-  }
+): Promise<void> {
+  const maxEndIndex = Math.min(
+    startIndex + MAX_BATCH_PAGE_COUNT,
+    renderedDocument.pageSizes.length,
+  );
+  let endIndex = startIndex + 1;
+  while (endIndex < maxEndIndex && !texts.has(endIndex)) endIndex++;
+  const batch = await renderedDocument.call(
+    'getSearchableTexts',
+    { startIndex, endIndex },
+    { signal },
+  );
+  batch.forEach((text, offset) => texts.set(startIndex + offset, text));
 }
 
 /** Searches from `startPageIndex` around the document, reporting results as they accumulate. */
@@ -35,7 +43,7 @@ export async function searchDocument(
   onResults: (results: SearchResults) => void,
   task: Task,
 ): Promise<void> {
-  const texts = searchableTexts.get(renderedDocument) ?? [];
+  const texts = searchableTexts.get(renderedDocument) ?? new Map<number, string>();
   searchableTexts.set(renderedDocument, texts);
   const pageCount = renderedDocument.pageSizes.length;
   const matchCounts = Array<number>(pageCount).fill(0);
@@ -44,13 +52,9 @@ export async function searchDocument(
 
   for (let searchedPageCount = 1; searchedPageCount <= pageCount; searchedPageCount++) {
     const pageIndex = (startPageIndex + searchedPageCount - 1) % pageCount;
-    const text = (texts[pageIndex] ??= await readSearchableText(
-      renderedDocument,
-      pageIndex,
-      task.signal,
-    ));
+    if (!texts.has(pageIndex)) await readMoreTexts(renderedDocument, texts, pageIndex, task.signal);
     if (task.isCheckpointDue()) await task.checkpoint();
-    const matchCount = findMatchOffsets(text, normalizedQuery).length;
+    const matchCount = findMatchOffsets(texts.get(pageIndex) ?? '', normalizedQuery).length;
     const isFirstMatch = matchCount > 0 && !firstMatch;
     matchCounts[pageIndex] = matchCount;
     if (isFirstMatch) firstMatch = { pageIndex, matchIndex: 0 };
