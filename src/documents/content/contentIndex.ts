@@ -2,13 +2,14 @@ import { v4 as createUuid } from 'uuid';
 
 import { createEmitter } from '../../core/emitter';
 import { normalizeSearchText, unwrapLines } from '../../core/searchText';
+import { createTask, type Task } from '../../core/task';
 import type { Database } from '../../services/database';
 import type { Catalog } from '../catalog';
 import type { Connection } from '../database/connection';
-import { deleteRows, replaceRows } from '../database/statements';
+import { deleteRows, replaceRows, type Row } from '../database/statements';
 import { type Document, getRevision, type Highlight } from '../model';
 
-const CONTENT_TABLES = ['pageTexts', 'highlights', 'indexedRevisions'];
+const CONTENT_TABLES = ['pageTexts', 'highlights', 'indexedRevisions'] as const;
 
 export interface DocumentContent {
   pageTexts: string[];
@@ -24,8 +25,8 @@ export interface PageMatch {
 
 /** The text and highlights of the current revision of each unprotected document. */
 export interface ContentIndex {
-  /** Does nothing if `document` has changed since `content` was read. */
-  save(document: Document, content: DocumentContent): Promise<void>;
+  /** Writes one transaction. Leaves out each document that has changed since it was read. */
+  save(contents: ReadonlyMap<Document, DocumentContent>): Promise<void>;
   /** Erases what belongs to a changed or deleted document, and returns the ids that remain. */
   removeStale(): Promise<Set<string>>;
   listHighlights(documentId: string): Promise<Highlight[]>;
@@ -40,12 +41,22 @@ async function deleteContent(database: Database, documentIds: readonly string[])
   for (const table of CONTENT_TABLES) await deleteRows(database, table, 'documentId', documentIds);
 }
 
-async function insertContent(database: Database, document: Document, content: DocumentContent) {
+/** The rows of one document in each of `CONTENT_TABLES`. */
+type ContentRows = Record<(typeof CONTENT_TABLES)[number], Row[]>;
+
+async function createRows(
+  document: Document,
+  content: DocumentContent,
+  task: Task,
+): Promise<ContentRows> {
   const documentId = document.id;
-  const pageRows = content.pageTexts.map(unwrapLines).flatMap((text, pageIndex) => {
+  const pageRows: Row[] = [];
+  for (const [pageIndex, pageText] of content.pageTexts.entries()) {
+    const text = unwrapLines(pageText);
     const searchText = normalizeSearchText(text);
-    return searchText ? [{ documentId, pageIndex, searchText, text }] : [];
-  });
+    if (searchText) pageRows.push({ documentId, pageIndex, searchText, text });
+    if (task.isCheckpointDue()) await task.checkpoint();
+  }
   const highlightRows = content.highlights.map(({ pageIndex, quads, text, colour }) => ({
     id: createUuid(),
     documentId,
@@ -55,9 +66,7 @@ async function insertContent(database: Database, document: Document, content: Do
     colour,
   }));
   const revisionRow = { documentId, revision: getRevision(document) };
-  await replaceRows(database, 'pageTexts', pageRows);
-  await replaceRows(database, 'highlights', highlightRows);
-  await replaceRows(database, 'indexedRevisions', [revisionRow]);
+  return { pageTexts: pageRows, highlights: highlightRows, indexedRevisions: [revisionRow] };
 }
 
 export function createContentIndex(connection: Connection, catalog: Catalog): ContentIndex {
@@ -66,11 +75,26 @@ export function createContentIndex(connection: Connection, catalog: Catalog): Co
   return {
     subscribe: saveEmitter.subscribe,
 
-    async save(document, content) {
+    async save(contents) {
+      if (contents.size === 0) return;
+      const task = createTask();
+      const entries: { document: Document; rows: ContentRows }[] = [];
+      for (const [document, content] of contents) {
+        entries.push({ document, rows: await createRows(document, content, task) });
+      }
       await connection.write(async (database) => {
-        if (!catalog.isCurrent(document)) return;
-        await deleteContent(database, [document.id]);
-        await insertContent(database, document, content);
+        const currentEntries = entries.filter(({ document }) => catalog.isCurrent(document));
+        await deleteContent(
+          database,
+          currentEntries.map(({ document }) => document.id),
+        );
+        for (const table of CONTENT_TABLES) {
+          await replaceRows(
+            database,
+            table,
+            currentEntries.flatMap(({ rows }) => rows[table]),
+          );
+        }
       });
       saveEmitter.emit();
     },

@@ -1,4 +1,7 @@
+import { writeFileSync } from 'node:fs';
+
 import { createNodeRenderer } from '../../../dev/node/renderer';
+import { createFakeRenderer } from '../../../test/documents/fakeRenderer';
 import { buildDrawingPdf } from '../../../test/documents/fixtures';
 import { createTestLibrary } from '../../../test/documents/testLibrary';
 import { buildTextPdf } from '../../../test/pdf/fixtures';
@@ -53,6 +56,22 @@ test('text and highlights follow their page', async () => {
       quads: [[72, 57, 120, 57, 120, 82, 72, 82]],
     },
   ]);
+});
+
+test('saves the documents of a batch together', async () => {
+  const { library, getPath } = await createTestLibrary({ renderer: createFakeRenderer() });
+  const onSave = jest.fn();
+  library.content.subscribe(onSave);
+  for (const name of ['a', 'b', 'c']) writeFileSync(getPath('documents', `${name}.pdf`), LEASE);
+  // A batch ends after a time, so the clock is stopped.
+  const getTime = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+
+  await library.refresh();
+  await library.waitUntilIdle();
+  getTime.mockRestore();
+
+  expect(onSave).toHaveBeenCalledTimes(1);
+  expect(await library.content.findText('text')).toHaveLength(3);
 });
 
 test('does not read an indexed file again after a restart', async () => {

@@ -3,10 +3,10 @@ import { Mutex } from 'async-mutex';
 import { reportBackgroundError } from '../backgroundErrors';
 import { findLimitError } from '../documentLimits';
 import { type Document, getRevision } from '../model';
-import type { ContentIndex } from './contentIndex';
+import type { ContentIndex, DocumentContent } from './contentIndex';
 import { type ContentReading, readContent, type ReaderDependencies } from './readContent';
 
-/** Each update of the catalog sorts and renders the list, so readings are saved in batches. */
+/** A save sorts and renders the list and waits for the disk, so readings are saved in batches. */
 const BATCH_DURATION_MS = 1000;
 
 /** Reads new and changed documents in the background, one at a time, most recent first. */
@@ -64,9 +64,11 @@ export function createContentIndexer(
       .filter(([document]) => catalog.isCurrent(document))
       .map(([{ id }, { fields }]) => ({ ...catalog.get(id), ...fields }));
     await catalog.update({ saved });
+    const contents = new Map<Document, DocumentContent>();
     for (const [document, { content }] of readings) {
-      if (content) await contentIndex.save(document, content).catch(reportBackgroundError);
+      if (content) contents.set(document, content);
     }
+    await contentIndex.save(contents).catch(reportBackgroundError);
   }
 
   async function indexPendingDocuments(): Promise<void> {
