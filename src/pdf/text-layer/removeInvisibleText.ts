@@ -12,6 +12,7 @@ import { decodeStream } from '../filters/decodeStream';
 import { getDict, getName, setEntries } from '../objects';
 import { detachDict, readPageContent } from '../pageContent';
 import type { PdfPage } from '../pdfFile';
+import { narrowResources } from './narrowResources';
 import { getLayerInfo } from './textLayer';
 
 const MAX_FORM_VISIT_COUNT = 1000;
@@ -96,6 +97,7 @@ function cleanContent(
 
 /** Removes the invisible text that other tools wrote, without changing how the page looks. */
 export function removeInvisibleText(page: PdfPage): void {
+  narrowResources(page);
   const { context } = page.dict;
   const traversal = { activeForms: new Set<PDFStream>(), visitCount: 0 };
   const content = cleanContent(readPageContent(page), page.dict, 0, traversal);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { typesetBlock, typesetLine } from '../../../test/ocr/words';
-import { buildContentPdf } from '../../../test/pdf/fixtures';
+import { buildContentPdf, buildRawPdf, formatRawStream } from '../../../test/pdf/fixtures';
 import { editBytes, openBytes } from '../../../test/pdf/memoryFiles';
 import {
   checkPdf,
@@ -172,6 +172,43 @@ describe('corrections', () => {
       uncertainWordCount: 1,
       hasCorrections: true,
     });
+  });
+});
+
+describe.each(['inherited', 'referenced'])('pages with one %s resource dictionary', (sharing) => {
+  const PAGE_COUNT = 40;
+  const indexes = Array.from({ length: PAGE_COUNT }, (_, index) => index);
+  const getPageRef = (index) => `${5 + 2 * index} 0 R`;
+  const resources = `<< /XObject << ${indexes.map((index) => `/Scan${index} 4 0 R`).join(' ')} >> >>`;
+  const input = buildRawPdf([
+    '<< /Type /Catalog /Pages 2 0 R >>',
+    `<< /Type /Pages /Kids [${indexes.map(getPageRef).join(' ')}] /Count ${PAGE_COUNT} ` +
+      `/MediaBox [0 0 595 842] ${sharing === 'inherited' ? `/Resources ${resources}` : ''} >>`,
+    resources,
+    formatRawStream(GRAY_BOX, '/Subtype /Form /BBox [0 0 595 842]'),
+    ...indexes.flatMap((index) => [
+      `<< /Type /Page /Parent 2 0 R /Contents ${6 + 2 * index} 0 R ` +
+        `${sharing === 'referenced' ? '/Resources 3 0 R' : ''} >>`,
+      formatRawStream(`/Scan${index} Do`),
+    ]),
+  ]);
+  const writeAllLayers = () =>
+    editBytes(input, (pdf) => {
+      for (const index of indexes) {
+        writeTextLayer(pdf.getPage(index), typesetLine(`page${index}`, 50, 50));
+      }
+    });
+
+  test('do not each get a copy of it', async () => {
+    // One in the page's content, and one in its resources.
+    expect(expandPdf(await writeAllLayers()).match(/\/Scan7\b/g)).toHaveLength(2);
+  });
+
+  test('keep their look and get their own text', async () => {
+    const output = await writeAllLayers();
+
+    expect(readPageTexts(output)).toEqual(indexes.map((index) => `page${index}`));
+    expect(Buffer.compare(renderPage(output, 7).data, renderPage(input, 7).data)).toBe(0);
   });
 });
 

@@ -10,9 +10,13 @@ import type { PdfPage } from '../pdfFile';
 import { embedGlyphlessFont } from './glyphlessFont';
 import { FONT_RESOURCE_NAME, formatLayerContent, parseLayerContent } from './layerContent';
 import type { LayerSummary, LayerWord } from './model';
+import { narrowResources } from './narrowResources';
 
 /** The entry that marks a form XObject as a page's text layer, and holds its summary. */
 const LAYER_KEY = 'SheafTextLayer';
+
+/** XObject dictionaries without a layer. One that all pages share is searched only once. */
+const layerlessDicts = new WeakSet<PDFDict>();
 
 export function getLayerInfo(form: PDFStream): PDFDict | undefined {
   return getDict(form.dict, LAYER_KEY);
@@ -20,11 +24,13 @@ export function getLayerInfo(form: PDFStream): PDFDict | undefined {
 
 function findLayer(page: PdfPage) {
   const xObjects = getDict(getDict(page.dict, 'Resources'), 'XObject');
-  for (const name of xObjects?.keys() ?? []) {
-    const form = xObjects?.lookup(name);
+  if (!xObjects || layerlessDicts.has(xObjects)) return null;
+  for (const name of xObjects.keys()) {
+    const form = xObjects.lookup(name);
     const info = form instanceof PDFStream ? getLayerInfo(form) : undefined;
     if (form instanceof PDFStream && info) return { name, form, info };
   }
+  layerlessDicts.add(xObjects);
   return null;
 }
 
@@ -79,6 +85,7 @@ function embedLayer(page: PdfPage, displayedWords: readonly LayerWord[]): PDFRef
 
 /** Adds the page's invisible text, or replaces what an earlier call wrote. */
 export function writeTextLayer(page: PdfPage, words: readonly LayerWord[]): void {
+  narrowResources(page);
   const ref = embedLayer(page, words);
   const name = findLayer(page)?.name;
   if (name) detachDict(detachDict(page.dict, 'Resources'), 'XObject').set(name, ref);
