@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { runTool } from './commands';
+import { listMissingBuiltIns } from './hermesBuiltIns';
 
 const OUTPUT_DIRECTORY = 'build/native';
 const DEVELOPMENT_SOURCE =
@@ -19,13 +20,15 @@ export function checkBundles(): void {
     OUTPUT_DIRECTORY,
     ...bytecodeFlags,
   ]);
+  const contentsByPath = new Map<string, string>();
   for (const platform of ['ios', 'android']) {
     const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
     const mapName = readdirSync(directory).find((fileName) => fileName.endsWith('.map'));
     assert.ok(mapName, `${directory} has no source map`);
-    const { sources } = JSON.parse(readFileSync(path.join(directory, mapName), 'utf8')) as {
-      sources: string[];
-    };
+    const { sources, sourcesContent } = JSON.parse(
+      readFileSync(path.join(directory, mapName), 'utf8'),
+    ) as { sources: string[]; sourcesContent: string[] };
+    sources.forEach((source, index) => contentsByPath.set(source, sourcesContent[index] ?? ''));
     assert.ok(
       sources.some((source) => /^\/?src\/device\/index\.ts$/.test(source)),
       `the ${platform} bundle lacks the device services`,
@@ -35,4 +38,6 @@ export function checkBundles(): void {
       [],
     );
   }
+  const missingBuiltIns = listMissingBuiltIns(contentsByPath);
+  assert.ok(missingBuiltIns.length === 0, `Hermes lacks:\n${missingBuiltIns.join('\n')}`);
 }
