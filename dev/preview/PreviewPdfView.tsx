@@ -13,6 +13,7 @@ export function PreviewPdfView({
   uri,
   password,
   pageIndex,
+  hidesZoomButtons,
   onPageChange,
   onTap,
   onError,
@@ -50,7 +51,7 @@ export function PreviewPdfView({
         ref={listRef}
         renderedDocument={renderedDocument}
         initialPageIndex={pageIndex}
-        hidesZoomButtons
+        hidesZoomButtons={hidesZoomButtons}
         onPageChange={(index) => {
           shownPageIndex.current = index;
           onPageChange(index);

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { DevicePdfView } from './DevicePdfView';
@@ -77,6 +77,22 @@ test('jumps back to the page on which it started', () => {
   setPageIndex(0);
   expect(getNativeView() === firstView).toBe(false);
   expect(getNativeView().props.page).toBe(1);
+});
+
+test('"Zoom in" doubles the zoom that a pinch left', () => {
+  renderView();
+  emitNativeMessage('scaleChanged|1.5');
+  expect(getNativeView().props.scale).toBe(1);
+  fireEvent.press(screen.getByLabelText('Zoom in'));
+  expect(getNativeView().props.scale).toBe(3);
+});
+
+test('"Zoom out" after a pinch changes the scale prop even though it is already 1', () => {
+  renderView();
+  emitNativeMessage('scaleChanged|2');
+  fireEvent.press(screen.getByLabelText('Zoom out'));
+  expect(getNativeView().props.scale).not.toBe(1);
+  expect(getNativeView().props.scale).toBeCloseTo(1);
 });
 
 test('reports a tap', () => {

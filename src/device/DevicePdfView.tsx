@@ -1,15 +1,18 @@
 import { useEffect, useRef, useState } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 
 import { LoadingState } from '../components/EmptyState';
 import { MAX_ZOOM, PAGE_MARGIN } from '../components/page-list/pageLayout';
+import { ZoomButtons } from '../components/page-list/ZoomButtons';
 import { showToast } from '../components/Toast';
 import { AppError } from '../core/errors';
+import { clamp } from '../core/geometry';
 import type { PdfViewProps } from '../services/pdfView';
 import { createThemedStyles } from '../theme';
 
 const FIT_WIDTH = 0;
+const SCALE_EPSILON = 0.001;
 const OPENABLE_LINK = /^(https?|mailto|tel):/i;
 
 /**
@@ -31,28 +34,51 @@ function openLink(url: string): void {
 }
 
 /** A native view that opens at `pageIndex`, which must not change afterwards. */
-function NativePdfView({ uri, password, pageIndex, onPageChange, onTap, onError }: PdfViewProps) {
+function NativePdfView({
+  uri,
+  password,
+  pageIndex,
+  hidesZoomButtons,
+  onPageChange,
+  onTap,
+  onError,
+}: PdfViewProps) {
   const styles = useStyles();
   // At every change of its size, the iOS view applies its first props again, which would reset the
   // page and the zoom. So it starts with the library's defaults and is configured once it has loaded.
   const [isConfigured, setIsConfigured] = useState(Platform.OS !== 'ios');
   const configuration = { page: pageIndex + 1, fitPolicy: FIT_WIDTH, maxScale: MAX_ZOOM } as const;
+  // Only the buttons set `scale`: following a pinch with it would reload Android's view each frame.
+  const [scale, setScale] = useState(1);
+  const [shownZoom, setShownZoom] = useState(1);
+
+  function zoomBy(factor: number) {
+    const zoom = clamp(shownZoom * factor, 1, MAX_ZOOM);
+    // After a pinch, `scale` may already have this value, and an unchanged prop is not sent.
+    setScale(zoom === scale ? zoom + SCALE_EPSILON : zoom);
+    setShownZoom(zoom);
+  }
 
   return (
-    <Pdf
-      {...(isConfigured && configuration)}
-      source={{ uri: getSourceUri(uri) }}
-      password={password}
-      spacing={PAGE_MARGIN}
-      trustAllCerts={false}
-      style={[styles.view, !isConfigured && styles.hidden]}
-      renderActivityIndicator={() => <LoadingState label="Opening PDF" />}
-      onLoadComplete={() => setIsConfigured(true)}
-      onPageChanged={(pageNumber) => isConfigured && onPageChange(pageNumber - 1)}
-      onPageSingleTap={() => onTap()}
-      onPressLink={openLink}
-      onError={(error) => onError(convertError(error))}
-    />
+    <View style={styles.view}>
+      <Pdf
+        {...(isConfigured && configuration)}
+        source={{ uri: getSourceUri(uri) }}
+        password={password}
+        scale={scale}
+        spacing={PAGE_MARGIN}
+        trustAllCerts={false}
+        style={[styles.view, !isConfigured && styles.hidden]}
+        renderActivityIndicator={() => <LoadingState label="Opening PDF" />}
+        onLoadComplete={() => setIsConfigured(true)}
+        onPageChanged={(pageNumber) => isConfigured && onPageChange(pageNumber - 1)}
+        onScaleChanged={(zoom) => isConfigured && setShownZoom(zoom)}
+        onPageSingleTap={() => onTap()}
+        onPressLink={openLink}
+        onError={(error) => onError(convertError(error))}
+      />
+      {isConfigured && !hidesZoomButtons && <ZoomButtons zoom={shownZoom} onZoom={zoomBy} />}
+    </View>
   );
 }
 

@@ -6,6 +6,8 @@ export interface PdfViewProps {
   password?: string;
   /** The view scrolls to this page whenever it differs from the last one reported. */
   pageIndex: number;
+  /** The view draws the buttons itself, because only it knows the zoom. */
+  hidesZoomButtons: boolean;
   onPageChange: (pageIndex: number) => void;
   onTap: () => void;
   /** The file cannot be shown. */

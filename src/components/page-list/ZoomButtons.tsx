@@ -7,6 +7,8 @@ import { IconButton } from '../IconButton';
 import { MAX_ZOOM, PAGE_MARGIN } from './pageLayout';
 
 const ZOOM_FACTOR = 2;
+/** A native view reports its limits with rounding errors. */
+const ZOOM_TOLERANCE = 0.02;
 
 interface ZoomButtonsProps {
   zoom: number;
@@ -18,7 +20,7 @@ export function ZoomButtons({ zoom, onZoom }: ZoomButtonsProps) {
   const styles = useStyles();
   return (
     <View style={styles.buttons}>
-      {zoom > 1 && (
+      {zoom > 1 + ZOOM_TOLERANCE && (
         <IconButton
           icon={ZoomOut}
           accessibilityLabel="Zoom out"
@@ -28,7 +30,7 @@ export function ZoomButtons({ zoom, onZoom }: ZoomButtonsProps) {
       <IconButton
         icon={ZoomIn}
         accessibilityLabel="Zoom in"
-        disabled={zoom >= MAX_ZOOM}
+        disabled={zoom >= MAX_ZOOM - ZOOM_TOLERANCE}
         onPress={() => onZoom(ZOOM_FACTOR)}
       />
     </View>

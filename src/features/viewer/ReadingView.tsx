@@ -42,7 +42,8 @@ export function ReadingView({
   const pageLabel = pageCount
     ? `${pageNumberLabel} of ${formatNumber(pageCount)}`
     : pageNumberLabel;
-  const controls = { pageLabel, onGoToPage, onSelectText, onSearch };
+  const { isProtected } = document;
+  const controls = { pageLabel, isProtected, onGoToPage, onSelectText, onSearch };
 
   return (
     <Screen
@@ -63,6 +64,7 @@ export function ReadingView({
           uri={library.getUri(document)}
           password={library.getPassword(document.id)}
           pageIndex={pageIndex}
+          hidesZoomButtons={!areBarsVisible}
           onPageChange={onPageChange}
           onTap={() => setAreBarsVisible((areVisible) => !areVisible)}
           onError={onError}
