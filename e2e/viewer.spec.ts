@@ -128,6 +128,20 @@ test('a handle extends a selection by whole words, and Copy copies them', async 
   );
 });
 
+test('a selection that is dragged to the bottom edge scrolls to the last word', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 300 });
+  await openAppWithDocument(page, 'Lease', lease);
+  await tapButton(page, 'Select text');
+  await waitForPageWords(page);
+  const start = await getWordCenter(page, lease, 'Lease');
+  await dragTouch(page, [start, { x: 340, y: 225 }], {
+    holdMs: 500,
+    beforeRelease: () => expectText(page, '85 words selected'),
+  });
+});
+
 test('an edit saved to the same path is shown at once, on the same page', async ({ page }) => {
   await openAppWithDocument(page, 'Lease', lease);
   await goToPage(page, 3);

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -13,6 +14,7 @@ function createRenderedDocument(pageCount) {
   return {
     pageSizes: Array(pageCount).fill({ width: 600, height: 800 }),
     renderPage: jest.fn(async () => ({ base64: 'AAAA', format: 'jpeg' })),
+    getPageText: jest.fn(async (pageIndex) => `Rent for\nmonth ${pageIndex + 1}`),
   };
 }
 
@@ -67,11 +69,24 @@ test('a jump reports the page and cancels the requests of the pages that it leav
 test('a screen reader moves to the next page', async () => {
   const onPageChange = jest.fn();
   await renderList({ onPageChange });
-  fireEvent(screen.getByLabelText('PDF content'), 'accessibilityAction', {
+  fireEvent(screen.getByLabelText('Page 1 of 5,000'), 'accessibilityAction', {
     nativeEvent: { actionName: 'nextPage' },
   });
   await settle();
   expect(onPageChange.mock.calls).toEqual([[1]]);
+});
+
+test("a screen reader gets the current page's text", async () => {
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+  const { ref } = await renderList();
+  act(() => ref.current.scrollToPage(1));
+  await settle();
+  expect(screen.getByLabelText('Page 2 of 5,000. Rent for month 2')).toBeOnTheScreen();
+});
+
+test('no text is read without a screen reader', async () => {
+  const { renderedDocument } = await renderList();
+  expect(renderedDocument.getPageText).not.toHaveBeenCalled();
 });
 
 test('the zoom buttons double the scale and restore it', async () => {

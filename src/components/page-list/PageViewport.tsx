@@ -18,6 +18,7 @@ import {
   type Viewport,
   zoomViewport,
 } from './pageLayout';
+import { PageReader } from './PageReader';
 import { ScrollIndicator } from './ScrollIndicator';
 import type { PageListProps } from './types';
 import { usePageEvents } from './usePageEvents';
@@ -30,11 +31,6 @@ const SETTLE_DELAY_MS = 120;
 const OVERSCAN_PAGE_COUNT = 1;
 /** Below this zoom, the whole page's image is sharp enough. */
 const MIN_DETAIL_ZOOM = 1.1;
-
-const PAGING_ACTIONS = [
-  { name: 'nextPage', label: 'Next page' },
-  { name: 'previousPage', label: 'Previous page' },
-];
 
 interface PageViewportProps extends Omit<PageListProps, 'initialPageIndex' | 'onPageChange'> {
   layout: PageLayout;
@@ -105,7 +101,7 @@ export function PageViewport({
   }, [contentHeight, viewportSize, getViewport, setViewport]);
 
   const onScrollStart = useCallback(() => void (isUserScroll.current = true), []);
-  const pageEvents = usePageEvents({ layout, getViewport, dragHandler, onTap });
+  const pageEvents = usePageEvents({ layout, getViewport, setViewport, dragHandler, onTap });
   const events = useMemo(() => ({ ...pageEvents, onScrollStart }), [pageEvents, onScrollStart]);
   const gesture = useViewportGesture(layout, viewport, events, dragHandler !== undefined);
 
@@ -179,16 +175,10 @@ export function PageViewport({
     <>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.viewport}>
-          {/* Screen readers cannot use the gestures. */}
-          <View
-            accessible
-            role="group"
-            aria-label="PDF content"
-            accessibilityActions={PAGING_ACTIONS}
-            onAccessibilityAction={({ nativeEvent }) =>
-              scrollToPage(currentPageIndex + (nativeEvent.actionName === 'nextPage' ? 1 : -1))
-            }
-            style={StyleSheet.absoluteFill}
+          <PageReader
+            renderedDocument={renderedDocument}
+            pageIndex={currentPageIndex}
+            onGoToPage={scrollToPage}
           />
           {Array.from({ length: endIndex - startIndex }, (_, index) =>
             renderPage(startIndex + index),
