@@ -99,6 +99,16 @@ test('highlights can be undone, and recoloured or removed after saving', async (
   expect(annotation['/C'].map((component) => Math.round(component * 255))).toEqual([255, 64, 129]);
 });
 
+test('two taps and Extend highlight a range without a drag', async ({ page }) => {
+  await openHighlight(page);
+  await tapWord(page, 'before');
+  await tapButton(page, 'Extend');
+  await tapWord(page, 'moving');
+  await getButton(page, 'Extend').waitFor();
+
+  expectHighlightOnWords(await saveHighlights(page), 'before', 'moving');
+});
+
 test('the zoom buttons scale the page and mark nothing', async ({ page }) => {
   await openHighlight(page);
   const getPageWidth = async () => (await getBox(getListedPage(page, 0))).width;

@@ -5,6 +5,7 @@ import { type OverlayInfo, PageList, type PagePosition } from '../../components/
 import { HIGHLIGHT_OPACITY, type PageHighlight } from '../../pdf/highlight/model';
 import type { RenderedDocument } from '../../services/renderer';
 import { fixedColors } from '../../theme';
+import { ExtendButton } from '../viewer/words/ExtendButton';
 import { findLowestCost } from '../viewer/words/findLowestCost';
 import { getQuadDistance } from '../viewer/words/quads';
 import { selectWordAt, useWordDrag } from '../viewer/words/useWordDrag';
@@ -42,6 +43,8 @@ export function HighlightPages({
 }: HighlightPagesProps) {
   const { highlights, selectedHighlight, nextColor } = editor;
   const [draggedSelection, setDraggedSelection] = useState<WordSelection>();
+  const [extendingId, setExtendingId] = useState<string>();
+  const isExtending = editor.canExtend && extendingId === selectedHighlight?.id;
   const dragHandler = useWordDrag(renderedDocument, {
     onChange(selection) {
       editor.selectHighlight(undefined);
@@ -52,6 +55,13 @@ export function HighlightPages({
       editor.addHighlight(selection);
     },
   });
+
+  function extendHighlight(position: PagePosition | null, scale: number) {
+    const target = position && selectWordAt(renderedDocument, position, scale);
+    if (!target) return;
+    editor.extendHighlight(target);
+    setExtendingId(undefined);
+  }
 
   /** A tap selects a highlight, or clears that selection, or else highlights one word. */
   function handleTap(position: PagePosition | null, scale: number) {
@@ -87,15 +97,23 @@ export function HighlightPages({
   }
 
   return (
-    <PageList
-      renderedDocument={renderedDocument}
-      initialPageIndex={pageIndex}
-      hidesHighlights
-      dragHandler={dragHandler}
-      renderOverlay={renderOverlay}
-      onPageChange={onPageChange}
-      onTap={handleTap}
-    />
+    <>
+      <PageList
+        renderedDocument={renderedDocument}
+        initialPageIndex={pageIndex}
+        hidesHighlights
+        dragHandler={dragHandler}
+        renderOverlay={renderOverlay}
+        onPageChange={onPageChange}
+        onTap={isExtending ? extendHighlight : handleTap}
+      />
+      {editor.canExtend && (
+        <ExtendButton
+          isExtending={isExtending}
+          onChange={(isOn) => setExtendingId(isOn ? selectedHighlight?.id : undefined)}
+        />
+      )}
+    </>
   );
 }
 

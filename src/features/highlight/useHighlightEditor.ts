@@ -6,13 +6,25 @@ import { unwrapLines } from '../../core/searchText';
 import { applyHighlightEdits, type HighlightEdit } from '../../pdf/highlight/highlightEdits';
 import type { PageHighlight } from '../../pdf/highlight/model';
 import { highlightColors } from '../../theme';
-import { getLineQuads, getSelectedWords, type WordSelection } from '../viewer/words/wordSelection';
+import {
+  extendSelection,
+  getLineQuads,
+  getSelectedWords,
+  type WordSelection,
+} from '../viewer/words/wordSelection';
+
+function createHighlight(id: string, selection: WordSelection, colour: string): PageHighlight {
+  const words = getSelectedWords(selection);
+  const text = unwrapLines(joinWords(words));
+  return { id, pageIndex: selection.pageIndex, quads: getLineQuads(words), text, colour };
+}
 
 /** The unsaved edits, the selected highlight and the colour of the next one. */
 export function useHighlightEditor(savedHighlights: readonly PageHighlight[] | undefined) {
   const [edits, setEdits] = useState<readonly HighlightEdit[]>([]);
   const [selectedId, setSelectedId] = useState<string>();
   const [nextColor, setNextColor] = useState(highlightColors.Yellow);
+  const [lastAdded, setLastAdded] = useState<{ id: string; selection: WordSelection }>();
   const highlights = useMemo(
     () => applyHighlightEdits(savedHighlights ?? [], edits),
     [savedHighlights, edits],
@@ -27,16 +39,20 @@ export function useHighlightEditor(savedHighlights: readonly PageHighlight[] | u
     nextColor,
     selectHighlight: (highlight: PageHighlight | undefined) => setSelectedId(highlight?.id),
     addHighlight(selection: WordSelection) {
-      const words = getSelectedWords(selection);
-      const highlight = {
-        id: createUuid(),
-        pageIndex: selection.pageIndex,
-        quads: getLineQuads(words),
-        text: unwrapLines(joinWords(words)),
-        colour: nextColor,
-      };
-      addEdit({ type: 'add', highlight });
-      setSelectedId(highlight.id);
+      const id = createUuid();
+      addEdit({ type: 'add', highlight: createHighlight(id, selection, nextColor) });
+      setSelectedId(id);
+      setLastAdded({ id, selection });
+    },
+    /** Only the highlight that was added last still has its word indexes. */
+    canExtend: selectedHighlight !== undefined && selectedHighlight.id === lastAdded?.id,
+    extendHighlight(target: WordSelection) {
+      if (!selectedHighlight || selectedHighlight.id !== lastAdded?.id) return;
+      const { id, colour } = selectedHighlight;
+      const selection = extendSelection(lastAdded.selection, target);
+      setEdits((previous) => previous.filter(({ highlight }) => highlight.id !== id));
+      addEdit({ type: 'add', highlight: createHighlight(id, selection, colour) });
+      setLastAdded({ id, selection });
     },
     chooseColor(colour: string) {
       setNextColor(colour);

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { PageList } from '../../../components/page-list/PageList';
+import { PageList, type PagePosition } from '../../../components/page-list/PageList';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { showErrorToast, showToast } from '../../../components/Toast';
@@ -14,11 +14,12 @@ import { joinWords } from '../../../core/pageWords';
 import { spacing } from '../../../theme';
 import type { ModeProps } from '../modeProps';
 import { ViewerBar } from '../ViewerBar';
+import { ExtendButton } from '../words/ExtendButton';
 import { NoTextBanner } from '../words/NoTextBanner';
 import { usePageWords } from '../words/usePageWords';
 import { selectWordAt, useWordDrag } from '../words/useWordDrag';
 import { WordLayer } from '../words/WordLayer';
-import { getSelectedWords, type WordSelection } from '../words/wordSelection';
+import { extendSelection, getSelectedWords, type WordSelection } from '../words/wordSelection';
 import { findHandleDrag } from './selectionHandles';
 import { SelectionOverlay } from './SelectionOverlay';
 
@@ -35,11 +36,23 @@ export function SelectTextMode({
   onClose,
 }: ModeProps) {
   const [selection, setSelection] = useState<WordSelection>();
+  const [isExtending, setIsExtending] = useState(false);
   const words = usePageWords(renderedDocument, pageIndex) ?? [];
   const dragHandler = useWordDrag(renderedDocument, {
     findHandleDragAt: (position, scale) => selection && findHandleDrag(selection, position, scale),
-    onChange: setSelection,
+    onChange: changeSelection,
   });
+
+  function changeSelection(nextSelection: WordSelection | undefined) {
+    setSelection(nextSelection);
+    setIsExtending(false);
+  }
+
+  function handleTap(position: PagePosition | null, scale: number) {
+    const tapped = position ? selectWordAt(renderedDocument, position, scale) : undefined;
+    if (!selection || !isExtending) changeSelection(tapped);
+    else if (tapped) changeSelection(extendSelection(selection, tapped));
+  }
 
   const header = (
     <ViewerBar>
@@ -63,7 +76,7 @@ export function SelectTextMode({
         variant="secondary"
         disabled={words.length === 0}
         onPress={() =>
-          setSelection({ pageIndex, words, anchorIndex: 0, focusIndex: words.length - 1 })
+          changeSelection({ pageIndex, words, anchorIndex: 0, focusIndex: words.length - 1 })
         }
         style={styles.button}
       />
@@ -84,9 +97,7 @@ export function SelectTextMode({
         initialPageIndex={pageIndex}
         dragHandler={dragHandler}
         onPageChange={onPageChange}
-        onTap={(position, scale) =>
-          setSelection(position ? selectWordAt(renderedDocument, position, scale) : undefined)
-        }
+        onTap={handleTap}
         renderOverlay={(page) => (
           <>
             <WordLayer renderedDocument={renderedDocument} pageIndex={page.pageIndex} />
@@ -96,6 +107,7 @@ export function SelectTextMode({
           </>
         )}
       />
+      {selection && <ExtendButton isExtending={isExtending} onChange={setIsExtending} />}
       <NoTextBanner renderedDocument={renderedDocument} pageIndex={pageIndex} onRunOcr={onRunOcr} />
     </Screen>
   );

@@ -10,6 +10,7 @@ import {
   getSelectionHandles,
 } from '../select-text/selectionHandles';
 import {
+  extendSelection,
   findDragTargetIndex,
   findWordIndexAt,
   getLineQuads,
@@ -90,4 +91,13 @@ describe('handles', () => {
     });
     expect(handles.map(({ edge }) => edge[0].x)).toEqual([20, 0]);
   });
+});
+
+test.each([
+  ['a later word moves the end', { pageIndex: 0, focusIndex: 4 }, 'deposit before moving'],
+  ['an earlier word moves the start', { pageIndex: 0, focusIndex: 1 }, 'the deposit before'],
+  ['a word of another page changes nothing', { pageIndex: 1, focusIndex: 0 }, 'deposit before'],
+])('extending a selection to %s', (_, target, expectedText) => {
+  const selection = { pageIndex: 0, words, anchorIndex: 3, focusIndex: 2 };
+  expect(joinWords(getSelectedWords(extendSelection(selection, target)))).toBe(expectedText);
 });

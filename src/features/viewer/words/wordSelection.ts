@@ -43,6 +43,18 @@ export function getSelectedWords({ words, anchorIndex, focusIndex }: WordSelecti
   return words.slice(Math.min(anchorIndex, focusIndex), Math.max(anchorIndex, focusIndex) + 1);
 }
 
+/**
+ * Moves the end of `selection` to the word that `target` selects, or its start if that word precedes
+ * it. A selection stays on one page, so a word of another page changes nothing.
+ */
+export function extendSelection(selection: WordSelection, target: WordSelection): WordSelection {
+  if (target.pageIndex !== selection.pageIndex) return selection;
+  const startIndex = Math.min(selection.anchorIndex, selection.focusIndex);
+  const endIndex = Math.max(selection.anchorIndex, selection.focusIndex);
+  const anchorIndex = target.focusIndex < startIndex ? endIndex : startIndex;
+  return { ...selection, anchorIndex, focusIndex: target.focusIndex };
+}
+
 /** Returns the index of the nearest word within `tolerance` points of `point`. */
 export function findWordIndexAt(
   words: readonly PageWord[],
