@@ -1,8 +1,9 @@
 import { buildTextPdf } from '../test/pdf/fixtures';
 import { checkPdf, readPageTexts, transformWithQpdf } from '../test/pdf/readers';
+import { buildSignedLeasePdf } from '../test/viewer/fixtures';
 import { openApp, tapButton } from './support/app';
 import { HOLD_MS, openMerge } from './support/pageTools';
-import { readDocument } from './support/storage';
+import { listFiles, readDocument } from './support/storage';
 import { expect, test } from './support/test';
 import { dragTouch, getCenter } from './support/touch';
 
@@ -55,4 +56,17 @@ test('unlocks a protected source for one merge and protects the result', async (
   await tapButton(page, 'Back');
   await tapButton(page, 'Report');
   await expect(page.getByText('This PDF is protected')).toBeVisible();
+});
+
+test('asks before merging a digitally signed PDF', async ({ page }) => {
+  await openApp(page, { documents: { 'Letter.pdf': letter, 'Lease.pdf': buildSignedLeasePdf() } });
+  await openMerge(page, ['Letter', 'Lease']);
+  await tapButton(page, 'Merge');
+  await expect(page.getByText('The signature of “Lease” will not be valid')).toBeVisible();
+  await tapButton(page, 'Cancel');
+  expect(await listFiles(page)).toEqual(['Lease.pdf', 'Letter.pdf']);
+
+  await tapButton(page, 'Merge');
+  await tapButton(page, 'Merge anyway');
+  await expect(page.getByText('Merged 2 PDFs')).toBeVisible();
 });

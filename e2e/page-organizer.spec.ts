@@ -1,3 +1,4 @@
+import { buildSignedLeasePdf } from '../test/viewer/fixtures';
 import { findWords, readStructure } from '../test/pages/structure';
 import { buildTextPdf } from '../test/pdf/fixtures';
 import { checkPdf, readPageTexts } from '../test/pdf/readers';
@@ -66,4 +67,15 @@ test('reorders 1,000 pages by dragging past the edge and by button', async ({ pa
   await tapButton(page, 'Apply');
   await expect(page.getByText('Pages saved')).toBeVisible();
   expect(readPageTexts(await readDocument(page, 'Book.pdf')).indexOf('Sheet 1')).toBe(899);
+});
+
+test('asks before splitting a digitally signed PDF', async ({ page }) => {
+  await openOrganizer(page, 'Lease', buildSignedLeasePdf());
+  await tapButton(page, 'Split to single pages');
+  await tapButton(page, 'Make 2 PDFs');
+  await tapButton(
+    page.getByRole('dialog', { name: 'This PDF is digitally signed' }),
+    'Split anyway',
+  );
+  await expect(page.getByText('Split into 2 PDFs')).toBeVisible();
 });

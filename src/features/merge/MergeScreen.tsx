@@ -27,6 +27,7 @@ import { type Document, isDamaged } from '../../documents/model';
 import { useOperation } from '../../documents/useOperation';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
+import { useSignedCopyWarning } from '../useSignedCopyWarning';
 import { AddSourceSheet, listCandidates } from './AddSourceSheet';
 import { mergeDocuments, sumDocuments } from './mergeDocuments';
 import { SourceOptionsSheet } from './SourceOptionsSheet';
@@ -41,6 +42,10 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>) {
   const { documentIds } = route.params;
   const library = useLibrary();
   const operation = useOperation();
+  const signedWarning = useSignedCopyWarning(operation, {
+    resultName: 'the merged PDF',
+    confirmLabel: 'Merge anyway',
+  });
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const { documents, setDocuments, isLocked, markUnlocked } = useMergeSources(documentIds);
   const candidates = listCandidates(useDocuments(), documents);
@@ -65,7 +70,7 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>) {
       setOpenSheet({ type: 'unlock', document: lockedDocument });
       return;
     }
-    const merged = await operation.run('Merging', (task) =>
+    const merged = await signedWarning.run('Merging', documents, (task) =>
       mergeDocuments(library, { documents, name, keepsProtection }, task),
     );
     if (!merged) return;
@@ -175,6 +180,7 @@ export function MergeScreen({ route, navigation }: ScreenProps<'Merge'>) {
         )}
       </Sheet>
       <OperationSheet operation={operation} chip={{ icon: Combine, color: 'blue' }} />
+      {signedWarning.sheet}
       {guard.sheet}
     </Screen>
   );

@@ -18,6 +18,7 @@ import { useOpenDocument } from '../../documents/useOpenDocument';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
 import { useDocumentEditor } from '../useDocumentEditor';
+import { useSignedCopyWarning } from '../useSignedCopyWarning';
 import type { GridMove } from './gridLayout';
 import { MoveSheet } from './MoveSheet';
 import {
@@ -55,6 +56,10 @@ export function PageOrganizerScreen({ route, navigation }: ScreenProps<'PageOrga
   const { document, renderedDocument, error, retry, pageIndex, setPageIndex } =
     useOpenDocument(documentId);
   const editor = useDocumentEditor(documentId, { chip: { icon: LayoutGrid, color: 'blue' } });
+  const signedWarning = useSignedCopyWarning(editor.operation, {
+    resultName: 'the new PDFs',
+    confirmLabel: 'Split anyway',
+  });
   const gridRef = useRef<PageGridHandle>(null);
   const [openSheet, setOpenSheet] = useState<'move' | 'split' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -96,7 +101,7 @@ export function PageOrganizerScreen({ route, navigation }: ScreenProps<'PageOrga
   async function splitIntoPages() {
     closeSheet();
     if (!document) return;
-    const created = await editor.operation.run('Splitting', (task) =>
+    const created = await signedWarning.run('Splitting', [document], (task) =>
       splitDocument(library, document, pages, task),
     );
     if (!created) return;
@@ -183,6 +188,7 @@ export function PageOrganizerScreen({ route, navigation }: ScreenProps<'PageOrga
         onClose={closeSheet}
       />
       {editor.sheets}
+      {signedWarning.sheet}
       {guard.sheet}
     </Screen>
   );
