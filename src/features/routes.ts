@@ -14,10 +14,15 @@ interface DocumentParams {
   documentId: string;
 }
 
+export interface InitialParagraph {
+  text: string;
+  headingLevel?: 1 | 2;
+}
+
 /** Text that opens in the Text Creator as a new draft. */
 export interface InitialText {
   title: string;
-  paragraphs: string[];
+  paragraphs: InitialParagraph[];
   origin: 'typed' | 'dictated';
   /** The protected document that the text came from: never autosave, and keep its password. */
   protectedDocumentId?: string;

@@ -75,18 +75,32 @@ function appendLine(text: string, line: string): string {
   return text + (needsSpaceBetween(text.slice(-2), line) ? ' ' : '') + line;
 }
 
-/** Returns the text of each paragraph. One that a page break cuts in mid-sentence is rejoined. */
-export function joinParagraphs(pages: readonly (readonly LayerWord[])[]): string[] {
-  const paragraphs: string[] = [];
-  for (const page of pages) {
+export interface Paragraph {
+  text: string;
+  /** The index in `pages` of the page on which it starts. */
+  listIndex: number;
+  /** Its words on that page. */
+  words: LayerWord[];
+}
+
+/** A paragraph that a page break cuts in mid-sentence is rejoined. */
+export function listParagraphs(pages: readonly (readonly LayerWord[])[]): Paragraph[] {
+  const paragraphs: Paragraph[] = [];
+  for (const [listIndex, page] of pages.entries()) {
     const words = page.filter(({ text }) => text.trim() !== '');
     groupParagraphs(words).forEach((paragraph, index) => {
       const text = groupWords(paragraph, 'lineIndex').map(joinWordTexts).reduce(appendLine);
       const previous = paragraphs.at(-1);
       const isContinued =
-        index === 0 && previous && /[\p{L},-]$/u.test(previous) && /^\p{Ll}/u.test(text);
-      paragraphs.push(isContinued ? appendLine(paragraphs.pop()!, text) : text);
+        index === 0 && previous && /[\p{L},-]$/u.test(previous.text) && /^\p{Ll}/u.test(text);
+      if (isContinued) previous.text = appendLine(previous.text, text);
+      else paragraphs.push({ text, listIndex, words: paragraph });
     });
   }
   return paragraphs;
+}
+
+/** Returns the text of each paragraph. */
+export function joinParagraphs(pages: readonly (readonly LayerWord[])[]): string[] {
+  return listParagraphs(pages).map(({ text }) => text);
 }

@@ -9,6 +9,7 @@ import type { Document } from '../../documents/model';
 import { joinParagraphs } from '../../ocr/paragraphs';
 import { spacing } from '../../theme';
 import { useAppNavigation } from '../routes';
+import { listEditableParagraphs } from './headings';
 import type { ReviewPage } from './reviewState';
 
 interface ExportButtonsProps {
@@ -18,17 +19,20 @@ interface ExportButtonsProps {
 
 export function ExportButtons({ document, pages }: ExportButtonsProps) {
   const navigation = useAppNavigation();
-  const getParagraphs = () => joinParagraphs(pages.map(({ words }) => words));
+  const pageWords = pages.map(({ words }) => words);
 
   function copyAll() {
-    setStringAsync(getParagraphs().join('\n\n')).then(() => showToast('Copied'), showErrorToast);
+    setStringAsync(joinParagraphs(pageWords).join('\n\n')).then(
+      () => showToast('Copied'),
+      showErrorToast,
+    );
   }
 
   function editAsText() {
     navigation.navigate('TextCreator', {
       initialText: {
         title: document.name,
-        paragraphs: getParagraphs(),
+        paragraphs: listEditableParagraphs(pageWords),
         origin: 'typed',
         protectedDocumentId: document.isProtected ? document.id : undefined,
       },

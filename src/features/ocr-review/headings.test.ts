@@ -1,4 +1,4 @@
-import { isHeading } from './headings';
+import { isHeading, listEditableParagraphs } from './headings';
 
 const PAGE_TEXT_HEIGHT = 11;
 
@@ -18,4 +18,19 @@ test.each([
   ['three lines of larger text', createParagraph(14, 3), false],
 ])('isHeading of %s', (_, paragraph, expected) => {
   expect(isHeading(paragraph, PAGE_TEXT_HEIGHT)).toBe(expected);
+});
+
+test('the editor gets two heading levels from the text heights', () => {
+  const page = [
+    ['Lease', 20, 1],
+    ['Rent', 14, 1],
+    ['due', PAGE_TEXT_HEIGHT, 3],
+  ].flatMap(([text, height, lineCount], paragraphIndex) =>
+    createParagraph(height, lineCount).map((word) => ({ ...word, text, paragraphIndex })),
+  );
+  expect(listEditableParagraphs([page])).toEqual([
+    { text: 'Lease', headingLevel: 1 },
+    { text: 'Rent', headingLevel: 2 },
+    { text: 'due due due' },
+  ]);
 });

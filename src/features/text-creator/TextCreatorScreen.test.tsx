@@ -10,7 +10,7 @@ import { ServicesContext } from '../../services/context';
 import { TextCreatorScreen } from './TextCreatorScreen';
 
 const Stack = createNativeStackNavigator();
-const INITIAL_TEXT = { title: 'Notes', paragraphs: ['a < b'], origin: 'dictated' };
+const INITIAL_TEXT = { title: 'Notes', paragraphs: [{ text: 'a < b' }], origin: 'dictated' };
 
 async function renderScreen(params?) {
   const navigation = createNavigationContainerRef();

@@ -36,8 +36,16 @@ test('dictated and recognized text stays text', async () => {
   const unit = fc.constantFrom('<', '>', '&', 'amp;', 'p', '/', 'script', ' ', '\n');
   await fc.assert(
     fc.asyncProperty(fc.array(fc.string({ unit })), async (paragraphs) => {
-      const blocks = await parseBlocks(convertParagraphsToHtml(paragraphs), createTask());
+      const blocks = await parseBlocks(
+        convertParagraphsToHtml(paragraphs.map((text) => ({ text }))),
+        createTask(),
+      );
       expect(blocks.map(getBlockText)).toEqual(paragraphs);
     }),
   );
+});
+
+test('a heading level becomes its tag', () => {
+  const paragraphs = [{ text: 'Rent', headingLevel: 2 }, { text: 'Due monthly' }];
+  expect(convertParagraphsToHtml(paragraphs)).toBe('<h2>Rent</h2><p>Due monthly</p>');
 });

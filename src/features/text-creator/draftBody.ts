@@ -1,4 +1,5 @@
 import { countWords } from '../../core/wordCount';
+import type { InitialParagraph } from '../routes';
 import type { BodyChange } from './editorMessages';
 
 /** The body as the HTML of its top-level blocks, so that a keystroke recounts one block. */
@@ -35,8 +36,11 @@ function escapeText(text: string): string {
   return text.replace(/&/g, '&amp;').replace(/</g, '&lt;');
 }
 
-export function convertParagraphsToHtml(paragraphs: string[]): string {
+export function convertParagraphsToHtml(paragraphs: readonly InitialParagraph[]): string {
   return paragraphs
-    .map((paragraph) => `<p>${escapeText(paragraph).replace(/\r?\n/g, '<br>')}</p>`)
+    .map(({ text, headingLevel }) => {
+      const tag = headingLevel ? `h${headingLevel}` : 'p';
+      return `<${tag}>${escapeText(text).replace(/\r?\n/g, '<br>')}</${tag}>`;
+    })
     .join('');
 }

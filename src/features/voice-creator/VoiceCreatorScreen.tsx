@@ -56,7 +56,7 @@ function DictationScreen() {
       // The Text Creator reports a draft that cannot be stored, and asks before it is left.
       () =>
         navigation.replace('TextCreator', {
-          initialText: { title: '', paragraphs: [text], origin: 'dictated' },
+          initialText: { title: '', paragraphs: [{ text }], origin: 'dictated' },
         }),
     );
   }

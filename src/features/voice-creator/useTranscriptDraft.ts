@@ -18,7 +18,7 @@ export function useTranscriptDraft({ store }: DictationSession) {
       drafts.save({
         id: draftId,
         title: '',
-        bodyHtml: convertParagraphsToHtml([text]),
+        bodyHtml: convertParagraphsToHtml([{ text }]),
         pageSize: useSettings.getState().defaultPageSize,
         margin: 'normal',
         origin: 'dictated',
