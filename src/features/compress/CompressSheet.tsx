@@ -18,6 +18,7 @@ import { useDocumentEditor } from '../useDocumentEditor';
 import { compressDocument } from './compressDocument';
 import { LevelOptions } from './LevelOptions';
 import { SizeComparison } from './SizeComparison';
+import { useJpegCache } from './useJpegCache';
 import { useSizeEstimates } from './useSizeEstimates';
 
 const COMPRESS_CHIP: Chip = { icon: Minimize2, color: 'green' };
@@ -43,7 +44,9 @@ export function CompressSheet({ document, isOpen, onClose }: CompressSheetProps)
   const [level, setLevel] = useState<CompressionLevel>('medium');
   const [result, setResult] = useState<Document | 'alreadyOptimized'>();
   const copy = typeof result === 'object' ? result : undefined;
-  const estimates = useSizeEstimates(document, isOpen && !copy && operation.state !== 'working');
+  const cache = useJpegCache(document, isOpen);
+  const isEstimating = isOpen && !copy && operation.state !== 'working';
+  const estimates = useSizeEstimates(document, isEstimating, cache);
 
   function closeSheet() {
     setResult(undefined);
@@ -53,7 +56,7 @@ export function CompressSheet({ document, isOpen, onClose }: CompressSheetProps)
   async function saveCompressedCopy() {
     setResult(undefined);
     const saved = await operation.run('Compressing', (task) =>
-      compressDocument(library, services, document, level, task),
+      compressDocument(library, services, document, level, task, cache),
     );
     if (saved !== undefined) setResult(saved ?? 'alreadyOptimized');
   }

@@ -6,6 +6,7 @@ import type { Document } from '../../documents/model';
 import type { DocumentEdit } from '../../documents/types';
 import { assertSmaller, compressPdf } from '../../pdf/compress/compressPdf';
 import { withImageEncoder } from '../../pdf/compress/imageEncoder';
+import type { JpegCache } from '../../pdf/compress/jpegCache';
 import type { CompressionLevel } from '../../pdf/compress/levels';
 import type { ImageServices } from '../../services/imageServices';
 
@@ -16,16 +17,21 @@ export async function compressDocument(
   document: Document,
   level: CompressionLevel,
   task: Task,
+  cache?: JpegCache,
 ): Promise<Document | null> {
   try {
-    return await withImageEncoder(services, (encoder) => {
-      const edit: DocumentEdit = {
-        apply: (pdf, applyTask) => compressPdf(pdf, level, encoder, applyTask),
-        copy: { name: createFileName(document.name, ' compressed', '.pdf'), source: 'compress' },
-        verifySize: (sizeBytes) => assertSmaller(sizeBytes, document.sizeBytes),
-      };
-      return library.editDocument(document.id, edit, task);
-    });
+    return await withImageEncoder(
+      services,
+      (encoder) => {
+        const edit: DocumentEdit = {
+          apply: (pdf, applyTask) => compressPdf(pdf, level, encoder, applyTask),
+          copy: { name: createFileName(document.name, ' compressed', '.pdf'), source: 'compress' },
+          verifySize: (sizeBytes) => assertSmaller(sizeBytes, document.sizeBytes),
+        };
+        return library.editDocument(document.id, edit, task);
+      },
+      cache,
+    );
   } catch (error) {
     if (hasErrorCode(error, 'alreadyOptimized')) return null;
     throw error;

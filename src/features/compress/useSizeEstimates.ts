@@ -5,6 +5,7 @@ import { useLibrary } from '../../documents/hooks';
 import { type Document, getRevision } from '../../documents/model';
 import { createSizeEstimator } from '../../pdf/compress/estimateSize';
 import { withImageEncoder } from '../../pdf/compress/imageEncoder';
+import type { JpegCache } from '../../pdf/compress/jpegCache';
 import type { CompressionLevel } from '../../pdf/compress/levels';
 import { isDigitallySigned } from '../../pdf/digitalSignature';
 import type { PdfFile } from '../../pdf/pdfFile';
@@ -23,7 +24,11 @@ export interface SizeEstimates {
 const NO_ESTIMATES: SizeEstimates = { sizes: {} };
 
 /** Estimates each level's size in turn while `isActive`, and remembers them for this revision. */
-export function useSizeEstimates(document: Document, isActive: boolean): SizeEstimates {
+export function useSizeEstimates(
+  document: Document,
+  isActive: boolean,
+  cache: JpegCache,
+): SizeEstimates {
   const library = useLibrary();
   const services = useServices();
   const key = `${document.id}-${getRevision(document)}`;
@@ -39,13 +44,17 @@ export function useSizeEstimates(document: Document, isActive: boolean): SizeEst
       if (!task.signal.aborted) setStored({ key, estimates: current });
     };
     const estimateLevels = (pdf: PdfFile) =>
-      withImageEncoder(services, async (encoder) => {
-        update({ isSigned: isDigitallySigned(pdf), hasFailed: false });
-        const estimateSize = await createSizeEstimator(pdf, document.sizeBytes, encoder, task);
-        for (const level of levels) {
-          update({ sizes: { ...current.sizes, [level]: await estimateSize(level) } });
-        }
-      });
+      withImageEncoder(
+        services,
+        async (encoder) => {
+          update({ isSigned: isDigitallySigned(pdf), hasFailed: false });
+          const estimateSize = await createSizeEstimator(pdf, document.sizeBytes, encoder, task);
+          for (const level of levels) {
+            update({ sizes: { ...current.sizes, [level]: await estimateSize(level) } });
+          }
+        },
+        cache,
+      );
     await library
       .readDocument(document.id, estimateLevels, task)
       .catch(() => update({ hasFailed: true }));

@@ -5,7 +5,8 @@ import type { PdfFile } from '../pdfFile';
 import { DeferredStream } from '../streams';
 import { type CompressibleImage, listCompressibleImages } from './compressibleImages';
 import { deflateStreams } from './deflateStreams';
-import type { EncodedJpeg, ImageEncoder } from './imageEncoder';
+import type { ImageEncoder } from './imageEncoder';
+import type { EncodedJpeg } from './jpegCache';
 import type { CompressionLevel } from './levels';
 
 /** Rewriting any file changes its size a little; a smaller saving is not worth a second file. */
@@ -57,12 +58,9 @@ export async function compressPdf(
   task: Task,
 ): Promise<void> {
   const images = await listCompressibleImages(pdf, task);
-  for (const [index, image] of images.entries()) {
-    const label = `Image ${index + 1} of ${images.length}`;
-    task.reportProgress({ fraction: index / images.length, label });
-    const jpeg = await encoder.encode(image, level, task);
-    if (jpeg) replaceImage(pdf, image, jpeg, encoder);
-    await task.checkpoint();
+  const jpegs = await encoder.encodeImages(images, level, task);
+  for (const [index, jpeg] of jpegs.entries()) {
+    if (jpeg) replaceImage(pdf, images[index]!, jpeg, encoder);
   }
   await deflateStreams(pdf, task);
   pdf.usesObjectStreams = true;

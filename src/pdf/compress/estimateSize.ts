@@ -60,6 +60,10 @@ function pickSample(stratum: WeightedImage[]): WeightedImage {
   return stratum.find(({ weight }) => (remainingWeight -= weight) <= 0)!;
 }
 
+function estimateSaving(stratum: WeightedImage[], bytesPerWeight: number): number {
+  return sum(stratum.map((item) => Math.max(0, item.sizeBytes - item.weight * bytesPerWeight)));
+}
+
 /**
  * Returns a function that predicts the size of the compressed file. It encodes at most
  * `SAMPLE_COUNT` images, however many the file has.
@@ -75,18 +79,17 @@ export async function createSizeEstimator(
   for (const { ref } of images) otherStreams.delete(ref);
   const uncompressedBytes = sum([...otherStreams.values()].map((item) => item.storedData.length));
 
-  async function estimateSaving(stratum: WeightedImage[], level: CompressionLevel) {
-    const sample = pickSample(stratum);
-    const jpeg = await encoder.encode(sample.image, level, task);
-    const bytesPerWeight = (jpeg?.sizeBytes ?? sample.sizeBytes) / sample.weight;
-    return sum(stratum.map((item) => Math.max(0, item.sizeBytes - item.weight * bytesPerWeight)));
-  }
-
   return async (level) => {
-    let saving = uncompressedBytes * DEFLATE_SAVING_RATIO;
-    for (const stratum of stratifyImages(images.map((image) => weighImage(image, level)))) {
-      saving += await estimateSaving(stratum, level);
-    }
-    return Math.round(sizeBytes - saving);
+    const strata = stratifyImages(images.map((image) => weighImage(image, level)));
+    const samples = strata.map(pickSample);
+    const jpegs = await encoder.encodeImages(
+      samples.map(({ image }) => image),
+      level,
+      task,
+    );
+    const imageSavings = samples.map((sample, index) =>
+      estimateSaving(strata[index]!, (jpegs[index] ?? sample).sizeBytes / sample.weight),
+    );
+    return Math.round(sizeBytes - uncompressedBytes * DEFLATE_SAVING_RATIO - sum(imageSavings));
   };
 }

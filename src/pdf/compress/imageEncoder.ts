@@ -1,4 +1,5 @@
 import type { PDFStream } from '@cantoo/pdf-lib';
+import { sumBy } from 'es-toolkit/math';
 import { v4 as createUuid } from 'uuid';
 
 import { hasErrorCode } from '../../core/errors';
@@ -13,18 +14,33 @@ import { addPageResource, appendPageContent } from '../pageContent';
 import { createPdf } from '../pdfFile';
 import { writePdf } from '../writer/writePdf';
 import { type CompressibleImage, getComponentCount, getTargetWidth } from './compressibleImages';
+import { type EncodedJpeg, JpegCache } from './jpegCache';
 import { type CompressionLevel, LEVEL_SETTINGS } from './levels';
 
 /** High enough that the later encoding at the level's quality decides the result. */
 const INTERMEDIATE_JPEG_QUALITY = 0.95;
 /** Re-encoding loses quality, which a smaller saving does not justify. */
 const MAX_SIZE_RATIO = 0.95;
+const MAX_GROUP_SIZE = 3;
+/** Two 12 MP photos, whose bitmaps take 100 MB. */
+const MAX_GROUP_PIXEL_COUNT = 26_000_000;
 
-export interface EncodedJpeg extends JpegLayout {
-  uri: string;
-  sizeBytes: number;
-  /** False if the samples were converted to sRGB. */
-  keepsColorSpace: boolean;
+/** Cuts `images`, in order, into groups that can be decoded at the same time. */
+export function groupImages<Image extends Pick<CompressibleImage, 'sizePx'>>(
+  images: readonly Image[],
+): Image[][] {
+  const groups: Image[][] = [];
+  for (const image of images) {
+    const group = groups[groups.length - 1];
+    const pixelCount = sumBy(
+      [...(group ?? []), image],
+      ({ sizePx }) => sizePx.width * sizePx.height,
+    );
+    const fits = group && group.length < MAX_GROUP_SIZE && pixelCount <= MAX_GROUP_PIXEL_COUNT;
+    if (fits) group.push(image);
+    else groups.push([image]);
+  }
+  return groups;
 }
 
 function readRanges(bytes: Uint8Array, { ranges }: JpegLayout): Uint8Array[] {
@@ -65,14 +81,41 @@ async function createSingleImagePdf({ stream, sizePx }: CompressibleImage, task:
 export class ImageEncoder {
   private readonly uris = new Set<string>();
 
-  constructor(private readonly services: ImageServices) {}
+  constructor(
+    private readonly services: ImageServices,
+    private readonly cache: JpegCache,
+  ) {}
 
-  /** Resolves to null if the image cannot be decoded or would not shrink. */
-  async encode(
-    image: CompressibleImage,
+  /** Resolves to one result for each image: null if it cannot be decoded or would not shrink. */
+  async encodeImages(
+    images: readonly CompressibleImage[],
     level: CompressionLevel,
     task: Task,
-  ): Promise<EncodedJpeg | null> {
+  ): Promise<(EncodedJpeg | null)[]> {
+    const jpegs: (EncodedJpeg | null)[] = [];
+    for (const group of groupImages(images)) {
+      const label = `Image ${jpegs.length + group.length} of ${images.length}`;
+      task.reportProgress({ fraction: jpegs.length / images.length, label });
+      const results = group.map(
+        async (image) => this.cache.get(image, level) ?? this.encodeImage(image, level, task),
+      );
+      // A failure waits for the others, so that no file appears after `deleteFiles`.
+      await Promise.all(results.map((result) => result.catch(() => null)));
+      jpegs.push(...(await Promise.all(results)));
+      await task.checkpoint();
+    }
+    return jpegs;
+  }
+
+  async readJpeg({ data }: EncodedJpeg): Promise<Uint8Array> {
+    return typeof data === 'string' ? this.services.fileSystem.readBytes(data) : data;
+  }
+
+  async deleteFiles(): Promise<void> {
+    for (const uri of this.uris) await this.deleteFile(uri);
+  }
+
+  private async encodeImage(image: CompressibleImage, level: CompressionLevel, task: Task) {
     const { fileSystem, imageCodec } = this.services;
     const { jpegQuality, maxDpi } = LEVEL_SETTINGS[level];
     const widthPx = getTargetWidth(image, maxDpi);
@@ -91,23 +134,21 @@ export class ImageEncoder {
         return null;
       }
       const layout = parseJpegHeader(createMemorySource(bytes));
-      const keepsColorSpace =
-        isExtracted && layout.componentCount === countComponents(image.stream);
-      return { ...layout, uri, sizeBytes: bytes.length, keepsColorSpace };
+      const jpeg: EncodedJpeg = {
+        widthPx: layout.widthPx,
+        heightPx: layout.heightPx,
+        componentCount: layout.componentCount,
+        keepsColorSpace: isExtracted && layout.componentCount === countComponents(image.stream),
+        sizeBytes: bytes.length,
+        data: bytes,
+      };
+      return this.cache.add(image, level, jpeg) ? jpeg : { ...jpeg, data: uri };
     } catch (error) {
       if (hasErrorCode(error, 'unreadableImage', 'damagedPdf')) return null;
       throw error;
     } finally {
       await this.deleteFile(inputUri);
     }
-  }
-
-  readJpeg({ uri }: EncodedJpeg): Promise<Uint8Array> {
-    return this.services.fileSystem.readBytes(uri);
-  }
-
-  async deleteFiles(): Promise<void> {
-    for (const uri of this.uris) await this.deleteFile(uri);
   }
 
   private createUri(extension: string): string {
@@ -158,8 +199,9 @@ export class ImageEncoder {
 export async function withImageEncoder<Result>(
   services: ImageServices,
   work: (encoder: ImageEncoder) => Promise<Result>,
+  cache = new JpegCache(),
 ): Promise<Result> {
-  const encoder = new ImageEncoder(services);
+  const encoder = new ImageEncoder(services, cache);
   try {
     return await work(encoder);
   } finally {
