@@ -9,6 +9,8 @@ export const SILENCE_TIMEOUT_MS = 45_000;
 export interface PageConnection {
   /** Waits for the page to start. Rejects if the page crashes, times out or is closed. */
   run<Result>(call: (worker: WorkerFunctions) => Promise<Result>): Promise<Result>;
+  /** False until the page has started, and once it has failed. */
+  isRunning(): boolean;
   /** Sets the function that delivers messages to the page. */
   attach(postMessage: (message: string) => void): void;
   receiveMessage(message: string): void;
@@ -74,6 +76,7 @@ export function createPageConnection(
         clearTimeout(timeoutId);
       }
     },
+    isRunning: () => isReady && !closeError,
     attach(post) {
       postMessage = post;
     },

@@ -25,9 +25,11 @@ function renderHost(behaviorNames) {
     const listener = useRef(null);
     useImperativeHandle(ref, () => ({ postMessage: (message) => listener.current(message) }), []);
     useEffect(() => {
-      const behavior = pageBehaviors[behaviorNames[pages.length] ?? 'answers'];
+      const behaviorName = behaviorNames[pages.length] ?? 'answers';
+      const behavior = pageBehaviors[behaviorName];
       const page = { requests: [], terminate: props.onTerminated };
       pages.push(page);
+      if (behaviorName === 'neverStarts') return;
       const execute = (request) => page.requests.push(request) && behavior(props);
       createBirpc(
         { execute, closeDocument: () => {} },
@@ -71,6 +73,7 @@ test.each([
   ['dies', 0],
   ['throws', 0],
   ['hangs', SILENCE_TIMEOUT_MS],
+  ['neverStarts', SILENCE_TIMEOUT_MS],
 ])('repeats a call on a new page when the first %s', async (behaviorName, elapsedMs) => {
   const { renderer, pages } = renderHost([behaviorName, 'answers']);
   const document = await settleCall(renderer.openDocument('file:///a.pdf'), elapsedMs);
@@ -86,6 +89,17 @@ test('fails a call that ends two pages, and serves the next call', async () => {
   expect(await settleCall(renderer.openDocument('file:///b.pdf'))).toMatchObject({
     pageSizes: PAGE_SIZES,
   });
+});
+
+test('a page that never starts costs each call two timeouts and no more', async () => {
+  const { renderer } = renderHost(Array(9).fill('neverStarts'));
+  const errorCodes = [];
+  for (const uri of ['file:///a.pdf', 'file:///b.pdf']) {
+    renderer.openDocument(uri).catch(({ code }) => errorCodes.push(code));
+    await act(() => jest.advanceTimersByTimeAsync(SILENCE_TIMEOUT_MS));
+    await act(() => jest.advanceTimersByTimeAsync(SILENCE_TIMEOUT_MS));
+  }
+  expect(errorCodes).toEqual(['rendererUnavailable', 'rendererUnavailable']);
 });
 
 test('tells a new page how to reopen a document after an idle page died', async () => {

@@ -72,7 +72,11 @@ export function createWebViewRenderer(
 
   const renderer = createRendererClient({
     execute: (request) => runOnPage((worker) => worker.execute(request)),
-    closeDocument: (documentId) => runOnPage((worker) => worker.closeDocument(documentId)),
+    async closeDocument(documentId) {
+      // A page that is not running holds no document, and waiting for it would block other calls.
+      if (!usePage.getState().connection.isRunning()) return;
+      await runOnPage((worker) => worker.closeDocument(documentId));
+    },
   });
   return { renderer, RendererHost };
 }

@@ -6,12 +6,6 @@ import { listenToHost, sendToHost } from '../bridge';
 import { readFile } from './fileReader';
 import type { PageFunctions } from './workerProtocol';
 
-// Only a classic worker from a blob starts under every origin that a WebView gives this page.
-const workerSource = document.getElementById('worker-source')?.textContent ?? '';
-const workerThread = new Worker(
-  URL.createObjectURL(new Blob([workerSource], { type: 'text/javascript' })),
-);
-
 const host = createBirpc<HostFunctions, WorkerFunctions>(
   {
     execute: (request) => worker.execute(request),
@@ -24,6 +18,16 @@ const host = createBirpc<HostFunctions, WorkerFunctions>(
     deserialize: JSON.parse,
     timeout: -1,
   },
+);
+
+// An uncaught error, such as a worker that cannot be created, would leave the app to its timeout.
+const reportCrash = () => void host.reportCrash.asEvent();
+window.addEventListener('error', reportCrash);
+
+// Only a classic worker from a blob starts under every origin that a WebView gives this page.
+const workerSource = document.getElementById('worker-source')?.textContent ?? '';
+const workerThread = new Worker(
+  URL.createObjectURL(new Blob([workerSource], { type: 'text/javascript' })),
 );
 
 const worker: WorkerFunctions = createBirpc<WorkerFunctions, PageFunctions>(
@@ -40,5 +44,5 @@ const worker: WorkerFunctions = createBirpc<WorkerFunctions, PageFunctions>(
   },
 );
 
-workerThread.addEventListener('error', () => void host.reportCrash.asEvent());
+workerThread.addEventListener('error', reportCrash);
 void host.reportReady.asEvent();

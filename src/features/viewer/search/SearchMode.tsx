@@ -1,8 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { PageList, type PageListHandle } from '../../../components/page-list/PageList';
@@ -13,7 +15,8 @@ import { formatNumber } from '../../../core/format';
 import { getBoundingRect } from '../../../core/geometry';
 import type { PageWord } from '../../../core/pageWords';
 import { normalizeSearchText } from '../../../core/searchText';
-import { createThemedStyles, fixedColors, spacing } from '../../../theme';
+import { describeError } from '../../../documents/errorMessages';
+import { createThemedStyles, fixedColors, floatingShadow, spacing } from '../../../theme';
 import type { ModeProps } from '../modeProps';
 import { ViewerBar } from '../ViewerBar';
 import { NoTextBanner } from '../words/NoTextBanner';
@@ -68,8 +71,9 @@ export function SearchMode({
   const normalizedQuery = normalizeSearchText(query);
   const search = useSearch(renderedDocument, normalizedQuery, pageIndex);
   const { currentMatch, matchCount, stepToMatch } = search;
-  const isSearching = normalizedQuery !== '' && !search.isComplete;
-  const showsCount = query.trim() !== '' && (matchCount > 0 || !isSearching);
+  const isPartial = normalizedQuery !== '' && !search.isComplete;
+  const isSearching = isPartial && !search.error;
+  const showsCount = query.trim() !== '' && (matchCount > 0 || !isPartial);
 
   useEffect(() => {
     if (!currentMatch) return undefined;
@@ -96,7 +100,7 @@ export function SearchMode({
         trailing={
           <Text variant="metadata" color="textSecondary" aria-live="polite" style={styles.count}>
             {showsCount && `${formatNumber(search.matchNumber)} of ${formatNumber(matchCount)}`}
-            {showsCount && isSearching && '+'}
+            {showsCount && isPartial && '+'}
           </Text>
         }
       />
@@ -148,7 +152,21 @@ export function SearchMode({
           )
         }
       />
-      <NoTextBanner renderedDocument={renderedDocument} pageIndex={pageIndex} onRunOcr={onRunOcr} />
+      {search.error ? (
+        <Banner
+          chip={{ icon: TriangleAlert, color: 'red' }}
+          title="The search stopped"
+          message={describeError(search.error).message}
+          action={{ label: 'Try again', onPress: search.retry }}
+          style={styles.failure}
+        />
+      ) : (
+        <NoTextBanner
+          renderedDocument={renderedDocument}
+          pageIndex={pageIndex}
+          onRunOcr={onRunOcr}
+        />
+      )}
     </Screen>
   );
 }
@@ -157,6 +175,14 @@ const useStyles = createThemedStyles((colors) => ({
   field: { flex: 1, marginLeft: spacing.sm, backgroundColor: colors.surfaceMuted },
   count: { paddingRight: spacing.sm, fontVariant: ['tabular-nums'] },
   done: { paddingHorizontal: spacing.sm },
+  // The keyboard covers the bottom of the pages.
+  failure: {
+    ...floatingShadow,
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.gutter,
+    right: spacing.gutter,
+  },
   progress: {
     position: 'absolute',
     left: 0,

@@ -1,7 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { showErrorToast } from '../../../components/Toast';
-import { hasErrorCode } from '../../../core/errors';
 import { createTask } from '../../../core/task';
 import type { RenderedDocument } from '../../../services/renderer';
 import { countMatches, getMatchNumber, type MatchPosition, stepMatch } from './matches';
@@ -22,16 +20,19 @@ export function useSearch(
   pageIndex: number,
 ) {
   const [lastState, setState] = useState<SearchState>();
+  const [failure, setFailure] = useState<{ normalizedQuery: string; error: unknown }>();
+  const [attemptCount, setAttemptCount] = useState(0);
   const pageCount = renderedDocument.pageSizes.length;
 
   const runSearch = useEffectEvent((signal: AbortSignal) => {
     setState(undefined);
+    setFailure(undefined);
     searchDocument(
       renderedDocument,
       { normalizedQuery, startPageIndex: pageIndex },
       (results) => setState((previous) => ({ ...previous, ...results, normalizedQuery })),
       createTask({ signal }),
-    ).catch((error: unknown) => hasErrorCode(error, 'cancelled') || showErrorToast(error));
+    ).catch((error: unknown) => signal.aborted || setFailure({ normalizedQuery, error }));
   });
 
   useEffect(() => {
@@ -42,7 +43,7 @@ export function useSearch(
       clearTimeout(timeoutId);
       controller.abort();
     };
-  }, [renderedDocument, normalizedQuery]);
+  }, [renderedDocument, normalizedQuery, attemptCount]);
 
   const state = lastState?.normalizedQuery === normalizedQuery ? lastState : undefined;
   const matchCounts = state?.matchCounts ?? [];
@@ -54,6 +55,9 @@ export function useSearch(
     matchCount: countMatches(matchCounts),
     matchNumber: currentMatch ? getMatchNumber(matchCounts, currentMatch) : 0,
     isComplete,
+    /** Set if the search stopped before the last page. */
+    error: failure?.normalizedQuery === normalizedQuery ? failure.error : undefined,
+    retry: () => setAttemptCount((count) => count + 1),
     progressFraction: (state?.searchedPageCount ?? 0) / pageCount,
     stepToMatch(step: 1 | -1) {
       if (!state || !currentMatch) return;
