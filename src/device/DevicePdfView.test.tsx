@@ -95,6 +95,13 @@ test('"Zoom out" after a pinch changes the scale prop even though it is already 
   expect(getNativeView().props.scale).toBeCloseTo(1);
 });
 
+test('"Zoom in" stays on the page that the user scrolled to', () => {
+  renderView();
+  emitNativeMessage('pageChanged|4|6');
+  fireEvent.press(screen.getByLabelText('Zoom in'));
+  expect(getNativeView().props.page).toBe(4);
+});
+
 test('reports a tap', () => {
   const { onTap } = renderView();
   emitNativeMessage('pageSingleTap|1|10|10');

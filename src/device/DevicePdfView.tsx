@@ -47,16 +47,25 @@ function NativePdfView({
   // At every change of its size, the iOS view applies its first props again, which would reset the
   // page and the zoom. So it starts with the library's defaults and is configured once it has loaded.
   const [isConfigured, setIsConfigured] = useState(Platform.OS !== 'ios');
-  const configuration = { page: pageIndex + 1, fitPolicy: FIT_WIDTH, maxScale: MAX_ZOOM } as const;
-  // Only the buttons set `scale`: following a pinch with it would reload Android's view each frame.
-  const [scale, setScale] = useState(1);
+  // Any change of props reloads the document, which iOS then shows at `page`. So only the zoom
+  // buttons set these two, and always together.
+  const [{ page, scale }, setPosition] = useState({ page: pageIndex + 1, scale: 1 });
+  const configuration = { page, fitPolicy: FIT_WIDTH, maxScale: MAX_ZOOM } as const;
+  const shownPageNumber = useRef(page);
   const [shownZoom, setShownZoom] = useState(1);
 
   function zoomBy(factor: number) {
     const zoom = clamp(shownZoom * factor, 1, MAX_ZOOM);
     // After a pinch, `scale` may already have this value, and an unchanged prop is not sent.
-    setScale(zoom === scale ? zoom + SCALE_EPSILON : zoom);
+    const newScale = zoom === scale ? zoom + SCALE_EPSILON : zoom;
+    setPosition({ page: shownPageNumber.current, scale: newScale });
     setShownZoom(zoom);
+  }
+
+  function reportPage(pageNumber: number) {
+    if (!isConfigured) return;
+    shownPageNumber.current = pageNumber;
+    onPageChange(pageNumber - 1);
   }
 
   return (
@@ -71,7 +80,7 @@ function NativePdfView({
         style={[styles.view, !isConfigured && styles.hidden]}
         renderActivityIndicator={() => <LoadingState label="Opening PDF" />}
         onLoadComplete={() => setIsConfigured(true)}
-        onPageChanged={(pageNumber) => isConfigured && onPageChange(pageNumber - 1)}
+        onPageChanged={reportPage}
         onScaleChanged={(zoom) => isConfigured && setShownZoom(zoom)}
         onPageSingleTap={() => onTap()}
         onPressLink={openLink}
