@@ -1,59 +1,20 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ActivityIndicator } from 'react-native';
 
-import { createNodeAssetLoader } from '../../dev/node/assetLoader';
-import { createNodeDatabaseOpener } from '../../dev/node/database';
-import { createFakeRenderer } from '../../test/documents/fakeRenderer';
+// Imported before the app, so that it records the worklets which the app creates on import.
+import { takeNonWorkletCalls } from '../../test/device/recordWorklets';
+import { launchApp } from '../../test/device/launchApp';
 import { buildTextPdf } from '../../test/pdf/fixtures';
-import { App } from '../app/App';
-import { createDeviceServices } from '.';
+import { encryptWithQpdf } from '../../test/pdf/readers';
 
-jest.mock('../../modules/document-storage', () =>
-  jest.requireActual('../../test/documents/mockDocumentStorage'),
-);
-jest.mock('../../modules/ocr-engine', () => ({
-  getVisionEngine: () => ({ listLocales: async () => ['en-US'] }),
-  getTesseractEngine: () => ({}),
+jest.mock('expo-camera', () => ({
+  ...jest.requireActual('expo-camera'),
+  useCameraPermissions: () => [{ granted: true }],
 }));
-jest.mock('expo-asset', () => ({
-  Asset: { fromModule: () => ({ downloadAsync: async () => mockPageAsset }) },
-}));
-jest.mock('expo-speech-recognition', () => ({
-  ExpoSpeechRecognitionModule: {
-    addListener() {},
-    supportsOnDeviceRecognition: () => true,
-    getSupportedLocales: async () => ({ locales: ['en-US'] }),
-  },
-}));
-jest.mock('expo-sqlite', () => ({}));
-jest.mock('react-native-blob-util', () => ({ fs: { dirs: {}, unlink: async () => {} } }));
-jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({}));
 
-const mockPageAsset = { name: 'page', localUri: 'file:///mock/cache/library/page.html' };
 const TIMEOUT = { timeout: 30_000 };
-
-let databaseDirectory;
-
-/** Renders the app on the device services. Only what needs a native engine is replaced. */
-async function launchApp() {
-  const services = {
-    ...createDeviceServices(),
-    assetLoader: createNodeAssetLoader(),
-    openDatabase: createNodeDatabaseOpener(databaseDirectory),
-    renderer: createFakeRenderer(),
-  };
-  const { fileSystem } = services;
-  await fileSystem.writeBytes(mockPageAsset.localUri, Uint8Array.of(0));
-  await fileSystem.writeBytes(
-    fileSystem.getUri('documents', 'Lease.pdf'),
-    buildTextPdf(['One', 'Two', 'Three']),
-  );
-  render(<App services={services} />);
-  await screen.findByLabelText('Lease, 3 pages', {}, TIMEOUT);
-}
+const PDF = buildTextPdf(['One', 'Two', 'Three']);
+const PROTECTED_PDF = encryptWithQpdf(PDF, 'abcd', { encryption: ['128', '--use-aes=y'] });
 
 async function pressControls(labels) {
   for (const label of labels) {
@@ -71,51 +32,73 @@ function listTextsOutsideText() {
   ).flatMap(({ children }) => children.filter((child) => typeof child === 'string'));
 }
 
-beforeEach(() => {
-  databaseDirectory = mkdtempSync(path.join(tmpdir(), 'sheaf-app-'));
-  return launchApp();
-});
+describe('the app on the device services', () => {
+  let app;
 
-afterEach(() => rmSync(databaseDirectory, { recursive: true }));
+  beforeEach(async () => {
+    app = await launchApp({ 'Lease.pdf': PDF, 'Payslip.pdf': PROTECTED_PDF });
+    await screen.findByLabelText('Lease, 3 pages', {}, TIMEOUT);
+  });
 
-test('starts the renderer in a WebView with file access', () => {
-  expect(listNativeProps('RNCWebView')).toMatchObject([{ allowFileAccessFromFileURLs: true }]);
-});
+  // This runs before Testing Library's own cleanup, which first lets timers fire outside `act`.
+  afterEach(() => app.closeApp());
 
-test('opens a document in the native PDF view', async () => {
-  await pressControls([/^Lease,/]);
-  expect(listNativeProps('RNPDFPdfView')).toMatchObject([
-    { path: expect.stringContaining('/documents/Lease.pdf') },
-  ]);
-});
+  test('starts the renderer in a WebView with file access', () => {
+    expect(listNativeProps('RNCWebView')).toMatchObject([{ allowFileAccessFromFileURLs: true }]);
+  });
 
-test('opens the text editor in a WebView without file access', async () => {
-  await pressControls([/^Text,/]);
-  expect(listNativeProps('RNCWebView')[1]).toMatchObject({ allowFileAccessFromFileURLs: false });
-});
+  test('opens a document in the native PDF view', async () => {
+    await pressControls([/^Lease,/]);
+    expect(listNativeProps('RNPDFPdfView')).toMatchObject([
+      { path: expect.stringContaining('/documents/Lease.pdf') },
+    ]);
+  });
 
-test.each([
-  ['Voice to PDF', [/^Voice,/]],
-  ['Images to PDF', [/^Images,/]],
-  ['Files', ['Files']],
-  ['About privacy', ['Settings', 'About privacy']],
-  ['Open-source licences', ['Settings', 'Open-source licences']],
-  ['Saved signatures', ['Settings', /^Saved signatures/]],
-  ['Select text', [/^Lease,/, 'Select text']],
-  ['Highlight', [/^Lease,/, 'Highlight']],
-  ['New signature', [/^Lease,/, 'Sign', 'Draw your signature']],
-  ['Fill form', [/^Lease,/, 'Fill']],
-  ['Watermark', [/^Lease,/, 'Watermark']],
-  ['Pages', [/^Lease,/, 'Pages']],
-  ['Protect', [/^Lease,/, 'Protect']],
-  ['Recognise text', [/^Lease,/, 'OCR']],
-  ['Share', [/^Lease,/, 'Share']],
-])('shows "%s"', async (title, labels) => {
-  await pressControls(labels);
-  await waitFor(
-    () => expect(screen.UNSAFE_queryAllByType(ActivityIndicator).length).toBe(0),
-    TIMEOUT,
-  );
-  expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
-  expect(listTextsOutsideText()).toEqual([]);
+  test('opens the text editor in a WebView without file access', async () => {
+    await pressControls([/^Text,/]);
+    expect(listNativeProps('RNCWebView')[1]).toMatchObject({ allowFileAccessFromFileURLs: false });
+  });
+
+  test('opens the camera', async () => {
+    await pressControls([/^Images,/, 'Camera']);
+    expect(await screen.findByLabelText('Take photo', {}, TIMEOUT)).toBeOnTheScreen();
+    expect(listTextsOutsideText()).toEqual([]);
+  });
+
+  test('marks the page images of a protected PDF as decrypted when sharing them', async () => {
+    const shareFile = jest.spyOn(app.services.sharing, 'shareFile').mockResolvedValue();
+    await pressControls([/^Payslip,/]);
+    fireEvent.changeText(await screen.findByLabelText('Password', {}, TIMEOUT), 'abcd');
+    await pressControls(['Open', 'Share', /^Export pages as images,/, 'Export 3 images']);
+    await waitFor(() => expect(shareFile).toHaveBeenCalled(), TIMEOUT);
+    expect(shareFile.mock.lastCall[0]).toMatchObject({ type: 'zip', isDecrypted: true });
+  });
+
+  test.each([
+    ['Voice to PDF', [/^Voice,/]],
+    ['Images to PDF', [/^Images,/]],
+    ['Files', ['Files']],
+    ['About privacy', ['Settings', 'About privacy']],
+    ['Open-source licences', ['Settings', 'Open-source licences']],
+    ['Saved signatures', ['Settings', /^Saved signatures/]],
+    ['Select text', [/^Lease,/, 'Select text']],
+    ['Highlight', [/^Lease,/, 'Highlight']],
+    ['New signature', [/^Lease,/, 'Sign', 'Draw your signature']],
+    ['Fill form', [/^Lease,/, 'Fill']],
+    ['Watermark', [/^Lease,/, 'Watermark']],
+    ['Pages', [/^Lease,/, 'Pages']],
+    ['Protect', [/^Lease,/, 'Protect']],
+    ['Compress', [/^Lease,/, 'Compress']],
+    ['Recognise text', [/^Lease,/, 'OCR']],
+    ['Share', [/^Lease,/, 'Share']],
+  ])('shows "%s"', async (title, labels) => {
+    await pressControls(labels);
+    await waitFor(
+      () => expect(screen.UNSAFE_queryAllByType(ActivityIndicator).length).toBe(0),
+      TIMEOUT,
+    );
+    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+    expect(listTextsOutsideText()).toEqual([]);
+    expect(takeNonWorkletCalls()).toEqual([]);
+  });
 });
