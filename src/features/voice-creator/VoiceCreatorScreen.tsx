@@ -110,7 +110,7 @@ function DictationScreen() {
         isListening={isListening}
         hint={getHint(status, hasTranscript)}
         disabled={status === 'stopping' || !locales.supportedLocales}
-        onPress={isListening ? session.finish : () => session.start(locales.locale)}
+        onPress={() => session.toggle(locales.locale)}
       />
       <DictationLanguageSheet
         locales={locales}

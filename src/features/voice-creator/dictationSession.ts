@@ -12,6 +12,7 @@ import {
 /** A recognizer that ends this quickly, this many times in a row, is not going to recover. */
 const MIN_RUN_DURATION_MS = 1000;
 const MAX_SHORT_RUN_COUNT = 3;
+export const DOUBLE_TAP_MS = 300;
 
 export interface SessionState {
   /** `paused` follows an interruption; `finished` follows the user's own stop. */
@@ -25,6 +26,7 @@ export function createDictationSession(dictation: Dictation) {
   const store = createStore<SessionState>(() => ({ status: 'idle', transcript: EMPTY_TRANSCRIPT }));
   let locale = '';
   let statusAfterStop: 'paused' | 'finished' = 'finished';
+  let userStartTime = 0;
   let runStartTime = 0;
   let resultTime = 0;
   let shortRunCount = 0;
@@ -70,6 +72,16 @@ export function createDictationSession(dictation: Dictation) {
     dictation.stop();
   }
 
+  function start(newLocale: string) {
+    const { status } = store.getState();
+    if (status === 'listening' || status === 'stopping') return;
+    locale = newLocale;
+    userStartTime = Date.now();
+    shortRunCount = 0;
+    store.setState({ status: 'listening', failure: undefined });
+    startRun();
+  }
+
   return {
     store,
     /** Starts to receive events. The returned function releases the microphone. */
@@ -80,19 +92,18 @@ export function createDictationSession(dictation: Dictation) {
         unsubscribe();
       };
     },
-    start(newLocale: string) {
-      const { status } = store.getState();
-      if (status === 'listening' || status === 'stopping') return;
-      locale = newLocale;
-      shortRunCount = 0;
-      store.setState({ status: 'listening', failure: undefined });
-      startRun();
-    },
+    start,
     /** Ignored while starting, because Android's permission prompt puts the app in the background. */
     pause() {
       if (!isStarting) stop('paused');
     },
     finish: () => stop('finished'),
+    /** Starts or finishes. The second tap of a double tap does not undo the start. */
+    toggle(newLocale: string) {
+      if (store.getState().status !== 'listening') return start(newLocale);
+      const hasResult = resultTime >= userStartTime;
+      if (hasResult || Date.now() - userStartTime >= DOUBLE_TAP_MS) stop('finished');
+    },
     clearFailure: () => store.setState({ failure: undefined }),
   };
 }
