@@ -142,6 +142,17 @@ test('a selection that is dragged to the bottom edge scrolls to the last word', 
   });
 });
 
+test("a sheet's focused field stays in view when a keyboard leaves less room than the sheet needs", async ({
+  page,
+}) => {
+  await openAppWithDocument(page, 'Lease', lease);
+  await tapButton(page, 'Go to page');
+  const field = page.getByRole('textbox', { name: 'Page number' });
+  await field.tap();
+  await page.setViewportSize({ width: 390, height: 280 });
+  await expect(field).toBeInViewport({ ratio: 1 });
+});
+
 test('an edit saved to the same path is shown at once, on the same page', async ({ page }) => {
   await openAppWithDocument(page, 'Lease', lease);
   await goToPage(page, 3);

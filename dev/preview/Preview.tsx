@@ -3,16 +3,22 @@ import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { App } from '../../src/app/App';
+import type { Size } from '../../src/core/geometry';
 import { createThemedStyles } from '../../src/theme';
 import { createPreviewServices } from './services';
 
 const PHONE_SIZE = { width: 390, height: 844 };
 const MAX_UNFRAMED_WIDTH = 500;
-const MAX_SMALL_PHONE_HEIGHT = 667;
-const NOTCHED_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
-const SMALL_PHONE_INSETS = { top: 20, right: 0, bottom: 0, left: 0 };
+const MAX_SMALL_PHONE_SIZE = { width: 375, height: 667 };
 
 const servicesPromise = createPreviewServices();
+
+/** A wide, short window stands for a notched phone whose keyboard covers the bottom inset. */
+function getInsets({ width, height }: Size) {
+  const top = width > MAX_SMALL_PHONE_SIZE.width ? 47 : 20;
+  const bottom = height > MAX_SMALL_PHONE_SIZE.height ? 34 : 0;
+  return { top, right: 0, bottom, left: 0 };
+}
 
 function PreviewApp() {
   return <App services={use(servicesPromise)} />;
@@ -26,12 +32,11 @@ export function Preview() {
   const size = isFramed
     ? { width: PHONE_SIZE.width, height: Math.min(PHONE_SIZE.height, window.height) }
     : { width: window.width, height: window.height };
-  const insets = size.height > MAX_SMALL_PHONE_HEIGHT ? NOTCHED_INSETS : SMALL_PHONE_INSETS;
   return (
     <View style={styles.window}>
       <View style={[styles.phone, size, isFramed && styles.framedPhone]}>
         <SafeAreaFrameContext value={{ x: 0, y: 0, ...size }}>
-          <SafeAreaInsetsContext value={insets}>
+          <SafeAreaInsetsContext value={getInsets(size)}>
             <Suspense>
               <PreviewApp />
             </Suspense>

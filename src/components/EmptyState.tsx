@@ -4,6 +4,7 @@ import { createThemedStyles, radii, spacing, useColors } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type LucideIcon } from './Icon';
 import { Text } from './Text';
+import { useIsSpaceTight } from './useVisibleHeight';
 
 type Action = Pick<ButtonProps, 'label' | 'onPress' | 'icon'>;
 
@@ -26,11 +27,14 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps) {
   const styles = useStyles();
+  const isSpaceTight = useIsSpaceTight();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
-      <View style={[styles.badge, isError && styles.errorBadge]}>
-        <Icon icon={icon} color={isError ? 'danger' : 'primary'} size={42} />
-      </View>
+      {!isSpaceTight && (
+        <View style={[styles.badge, isError && styles.errorBadge]}>
+          <Icon icon={icon} color={isError ? 'danger' : 'primary'} size={42} />
+        </View>
+      )}
       <Text role="heading" variant="section" isCentered>
         {title}
       </Text>

@@ -47,7 +47,8 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      enabled={!isScrollable && !isTab}
+      // A tab changes its layout while searching, and a disabled view would keep its last padding.
+      enabled={isTab || !isScrollable}
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       {header}

@@ -1,4 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -13,6 +16,8 @@ import { create } from 'zustand';
 
 import { createThemedStyles, radii, spacing } from '../theme';
 import { useBottomInset } from './Screen';
+import { useFocusReveal } from './useFocusReveal';
+import { useVisibleHeight } from './useVisibleHeight';
 
 export const SHEET_ANIMATION = { duration: 240, easing: Easing.out(Easing.cubic) };
 
@@ -32,6 +37,10 @@ export function SheetFrame({ id, accessibilityLabel, isOpen, onClose, children }
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomInset() + spacing.lg;
+  // The sheet must not fill its container: after a resize the library ignores a move to position 0,
+  // and leaves the sheet under the keyboard with its scrolling locked.
+  const maxHeight = useVisibleHeight() - top - spacing.sm;
+  const { scrollProps, contentProps } = useFocusReveal<BottomSheetScrollViewMethods>();
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const isTopmost = useOpenSheetIds((ids) => ids.at(-1) === id);
@@ -79,7 +88,7 @@ export function SheetFrame({ id, accessibilityLabel, isOpen, onClose, children }
         )}
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, styles.passThrough]}>
-        <View style={[styles.fill, styles.passThrough, { marginTop: top + spacing.sm }]}>
+        <View style={[styles.fill, styles.passThrough]}>
           <BottomSheet
             ref={sheetRef}
             accessible={false}
@@ -87,14 +96,17 @@ export function SheetFrame({ id, accessibilityLabel, isOpen, onClose, children }
             accessibilityLabel={null}
             animatedIndex={animatedIndex}
             animationConfigs={SHEET_ANIMATION}
+            maxDynamicContentSize={maxHeight}
             enablePanDownToClose={onClose !== undefined}
             enableOverDrag={false}
             onClose={isOpen ? onClose : undefined}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom }]}>{children}</View>
+            <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
+              <View {...contentProps} style={[styles.content, { paddingBottom }]}>
+                {children}
+              </View>
             </BottomSheetScrollView>
           </BottomSheet>
         </View>

@@ -1,15 +1,16 @@
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useCallback } from 'react';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { EmptyState } from '../../components/EmptyState';
-import { DocumentStatus } from '../../components/page-list/DocumentStatus';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { showToast } from '../../components/Toast';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
-import { formatCount, formatNumber } from '../../core/format';
+import { useVisibleHeight } from '../../components/useVisibleHeight';
+import { formatNumber } from '../../core/format';
+import { OCR_CHIP } from '../ocr/chip';
 import type { ScreenProps } from '../routes';
+import { ToolStatus } from '../ToolStatus';
 import { useDocumentEditor } from '../useDocumentEditor';
 import { createCorrectionEdit } from './correctionEdit';
 import { ExportButtons } from './ExportButtons';
@@ -20,25 +21,28 @@ import { ScanExcerpt } from './ScanExcerpt';
 import { useReview } from './useReview';
 
 const TITLE = 'Recognised text';
+/** Above a keyboard, the footer gives its room to the scan and the text. */
+const MIN_HEIGHT_WITH_FOOTER = 540;
 
 function describePosition(
   pageIndex: number,
   pageCount: number,
   uncertainWordCount: number,
 ): string {
-  const remainder = uncertainWordCount > 0 ? formatCount(uncertainWordCount, 'word') : 'nothing';
-  return `Page ${formatNumber(pageIndex + 1)} of ${formatNumber(pageCount)} · ${remainder} to check`;
+  const remainder =
+    uncertainWordCount > 0 ? `${formatNumber(uncertainWordCount)} to check` : 'all checked';
+  return `Page ${formatNumber(pageIndex + 1)}/${formatNumber(pageCount)} · ${remainder}`;
 }
 
 export function OcrReviewScreen({ navigation, route }: ScreenProps<'OcrReview'>) {
   const { documentId } = route.params;
   const review = useReview(documentId);
   const { document, renderedDocument, state, dispatch } = review;
-  const editor = useDocumentEditor(documentId);
+  const editor = useDocumentEditor(documentId, { chip: OCR_CHIP });
   const guard = useLeaveGuard(review.hasChanges, {
     message: 'Your corrections have not been saved.',
   });
-  const isKeyboardOpen = useKeyboardState((keyboard) => keyboard.isVisible);
+  const visibleHeight = useVisibleHeight();
   const selectWord = useCallback(
     (wordIndex: number) => dispatch({ type: 'selectWord', wordIndex }),
     [dispatch],
@@ -68,7 +72,7 @@ export function OcrReviewScreen({ navigation, route }: ScreenProps<'OcrReview'>)
               action={backAction}
             />
           ) : (
-            <DocumentStatus error={review.error} onRetry={review.retry} exitAction={backAction} />
+            <ToolStatus error={review.error} onRetry={review.retry} />
           )}
         </Screen>
       );
@@ -91,7 +95,11 @@ export function OcrReviewScreen({ navigation, route }: ScreenProps<'OcrReview'>)
             }}
           />
         }
-        footer={!isKeyboardOpen && <ExportButtons document={document} pages={state.pages} />}
+        footer={
+          visibleHeight >= MIN_HEIGHT_WITH_FOOTER && (
+            <ExportButtons document={document} pages={state.pages} />
+          )
+        }
       >
         <ScanExcerpt
           renderedDocument={renderedDocument}

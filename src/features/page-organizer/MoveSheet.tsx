@@ -59,8 +59,8 @@ function MoveForm({ pageCount, selectedCount, onMove }: MoveFormProps) {
           setIsInvalid(false);
         }}
         onSubmitEditing={submitPageNumber}
+        trailing={<Button label="Move" size="small" onPress={submitPageNumber} />}
       />
-      <Button label="Move" onPress={submitPageNumber} />
     </>
   );
 }

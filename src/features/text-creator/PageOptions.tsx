@@ -12,7 +12,7 @@ import { MARGIN_NAMES, type MarginName, MARGINS_MM } from '../../core/margins';
 import { spacing } from '../../theme';
 import { countBodyWords } from './draftBody';
 import type { DraftSession } from './draftSession';
-import { useIsSpaceTight } from './useIsSpaceTight';
+import { useIsSpaceTight } from '../../components/useVisibleHeight';
 
 const PAGE_SIZE_OPTIONS = [
   { value: 'A4', label: 'A4', description: '210 × 297 mm' },

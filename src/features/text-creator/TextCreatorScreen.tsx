@@ -28,7 +28,7 @@ import { PageOptions } from './PageOptions';
 import { RichTextEditor, type RichTextEditorHandle } from './RichTextEditor';
 import { TitleRow } from './TitleRow';
 import { useDraftSession } from './useDraftSession';
-import { useIsSpaceTight } from './useIsSpaceTight';
+import { useIsSpaceTight } from '../../components/useVisibleHeight';
 
 const SUBTITLES: Record<SaveStatus, string> = {
   none: 'Saved as you type',

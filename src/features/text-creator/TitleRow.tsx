@@ -8,7 +8,7 @@ import { TextInput } from '../../components/TextInput';
 import { MAX_NAME_LENGTH } from '../../core/limits';
 import { createThemedStyles, spacing, typography } from '../../theme';
 import { type DraftSession, isDraftEmpty } from './draftSession';
-import { useIsSpaceTight } from './useIsSpaceTight';
+import { useIsSpaceTight } from '../../components/useVisibleHeight';
 
 /** Matches the padding in the editor's style sheet. */
 const TEXT_INSET = 20;
