@@ -1,3 +1,4 @@
+import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -30,7 +31,7 @@ const MAX_LOCATOR_HEIGHT = 150;
 export function FormEditor({ documentId, form }: { documentId: string; form: LabeledForm }) {
   const { assetLoader } = useServices();
   const { renderedDocument, pageIndex, setPageIndex } = useOpenDocument(documentId);
-  const editor = useDocumentEditor(documentId);
+  const editor = useDocumentEditor(documentId, { chip: { icon: TextCursorInput, color: 'cyan' } });
   const [store] = useState(() => createFormStore(form.fields, pageIndex));
   const changeCount = useStore(store, (state) => state.changes.size);
   const activeField = useStore(store, (state) => form.fields[state.activeIndex]);

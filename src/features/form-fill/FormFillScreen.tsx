@@ -3,7 +3,6 @@ import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import { useEffect, useState } from 'react';
 
 import { EmptyState, LoadingState } from '../../components/EmptyState';
-import { DocumentStatus } from '../../components/page-list/DocumentStatus';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { AppError } from '../../core/errors';
@@ -12,6 +11,7 @@ import { describeError } from '../../documents/errorMessages';
 import { useLibrary } from '../../documents/hooks';
 import { useOpenDocument } from '../../documents/useOpenDocument';
 import type { ScreenProps } from '../routes';
+import { ToolStatus } from '../ToolStatus';
 import { FORM_FILL_TITLE, FormEditor } from './FormEditor';
 import { type LabeledForm, loadForm } from './loadForm';
 
@@ -50,7 +50,7 @@ export function FormFillScreen({ navigation, route }: ScreenProps<'FormFill'>) {
   function renderStatus() {
     if (!form) {
       return error ? (
-        <DocumentStatus error={error} onRetry={retry} />
+        <ToolStatus error={error} onRetry={retry} />
       ) : (
         <LoadingState label="Finding the fields" />
       );

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { DocumentThumbnail } from '../../components/DocumentThumbnail';
+import { LoadingState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { Pressable } from '../../components/Pressable';
 import { Text } from '../../components/Text';
@@ -84,6 +85,7 @@ export function RecentDocuments() {
           />
         )}
       </View>
+      {isEmpty && !hasScanned && <LoadingState label="Looking for your PDFs" />}
       {isEmpty && hasScanned && <FirstRunHint onImport={pickFiles} />}
       <ScrollView
         horizontal

@@ -7,6 +7,7 @@ import { isUnrecognizedScan } from '../../ocr/pageContent';
 import type { RenderedDocument } from '../../services/renderer';
 import { spacing } from '../../theme';
 import { OCR_CHIP } from './chip';
+import { useRecognizingDocumentId } from './useRecognizingDocumentId';
 
 interface ScanBannerProps {
   documentId: string;
@@ -18,6 +19,7 @@ interface ScanBannerProps {
 export function ScanBanner({ documentId, pageIndex, onPress }: ScanBannerProps) {
   const { renderedDocument } = useOpenDocument(documentId);
   const [scannedDocument, setScannedDocument] = useState<RenderedDocument>();
+  const isRecognizing = useRecognizingDocumentId() === documentId;
   const isVisible = scannedDocument === renderedDocument;
 
   useEffect(() => {
@@ -36,8 +38,8 @@ export function ScanBanner({ documentId, pageIndex, onPress }: ScanBannerProps) 
     <Banner
       chip={OCR_CHIP}
       title="This looks like a scan"
-      message="Make its text searchable"
-      action={{ label: 'Run OCR', onPress }}
+      message={isRecognizing ? 'Making its text searchable…' : 'Make its text searchable'}
+      action={isRecognizing ? undefined : { label: 'Run OCR', onPress }}
       style={styles.banner}
     />
   );

@@ -10,6 +10,7 @@ import { useDocumentEditor } from '../useDocumentEditor';
 import { RecognitionDetails } from './RecognitionDetails';
 import { createRecognitionEdit, type RecognitionRequest } from './recognitionEdit';
 import { resolveScanLanguages } from './scanLanguages';
+import { useRecognizingDocumentId } from './useRecognizingDocumentId';
 
 interface Outcome {
   result: RecognitionResult;
@@ -44,7 +45,9 @@ export function useRecognition(documentId: string, failureCloseLabel: string | u
       onProgress: setProgress,
       onResult: (recognized) => (result = recognized),
     });
+    useRecognizingDocumentId.setState(documentId, true);
     const savedDocument = await editor.save('Recognising text', edit);
+    useRecognizingDocumentId.setState(null, true);
     if (result && (savedDocument || result.wordCount === 0)) setOutcome({ result, savedDocument });
   }
 

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { DocumentStatus } from '../../components/page-list/DocumentStatus';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { showToast } from '../../components/Toast';
@@ -17,6 +16,7 @@ import { getRevision } from '../../documents/model';
 import { useOpenDocument } from '../../documents/useOpenDocument';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
+import { ToolStatus } from '../ToolStatus';
 import { useDocumentEditor } from '../useDocumentEditor';
 import { useSignedCopyWarning } from '../useSignedCopyWarning';
 import type { GridMove } from './gridLayout';
@@ -165,11 +165,7 @@ export function PageOrganizerScreen({ route, navigation }: ScreenProps<'PageOrga
           />
         </>
       ) : (
-        <DocumentStatus
-          error={error}
-          onRetry={retry}
-          exitAction={{ label: 'Go back', onPress: navigation.goBack }}
-        />
+        <ToolStatus error={error} onRetry={retry} />
       )}
       <MoveSheet
         isOpen={openSheet === 'move'}

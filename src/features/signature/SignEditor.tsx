@@ -1,8 +1,8 @@
+import SignatureIcon from 'lucide-react-native/icons/signature';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { DocumentStatus } from '../../components/page-list/DocumentStatus';
 import { PageList } from '../../components/page-list/PageList';
 import type { PagePosition } from '../../components/page-list/pageLayout';
 import type { PageListHandle } from '../../components/page-list/types';
@@ -18,6 +18,7 @@ import { useOpenDocument } from '../../documents/useOpenDocument';
 import { drawSignatures } from '../../pdf/signature/drawSignatures';
 import { spacing } from '../../theme';
 import { useAppNavigation } from '../routes';
+import { ToolStatus } from '../ToolStatus';
 import { useDocumentEditor } from '../useDocumentEditor';
 import { getInk } from './InkView';
 import { PlacementOverlay } from './PlacementOverlay';
@@ -33,7 +34,7 @@ interface SignEditorProps {
 export function SignEditor({ documentId, pageSizes }: SignEditorProps) {
   const navigation = useAppNavigation();
   const { renderedDocument, error, retry, pageIndex, setPageIndex } = useOpenDocument(documentId);
-  const editor = useDocumentEditor(documentId);
+  const editor = useDocumentEditor(documentId, { chip: { icon: SignatureIcon, color: 'blue' } });
   const library = useLibrary();
   const signatures = useSignatures();
   const pageListRef = useRef<PageListHandle>(null);
@@ -105,7 +106,7 @@ export function SignEditor({ documentId, pageSizes }: SignEditorProps) {
           }}
         />
       }
-      toolbar={toolbar}
+      toolbar={!error && toolbar}
     >
       <View style={styles.pages}>
         {renderedDocument ? (
@@ -119,7 +120,7 @@ export function SignEditor({ documentId, pageSizes }: SignEditorProps) {
             renderOverlay={(page) => <PlacementOverlay store={store} {...page} />}
           />
         ) : (
-          <DocumentStatus error={error} onRetry={retry} />
+          <ToolStatus error={error} onRetry={retry} />
         )}
       </View>
       {editor.sheets}

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import { DocumentStatus } from '../../components/page-list/DocumentStatus';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useOpenDocument } from '../../documents/useOpenDocument';
 import type { ScreenProps } from '../routes';
+import { ToolStatus } from '../ToolStatus';
 import { SignEditor } from './SignEditor';
 
 export function SignScreen({ route }: ScreenProps<'Sign'>) {
@@ -17,7 +17,7 @@ export function SignScreen({ route }: ScreenProps<'Sign'>) {
   if (pageSizes) return <SignEditor documentId={documentId} pageSizes={pageSizes} />;
   return (
     <Screen header={<ScreenHeader title="Sign" />}>
-      <DocumentStatus error={error} onRetry={retry} />
+      <ToolStatus error={error} onRetry={retry} />
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { DocumentStatus } from '../../components/page-list/DocumentStatus';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Slider } from '../../components/Slider';
@@ -19,6 +18,7 @@ import { addWatermark } from '../../pdf/watermark/addWatermark';
 import { useServices } from '../../services/context';
 import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
+import { ToolStatus } from '../ToolStatus';
 import { useDocumentEditor } from '../useDocumentEditor';
 import { PagePreview } from './PagePreview';
 import { describeRangeProblem, PageRangeFields, type PageRangeInput } from './PageRangeFields';
@@ -163,7 +163,7 @@ export function WatermarkScreen({ route }: ScreenProps<'Watermark'>) {
           </Card>
         </>
       ) : (
-        <DocumentStatus error={error} onRetry={retry} />
+        <ToolStatus error={error} onRetry={retry} />
       )}
       {editor.sheets}
       {guard.sheet}
