@@ -6,11 +6,9 @@ import Svg, { Path } from 'react-native-svg';
 import { convertRectToQuad, mapQuad, type Point, type Quad, type Size } from '../../core/geometry';
 import { chipColors, fixedColors } from '../../theme';
 import { CornerHandle } from './CornerHandle';
-import { areCornersValid, replaceCorner } from './corners';
+import { areCornersValid, CORNER_NAMES, describeCornerPosition, replaceCorner } from './corners';
 import { createCornerStage } from './cornerStage';
 import { Magnifier } from './Magnifier';
-
-const CORNER_NAMES = ['Top left', 'Top right', 'Bottom right', 'Bottom left'];
 
 interface CornerEditorProps {
   uri: string;
@@ -18,6 +16,9 @@ interface CornerEditorProps {
   corners: Quad;
   /** Kept in view, since a detected corner can lie outside the photo. */
   detectedCorners: Quad | null;
+  /** The corner that the buttons move. */
+  selectedIndex: number | null;
+  onSelect: (cornerIndex: number) => void;
   onChange: (corners: Quad) => void;
 }
 
@@ -30,6 +31,8 @@ function MeasuredCornerEditor({
   photoSize,
   corners,
   detectedCorners,
+  selectedIndex,
+  onSelect,
   onChange,
   stageSize,
 }: CornerEditorProps & { stageSize: Size }) {
@@ -43,6 +46,7 @@ function MeasuredCornerEditor({
   const outline = mapQuad(shownCorners, stage.convertToStage);
   const getOutlinePoint = (index: number) => outline[index % 4]!;
   const color = areCornersValid(shownCorners) ? fixedColors.pageAccent : chipColors.red;
+  const magnifiedIndex = drag?.cornerIndex ?? selectedIndex;
 
   const { x: left, y: top, width, height } = photoRect;
   return (
@@ -66,25 +70,28 @@ function MeasuredCornerEditor({
       {CORNER_NAMES.map((name, cornerIndex) => (
         <CornerHandle
           key={name}
-          label={`${name} corner`}
+          label={`${name} corner, ${describeCornerPosition(corners[cornerIndex]!)}`}
           center={getOutlinePoint(cornerIndex)}
           color={color}
+          isSelected={cornerIndex === selectedIndex}
+          onSelect={() => onSelect(cornerIndex)}
           onDrag={(offset) => setDrag({ cornerIndex, offset })}
           onRelease={(offset) => {
             setDrag(null);
-            if (offset && (offset.x || offset.y)) onChange(moveCorner(cornerIndex, offset));
+            if (offset) onChange(moveCorner(cornerIndex, offset));
           }}
         />
       ))}
-      {drag && (
+      {magnifiedIndex !== null && (
         <Magnifier
           uri={uri}
           photoRect={photoRect}
-          stageWidth={stageSize.width}
+          stageSize={stageSize}
+          isDragging={drag !== null}
           path={[
-            getOutlinePoint(drag.cornerIndex + 3),
-            getOutlinePoint(drag.cornerIndex),
-            getOutlinePoint(drag.cornerIndex + 1),
+            getOutlinePoint(magnifiedIndex + 3),
+            getOutlinePoint(magnifiedIndex),
+            getOutlinePoint(magnifiedIndex + 1),
           ]}
         />
       )}

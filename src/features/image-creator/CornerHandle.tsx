@@ -4,34 +4,40 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { Point } from '../../core/geometry';
 import { fixedColors, radii, sizes } from '../../theme';
 
-const NUDGE_DISTANCE = 4;
-/** The screen reader's alternative to dragging. */
-const NUDGES = [
-  { name: 'left', label: 'Move left', offset: { x: -NUDGE_DISTANCE, y: 0 } },
-  { name: 'right', label: 'Move right', offset: { x: NUDGE_DISTANCE, y: 0 } },
-  { name: 'up', label: 'Move up', offset: { x: 0, y: -NUDGE_DISTANCE } },
-  { name: 'down', label: 'Move down', offset: { x: 0, y: NUDGE_DISTANCE } },
-];
+/** A touch that travels less than this is a tap. */
+const MIN_DRAG_DISTANCE = 3;
 
 interface CornerHandleProps {
   label: string;
   center: Point;
   color: string;
+  isSelected: boolean;
+  onSelect: () => void;
   /** `offset` is the finger's travel since it touched down. */
   onDrag: (offset: Point) => void;
-  /** `offset` is null if the drag never started or was interrupted. */
+  /** `offset` is null after a tap or an interrupted drag. */
   onRelease: (offset: Point | null) => void;
 }
 
-export function CornerHandle({ label, center, color, onDrag, onRelease }: CornerHandleProps) {
+export function CornerHandle({
+  label,
+  center,
+  color,
+  isSelected,
+  onSelect,
+  onDrag,
+  onRelease,
+}: CornerHandleProps) {
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
     .onBegin(() => onDrag({ x: 0, y: 0 }))
     .onUpdate(({ translationX: x, translationY: y }) => onDrag({ x, y }))
-    .onFinalize(({ translationX: x, translationY: y }, isCompleted) =>
-      onRelease(isCompleted ? { x, y } : null),
-    );
+    .onFinalize(({ translationX: x, translationY: y }, isCompleted) => {
+      const isTap = Math.hypot(x, y) < MIN_DRAG_DISTANCE;
+      onRelease(isCompleted && !isTap ? { x, y } : null);
+      if (isTap) onSelect();
+    });
   const position = {
     left: center.x - sizes.touchTarget / 2,
     top: center.y - sizes.touchTarget / 2,
@@ -42,16 +48,20 @@ export function CornerHandle({ label, center, color, onDrag, onRelease }: Corner
         accessible
         role="button"
         accessibilityLabel={label}
-        accessibilityActions={NUDGES.map(({ name, label: actionLabel }) => ({
-          name,
-          label: actionLabel,
-        }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onRelease(NUDGES.find(({ name }) => name === nativeEvent.actionName)?.offset ?? null)
-        }
+        accessibilityHint="Shows buttons that move it"
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={onSelect}
         style={[styles.target, position]}
       >
-        <View style={[styles.circle, { borderColor: color }]} />
+        {isSelected && <View style={[styles.halo, { backgroundColor: color }]} />}
+        <View
+          style={[
+            styles.circle,
+            isSelected
+              ? { borderColor: fixedColors.paper, backgroundColor: color }
+              : { borderColor: color, backgroundColor: fixedColors.paper },
+          ]}
+        />
       </View>
     </GestureDetector>
   );
@@ -70,6 +80,6 @@ const styles = StyleSheet.create({
     height: 22,
     borderWidth: 3,
     borderRadius: radii.pill,
-    backgroundColor: fixedColors.paper,
   },
+  halo: { ...StyleSheet.absoluteFill, borderRadius: radii.pill, opacity: 0.35 },
 });

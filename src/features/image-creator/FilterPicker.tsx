@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Pressable } from '../../components/Pressable';
 import { Text } from '../../components/Text';
 import { SCAN_FILTERS, type ScanFilter, type ScanSettings } from '../../services/scanImageCalls';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { areCornersValid } from './corners';
+import { usePanelTileHeight } from './EditorPanel';
 import type { Photo } from './photo';
 import { useScanPreview } from './useScanPreview';
 
@@ -16,7 +17,6 @@ const FILTER_LABELS: Record<ScanFilter, string> = {
   blackAndWhite: 'Black and white',
 };
 const SWATCH_SIDE_PX = 320;
-const SWATCH_SHARE_OF_WINDOW = 0.075;
 
 interface FilterPickerProps {
   photo: Photo;
@@ -31,7 +31,7 @@ function FilterOption({
   onChange,
 }: FilterPickerProps & { filter: ScanFilter }) {
   const styles = useStyles();
-  const height = useWindowDimensions().height * SWATCH_SHARE_OF_WINDOW;
+  const height = usePanelTileHeight();
   const canRender = !settings.corners || areCornersValid(settings.corners);
   const { uri } = useScanPreview(photo, canRender ? { ...settings, filter } : null, SWATCH_SIDE_PX);
   const isSelected = filter === settings.filter;

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 
-import type { Point, Rect } from '../../core/geometry';
+import type { Point, Rect, Size } from '../../core/geometry';
 import { fixedColors, floatingShadow, spacing } from '../../theme';
 
 const DIAMETER = 108;
@@ -14,22 +14,31 @@ interface MagnifierProps {
   uri: string;
   /** Like the points, in the coordinates of the stage. */
   photoRect: Rect;
-  /** The dragged corner, between its two neighbors. */
+  /** The dragged or selected corner, between its two neighbors. */
   path: readonly [Point, Point, Point];
-  stageWidth: number;
+  stageSize: Size;
+  isDragging: boolean;
 }
 
-/** Shows what is under the finger, on the side of the stage that the finger is not on. */
-export function Magnifier({ uri, photoRect, path, stageWidth }: MagnifierProps) {
+/** The lens avoids the finger during a drag. Otherwise it is centered, where it hides no handle. */
+function getLensPosition(focus: Point, { width, height }: Size, isDragging: boolean) {
+  const isCenterFree = Math.hypot(focus.x - width / 2, focus.y - height / 2) > 0.75 * DIAMETER;
+  if (!isDragging && isCenterFree) {
+    return { left: (width - DIAMETER) / 2, top: (height - DIAMETER) / 2 };
+  }
+  const left = focus.x < width / 2 ? width - DIAMETER - spacing.md : spacing.md;
+  return { left, top: spacing.md };
+}
+
+export function Magnifier({ uri, photoRect, path, stageSize, isDragging }: MagnifierProps) {
   const [, focus] = path;
   const magnify = ({ x, y }: Point) => ({
     x: RADIUS + (x - focus.x) * ZOOM,
     y: RADIUS + (y - focus.y) * ZOOM,
   });
   const origin = magnify(photoRect);
-  const side = focus.x < stageWidth / 2 ? { right: spacing.md } : { left: spacing.md };
   return (
-    <View testID="magnifier" style={[styles.lens, side]}>
+    <View testID="magnifier" style={[styles.lens, getLensPosition(focus, stageSize, isDragging)]}>
       <Image
         accessibilityLabel=""
         source={{ uri }}
@@ -59,7 +68,6 @@ const styles = StyleSheet.create({
   lens: {
     ...floatingShadow,
     position: 'absolute',
-    top: spacing.md,
     width: DIAMETER,
     height: DIAMETER,
     overflow: 'hidden',

@@ -11,14 +11,15 @@ import { useScanPreview } from './useScanPreview';
 const PREVIEW_SIDE_PX = 1400;
 
 export function PagePreview({ photo, settings }: { photo: Photo; settings: ScanSettings }) {
-  const { uri, hasFailed } = useScanPreview(photo, settings, PREVIEW_SIDE_PX);
+  const { uri, hasFailed, retry } = useScanPreview(photo, settings, PREVIEW_SIDE_PX);
   if (hasFailed) {
     return (
       <EmptyState
         isError
         icon={TriangleAlert}
         title="No preview"
-        message="Choose a filter to try again."
+        message="Your changes are kept."
+        action={{ label: 'Try again', onPress: retry }}
       />
     );
   }

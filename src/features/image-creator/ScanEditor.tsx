@@ -5,26 +5,26 @@ import Move from 'lucide-react-native/icons/move';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { Toolbar, ToolbarButton } from '../../components/Toolbar';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
 import { normalizeRotation, type Quad } from '../../core/geometry';
 import { type EmbeddableImage, getUprightSize } from '../../pdf/images/embeddableImage';
 import type { ScanSettings } from '../../services/scanImageCalls';
-import { createThemedStyles, radii, spacing } from '../../theme';
 import { MoveSheet } from '../page-organizer/MoveSheet';
 import { useAppNavigation } from '../routes';
 import { type BatchImage, getScanSettings } from './batchImage';
+import { CornerButtons } from './CornerButtons';
 import { CornerEditor } from './CornerEditor';
 import { areCornersValid, WHOLE_PHOTO_CORNERS } from './corners';
+import { EditorPanel } from './EditorPanel';
+import { EditorStage } from './EditorStage';
 import { FilterPicker } from './FilterPicker';
 import { PagePreview } from './PagePreview';
 import { useImageBatch } from './useImageBatch';
@@ -37,7 +37,6 @@ export interface EditorSource {
 }
 
 export function ScanEditor({ image, source }: { image: BatchImage; source: EditorSource }) {
-  const styles = useStyles();
   const navigation = useAppNavigation();
   const batch = useImageBatch();
   const { pageIndex, pageCount, isCleanupEnabled } = useStore(
@@ -53,20 +52,38 @@ export function ScanEditor({ image, source }: { image: BatchImage; source: Edito
   const [changes, setChanges] = useState<Partial<ScanSettings>>({});
   const [view, setView] = useState<EditorView>('corners');
   const [isMoveOpen, setIsMoveOpen] = useState(false);
+  const [selectedCornerIndex, setSelectedCornerIndex] = useState<number | null>(null);
+  const [hasAutoFailed, setHasAutoFailed] = useState(false);
   const guard = useLeaveGuard(Object.keys(changes).length > 0);
   const edits = { ...image.edits, ...changes };
   const settings = getScanSettings({ detectedCorners, edits }, isCleanupEnabled);
   const isValid = !settings.corners || areCornersValid(settings.corners);
   const isPreviewShown = view === 'preview' && isValid;
+  const isCornerSelected = selectedCornerIndex !== null && !isPreviewShown;
+  const corners = settings.corners ?? WHOLE_PHOTO_CORNERS;
 
   function changeSettings(nextChanges: Partial<ScanSettings>, nextView: EditorView) {
     setChanges((current) => ({ ...current, ...nextChanges }));
     setView(nextView);
+    setHasAutoFailed(false);
+  }
+
+  function changeCorners(nextCorners: Quad | null) {
+    changeSettings({ corners: nextCorners }, 'corners');
   }
 
   function applyDetectedCorners() {
-    if (detectedCorners) changeSettings({ corners: detectedCorners }, 'corners');
-    else showToast('No page found. Drag the corners to its edges.', 'error');
+    if (detectedCorners) {
+      changeCorners(detectedCorners);
+    } else {
+      setView('corners');
+      setHasAutoFailed(true);
+    }
+  }
+
+  function describeProblem() {
+    if (!isValid) return 'The corners cross. Move them apart.';
+    return hasAutoFailed && !isPreviewShown ? 'No page found. Move the corners.' : undefined;
   }
 
   function saveChanges() {
@@ -84,18 +101,14 @@ export function ScanEditor({ image, source }: { image: BatchImage; source: Edito
   const header = (
     <ScreenHeader
       title={`Page ${pageIndex + 1} of ${pageCount}`}
-      subtitle={isPreviewShown ? 'Preview' : 'Drag the corners'}
+      subtitle={isPreviewShown ? 'Preview' : 'Drag or tap a corner'}
       action={{ label: 'Done', disabled: !isValid, onPress: saveChanges }}
     />
   );
   const toolbar = (
     <Toolbar>
       <ToolbarButton icon={WandSparkles} label="Auto" onPress={applyDetectedCorners} />
-      <ToolbarButton
-        icon={Maximize}
-        label="Whole photo"
-        onPress={() => changeSettings({ corners: null }, 'corners')}
-      />
+      <ToolbarButton icon={Maximize} label="Whole photo" onPress={() => changeCorners(null)} />
       <ToolbarButton
         icon={RotateCw}
         label="Rotate"
@@ -118,52 +131,45 @@ export function ScanEditor({ image, source }: { image: BatchImage; source: Edito
   );
   return (
     <Screen layout="fill" header={header} toolbar={toolbar}>
-      <View style={styles.stage}>
+      <EditorStage problem={describeProblem()}>
         {isPreviewShown ? (
           <PagePreview photo={image.photo} settings={settings} />
         ) : (
           <CornerEditor
             uri={workingCopy.uri}
             photoSize={getUprightSize(workingCopy)}
-            corners={settings.corners ?? WHOLE_PHOTO_CORNERS}
+            corners={corners}
             detectedCorners={detectedCorners}
-            onChange={(corners) => changeSettings({ corners }, 'corners')}
+            selectedIndex={selectedCornerIndex}
+            onSelect={setSelectedCornerIndex}
+            onChange={changeCorners}
           />
         )}
-        {!isValid && (
-          <Text
-            role="alert"
-            variant="metadata"
-            color="dangerText"
-            isCentered
-            style={styles.problem}
-          >
-            The corners cross. Drag them apart.
-          </Text>
-        )}
-      </View>
-      <View style={styles.filters}>
-        <View style={styles.filterHeading}>
-          <Text variant="label" color="textSecondary">
-            Filter
-          </Text>
-          {pageCount > 1 && (
-            <Button
-              label="Apply to all"
-              variant="plain"
-              size="small"
-              disabled={!isValid}
-              onPress={applyFilterToAll}
-              style={styles.applyToAll}
-            />
-          )}
-        </View>
-        <FilterPicker
-          photo={image.photo}
-          settings={settings}
-          onChange={(filter) => changeSettings({ filter }, 'preview')}
+      </EditorStage>
+      {isCornerSelected ? (
+        <CornerButtons
+          corners={corners}
+          detectedCorners={detectedCorners}
+          cornerIndex={selectedCornerIndex}
+          onSelect={setSelectedCornerIndex}
+          onChange={changeCorners}
         />
-      </View>
+      ) : (
+        <EditorPanel
+          title="Filter"
+          actions={
+            pageCount > 1
+              ? [{ label: 'Apply to all', disabled: !isValid, onPress: applyFilterToAll }]
+              : []
+          }
+        >
+          <FilterPicker
+            photo={image.photo}
+            settings={settings}
+            onChange={(filter) => changeSettings({ filter }, 'preview')}
+          />
+        </EditorPanel>
+      )}
       <MoveSheet
         isOpen={isMoveOpen}
         pageCount={pageCount}
@@ -179,32 +185,4 @@ export function ScanEditor({ image, source }: { image: BatchImage; source: Edito
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  stage: {
-    flex: 1,
-    marginTop: spacing.md,
-    marginHorizontal: spacing.gutter,
-    overflow: 'hidden',
-    borderRadius: radii.card,
-    backgroundColor: colors.viewerBackground,
-  },
-  problem: {
-    position: 'absolute',
-    right: 0,
-    bottom: 0,
-    left: 0,
-    padding: spacing.xs,
-    backgroundColor: colors.dangerMuted,
-    pointerEvents: 'none',
-  },
-  filters: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-  filterHeading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    minHeight: 36,
-    paddingLeft: spacing.xs,
-  },
-  applyToAll: { paddingHorizontal: spacing.xs },
-  viewButton: { minWidth: 52 },
-}));
+const styles = StyleSheet.create({ viewButton: { minWidth: 52 } });

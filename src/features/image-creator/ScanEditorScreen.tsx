@@ -1,19 +1,22 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { describeError, type ErrorDescription } from '../../documents/errorMessages';
+import { spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
+import { EditorStage } from './EditorStage';
 import { type EditorSource, ScanEditor } from './ScanEditor';
 import { useImageBatch } from './useImageBatch';
 
 export function ScanEditorScreen({ navigation, route }: ScreenProps<'ScanEditor'>) {
-  const image = useStore(useImageBatch().store, ({ images }) =>
-    images.find(({ id }) => id === route.params.imageId),
-  );
+  const images = useStore(useImageBatch().store, (state) => state.images);
+  const pageIndex = images.findIndex(({ id }) => id === route.params.imageId);
+  const image = images[pageIndex];
   const photo = image?.photo;
   const [source, setSource] = useState<EditorSource | null>(null);
   const [failure, setFailure] = useState<ErrorDescription | null>(null);
@@ -30,7 +33,10 @@ export function ScanEditorScreen({ navigation, route }: ScreenProps<'ScanEditor'
 
   if (image && source) return <ScanEditor image={image} source={source} />;
   return (
-    <Screen header={<ScreenHeader title="Edit page" />}>
+    <Screen
+      layout="fill"
+      header={<ScreenHeader title={`Page ${pageIndex + 1} of ${images.length}`} />}
+    >
       {failure ? (
         <EmptyState
           isError
@@ -40,8 +46,14 @@ export function ScanEditorScreen({ navigation, route }: ScreenProps<'ScanEditor'
           action={{ label: 'Try again', onPress: () => setFailure(null) }}
         />
       ) : (
-        <LoadingState label="Finding the page" />
+        <View style={styles.loading}>
+          <EditorStage>
+            <LoadingState label="Finding the page" />
+          </EditorStage>
+        </View>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ loading: { flex: 1, paddingBottom: spacing.md } });

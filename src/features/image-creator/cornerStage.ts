@@ -1,12 +1,5 @@
-import {
-  clamp,
-  fitInside,
-  getBoundingRect,
-  type Point,
-  type Rect,
-  type Size,
-} from '../../core/geometry';
-import { WHOLE_PHOTO_CORNERS } from './corners';
+import { fitInside, type Point, type Rect, type Size } from '../../core/geometry';
+import { clampCorner, getCornerBounds } from './corners';
 
 /** Leaves room for half of a handle around the outermost corners. */
 const STAGE_PADDING = 24;
@@ -25,7 +18,7 @@ export function createCornerStage(
   photoSize: Size,
   extraCorners: readonly Point[],
 ): CornerStage {
-  const bounds = getBoundingRect([...WHOLE_PHOTO_CORNERS, ...extraCorners]);
+  const bounds = getCornerBounds(extraCorners);
   const content = fitInside(
     { width: bounds.width * photoSize.width, height: bounds.height * photoSize.height },
     { width: stageSize.width - 2 * STAGE_PADDING, height: stageSize.height - 2 * STAGE_PADDING },
@@ -36,9 +29,7 @@ export function createCornerStage(
   return {
     photoRect: { x: left, y: top, width, height },
     convertToStage: ({ x, y }) => ({ x: left + x * width, y: top + y * height }),
-    moveCorner: ({ x, y }, offset) => ({
-      x: clamp(x + offset.x / width, bounds.x, bounds.x + bounds.width),
-      y: clamp(y + offset.y / height, bounds.y, bounds.y + bounds.height),
-    }),
+    moveCorner: ({ x, y }, offset) =>
+      clampCorner({ x: x + offset.x / width, y: y + offset.y / height }, extraCorners),
   };
 }

@@ -7,6 +7,7 @@ import type { Photo } from './photo';
 export function useScanPreview(photo: Photo, settings: ScanSettings | null, maxSidePx: number) {
   const { corners, rotation, filter } = settings ?? {};
   const [preview, setPreview] = useState<{ uri?: string; hasFailed?: boolean }>({});
+  const [attemptCount, setAttemptCount] = useState(1);
 
   useEffect(() => {
     if (corners === undefined || rotation === undefined || !filter) return undefined;
@@ -17,7 +18,12 @@ export function useScanPreview(photo: Photo, settings: ScanSettings | null, maxS
       .then((uri) => setPreview({ uri }))
       .catch(() => signal.aborted || setPreview({ hasFailed: true }));
     return () => controller.abort();
-  }, [photo, corners, rotation, filter, maxSidePx]);
+  }, [photo, corners, rotation, filter, maxSidePx, attemptCount]);
 
-  return preview;
+  function retry() {
+    setPreview({});
+    setAttemptCount(attemptCount + 1);
+  }
+
+  return { ...preview, retry };
 }

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '../../components/Text';
+import { createThemedStyles, radii, spacing } from '../../theme';
+
+interface EditorStageProps {
+  /** Shown along the bottom edge, where it covers no corner. */
+  problem?: string;
+  children: ReactNode;
+}
+
+/** The card that holds the page editor's photo. */
+export function EditorStage({ problem, children }: EditorStageProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.stage}>
+      {children}
+      {problem ? (
+        <Text role="alert" variant="metadata" color="dangerText" isCentered style={styles.problem}>
+          {problem}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  stage: {
+    flex: 1,
+    marginTop: spacing.md,
+    marginHorizontal: spacing.gutter,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.viewerBackground,
+  },
+  problem: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    padding: spacing.xs,
+    backgroundColor: colors.dangerMuted,
+    pointerEvents: 'none',
+  },
+}));
