@@ -25,11 +25,14 @@ async function createPdf(page) {
   return readDocument(page, 'Result.pdf');
 }
 
+function readPageColor(pdf, pageIndex) {
+  const { width, height, getPixel } = renderPage(pdf, pageIndex, { dpi: 20 });
+  return getColorName(getPixel(width >> 1, height >> 1));
+}
+
 function readPageColors(pdf) {
-  return Array.from({ length: Number(readPdfInfo(pdf).Pages) }, (_, pageIndex) => {
-    const { width, height, getPixel } = renderPage(pdf, pageIndex, { dpi: 20 });
-    return getColorName(getPixel(width >> 1, height >> 1));
-  });
+  const length = Number(readPdfInfo(pdf).Pages);
+  return Array.from({ length }, (_, pageIndex) => readPageColor(pdf, pageIndex));
 }
 
 test.beforeEach(async ({ page }) => {
@@ -58,7 +61,7 @@ test('repeated picks, removal and Move decide the pages, and an unreadable file 
 }) => {
   await pickColors(page, ['red', 'green']);
   await pickFiles(page, 'Photos', [convertToPickedFile(Buffer.from('<html>'))]);
-  await expect(page.getByText('1 image cannot be read')).toBeVisible();
+  await expect(page.getByText('Image 3 (IMG_0.jpeg) cannot be read')).toBeVisible();
   await pickColors(page, ['blue']);
   await tapButton(page, 'Remove image 1');
   await tapButton(page, 'Image 3');
@@ -98,6 +101,40 @@ test('scan cleanup: a skewed photo with an adjusted corner becomes a searchable 
   expect(width / height).toBeCloseTo(photo.page.width / photo.page.height, 1);
   const cornerPixels = [3, width - 4].flatMap((x) => [getPixel(x, 3), getPixel(x, height - 4)]);
   expect(Math.min(...cornerPixels.flat())).toBeGreaterThan(245);
+});
+
+test('a long batch mounts only the rows in view, and they can be reordered', async ({ page }) => {
+  await pickColors(page, [...Array(58).fill('red'), 'green', 'blue']);
+  await getButton(page, 'Image 1').waitFor();
+  expect(await page.getByRole('button', { name: /^Image \d/ }).count()).toBeLessThan(36);
+
+  await tapButton(page, 'Show options');
+  await getButton(page, 'Image 60').hover();
+  const from = await getCenter(getButton(page, 'Image 60'));
+  const to = await getCenter(getButton(page, 'Image 59'));
+  await dragTouch(page, [from, to, to], { holdMs: 800 });
+
+  const pdf = await createPdf(page);
+  expect([58, 59].map((pageIndex) => readPageColor(pdf, pageIndex))).toEqual(['blue', 'green']);
+});
+
+test('buttons move a corner without dragging', async ({ page }) => {
+  await pickColors(page, ['red']);
+  await tapButton(page, 'Image 1');
+
+  await tapButton(page, 'Top left corner');
+  await tapButton(page, 'Move top left corner down');
+  await tapButton(page, 'Next corner');
+  await page.getByRole('switch', { name: 'Big steps' }).tap();
+  await tapButton(page, 'Move top right corner left');
+  await tapButton(page, 'Move top right corner up');
+
+  await expect(getButton(page, 'Top left corner')).toHaveAccessibleName(
+    /0% from the left, 0.5% from the top/,
+  );
+  await expect(getButton(page, 'Top right corner')).toHaveAccessibleName(
+    /95% from the left, 0% from the top/,
+  );
 });
 
 test('crossed corners cannot be saved', async ({ page }) => {

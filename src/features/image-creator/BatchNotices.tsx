@@ -4,26 +4,32 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useStore } from 'zustand';
 
 import { Banner } from '../../components/Banner';
-import { formatCount, formatFileSize } from '../../core/format';
+import { formatFileSize } from '../../core/format';
 import { MAX_EDITABLE_BYTES } from '../../core/limits';
 import { updateSettings } from '../../documents/settings';
 import { MAX_IMAGE_DATA_BYTES } from '../../pdf/images/sizeLimit';
 import { createThemedStyles, floatingShadow } from '../../theme';
 import { isReadable } from './batchImage';
+import { formatImageNames } from './imageNames';
 import { useImageBatch } from './useImageBatch';
 
 export function BatchNotices() {
   const batch = useImageBatch();
   const images = useStore(batch.store, (state) => state.images);
-  const unreadableIds = images.filter((image) => !isReadable(image)).map(({ id }) => id);
+  const unreadableIndexes = images.flatMap((image, index) => (isReadable(image) ? [] : [index]));
+  const unreadableIds = unreadableIndexes.map((index) => images[index]!.id);
   const sizeBytes = images.filter(isReadable).reduce((sum, image) => sum + image.sizeBytes, 0);
   return (
     <>
       {unreadableIds.length > 0 && (
         <Banner
           chip={{ icon: ImageOff, color: 'red' }}
-          title={`${formatCount(unreadableIds.length, 'image')} cannot be read`}
-          message="The PDF will have only the others."
+          title={`${formatImageNames(images, unreadableIndexes)} cannot be read`}
+          message={
+            unreadableIds.length < images.length
+              ? 'The PDF will have only the others.'
+              : 'Choose another photo.'
+          }
           action={{
             label: 'Remove',
             accessibilityLabel: 'Remove unreadable images',

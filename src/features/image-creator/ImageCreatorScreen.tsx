@@ -4,7 +4,8 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import type Animated from 'react-native-reanimated';
+import { useAnimatedRef } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
@@ -40,9 +41,18 @@ function describeBatch({ images, isCleanupEnabled }: BatchState): string {
   return `${count} · ${images.length === 1 ? 'tap to edit' : 'hold to reorder'}`;
 }
 
-function BatchHeader({ onShowOptions }: { onShowOptions?: () => void }) {
+interface BatchHeaderProps {
+  isPicking: boolean;
+  onShowOptions?: () => void;
+}
+
+function BatchHeader({ isPicking, onShowOptions }: BatchHeaderProps) {
+  const description = useStore(useImageBatch().store, describeBatch);
   return (
-    <ScreenHeader title="Images to PDF" subtitle={useStore(useImageBatch().store, describeBatch)}>
+    <ScreenHeader
+      title="Images to PDF"
+      subtitle={isPicking ? 'Waiting for your photos' : description}
+    >
       {onShowOptions && (
         <IconButton
           icon={SlidersHorizontal}
@@ -110,38 +120,40 @@ export function ImageCreatorScreen({ navigation }: ScreenProps<'ImageCreator'>) 
       layout="fill"
       header={
         <BatchHeader
+          isPicking={isPicking}
           onShowOptions={imageCount > MAX_VISIBLE_IMAGE_COUNT ? showOptions : undefined}
         />
       }
       footer={footer}
     >
-      <Animated.ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+      <ImageGrid
+        scrollRef={scrollRef}
         // The keyboard shrinks this view, and the name is its only input.
-        onLayout={() => isKeyboardVisible && showName()}
+        onResize={() => isKeyboardVisible && showName()}
+        header={
+          <>
+            <View style={styles.sources}>
+              <Button
+                label="Photos"
+                icon={Images}
+                variant="secondary"
+                disabled={!canAdd}
+                onPress={() => void pickPhotos()}
+                style={styles.source}
+              />
+              <Button
+                label="Camera"
+                icon={Camera}
+                variant="secondary"
+                disabled={!canAdd}
+                onPress={() => navigation.navigate('Camera')}
+                style={styles.source}
+              />
+            </View>
+            {imageCount > 0 && <BatchNotices />}
+          </>
+        }
       >
-        <View style={styles.sources}>
-          <Button
-            label="Photos"
-            icon={Images}
-            variant="secondary"
-            disabled={!canAdd}
-            onPress={() => void pickPhotos()}
-            style={styles.source}
-          />
-          <Button
-            label="Camera"
-            icon={Camera}
-            variant="secondary"
-            disabled={!canAdd}
-            onPress={() => navigation.navigate('Camera')}
-            style={styles.source}
-          />
-        </View>
-        {imageCount > 0 && <BatchNotices />}
-        {imageCount > 0 && <ImageGrid scrollRef={scrollRef} />}
         {isPicking && <LoadingState label="Adding photos" />}
         {imageCount === 0 && !isPicking && (
           <EmptyState
@@ -158,7 +170,7 @@ export function ImageCreatorScreen({ navigation }: ScreenProps<'ImageCreator'>) 
           onChangePageSize={setPageSize}
           onLayout={({ nativeEvent }) => (optionsTop.current = nativeEvent.layout.y)}
         />
-      </Animated.ScrollView>
+      </ImageGrid>
       <OperationSheet operation={operation} chip={{ icon: Images, color: 'violet' }} />
       {guard.sheet}
     </Screen>
@@ -166,7 +178,6 @@ export function ImageCreatorScreen({ navigation }: ScreenProps<'ImageCreator'>) 
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.gutter },
   sources: { flexDirection: 'row', gap: spacing.md },
   source: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import { Image, type ImageContentFit } from 'expo-image';
+import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import X from 'lucide-react-native/icons/x';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -6,9 +7,10 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { createThemedStyles, fixedColors, radii, sizes, spacing } from '../../theme';
+import { HOLD_DURATION_MS } from '../page-organizer/usePageDrag';
 import { type BatchImage, isReadable } from './batchImage';
 
-export const HOLD_DURATION_MS = 250;
+export const TILE_ASPECT_RATIO = 0.82;
 
 interface ImageTileProps {
   image: BatchImage;
@@ -33,19 +35,46 @@ export function ImageThumbnail({
       source={{ uri }}
       contentFit={contentFit}
       cachePolicy="none"
+      // Without it, iOS decodes the whole photo that stands in for a failed thumbnail.
+      enforceEarlyResizing
       style={StyleSheet.absoluteFill}
     />
+  );
+}
+
+/** A tile without its buttons. */
+export function ImageTileFace({ image, number }: Pick<ImageTileProps, 'image' | 'number'>) {
+  const styles = useStyles();
+  const isUnreadable = !isReadable(image);
+  const isCropped = Boolean(image.thumbnail?.settings.corners);
+  return (
+    <View style={[styles.tile, isUnreadable && styles.unreadable]}>
+      {isUnreadable ? (
+        <>
+          <Icon icon={ImageOff} color="dangerText" />
+          <Text variant="caption" color="dangerText" isCentered maxFontSizeMultiplier={1.2}>
+            Unreadable
+          </Text>
+        </>
+      ) : (
+        <ImageThumbnail image={image} contentFit={isCropped ? 'contain' : 'cover'} />
+      )}
+      {!image.thumbnail && !image.failure && <Icon icon={ImageIcon} color="textSecondary" />}
+      <View style={[styles.badge, styles.number]}>
+        <Text variant="caption" color="onAccent" maxFontSizeMultiplier={1.3}>
+          {number}
+        </Text>
+      </View>
+    </View>
   );
 }
 
 /** Holding a tile lifts it for reordering; handling the long press keeps it from also being a tap. */
 function ignoreLongPress() {}
 
-/** Uses plain pressables, since a grid holds up to 400 of them. */
 export function ImageTile({ image, number, onOpen, onRemove }: ImageTileProps) {
   const styles = useStyles();
   const isUnreadable = !isReadable(image);
-  const isCropped = Boolean(image.thumbnail?.settings.corners);
   return (
     <View>
       <Pressable
@@ -57,27 +86,9 @@ export function ImageTile({ image, number, onOpen, onRemove }: ImageTileProps) {
         delayLongPress={HOLD_DURATION_MS}
         onLongPress={ignoreLongPress}
         onPress={onOpen}
-        style={({ pressed }) => [
-          styles.tile,
-          isUnreadable && styles.unreadable,
-          pressed && styles.pressed,
-        ]}
+        style={({ pressed }) => pressed && styles.pressed}
       >
-        {isUnreadable ? (
-          <>
-            <Icon icon={ImageOff} color="dangerText" />
-            <Text variant="caption" color="dangerText" isCentered maxFontSizeMultiplier={1.2}>
-              Unreadable
-            </Text>
-          </>
-        ) : (
-          <ImageThumbnail image={image} contentFit={isCropped ? 'contain' : 'cover'} />
-        )}
-        <View style={[styles.badge, styles.number]}>
-          <Text variant="caption" color="onAccent" maxFontSizeMultiplier={1.3}>
-            {number}
-          </Text>
-        </View>
+        <ImageTileFace image={image} number={number} />
       </Pressable>
       <Pressable
         role="button"
@@ -95,7 +106,7 @@ export function ImageTile({ image, number, onOpen, onRemove }: ImageTileProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   tile: {
-    aspectRatio: 0.82,
+    aspectRatio: TILE_ASPECT_RATIO,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -5,6 +5,8 @@ import type { Photo } from './photo';
 export interface BatchImage {
   id: string;
   photo: Photo;
+  /** The name in the photo library, if the picker gave one. */
+  fileName?: string | null;
   /** The batch holds the only copy of a camera shot. */
   isCameraShot?: boolean;
   /** What the user changed in the page editor. It takes precedence over the automatic cleanup. */

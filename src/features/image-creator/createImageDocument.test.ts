@@ -22,7 +22,7 @@ async function prepareRequest(files, { isCleanupEnabled = false, edits = {} } = 
 const createJpeg = () => createQuadrantImage().jpeg().toBuffer();
 const containsJpegData = (pdf, jpeg) => pdf.includes(jpeg.subarray(-200));
 
-test('an unreadable image is left out and counted', async () => {
+test('an unreadable image is left out and reported', async () => {
   const { create } = await prepareRequest([
     await createJpeg(),
     Buffer.from('x'),
@@ -31,7 +31,7 @@ test('an unreadable image is left out and counted', async () => {
 
   expect(await create()).toMatchObject({
     document: { name: 'Scan', source: 'images', pageCount: 2 },
-    skippedCount: 1,
+    skippedIndexes: [1],
     isReduced: false,
   });
 });

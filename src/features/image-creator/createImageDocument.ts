@@ -24,8 +24,8 @@ export interface ImageDocumentRequest {
 
 export interface ImageDocumentResult {
   document: Document;
-  /** Unreadable images are left out. */
-  skippedCount: number;
+  /** The indexes of the images that are unreadable, and so left out. */
+  skippedIndexes: number[];
   /** True if images were re-encoded to keep the PDF within the editing size limit. */
   isReduced: boolean;
 }
@@ -57,7 +57,7 @@ async function preparePages(
     task.reportProgress({ fraction: index / readableImages.length, label });
     await task.checkpoint();
     try {
-      pages.push(await preparePage(image, isCleanupEnabled, converter, task));
+      pages.push({ image, ...(await preparePage(image, isCleanupEnabled, converter, task)) });
     } catch (error) {
       if (!hasErrorCode(error, 'unreadableImage')) throw error;
     }
@@ -91,7 +91,10 @@ export async function createImageDocument(
     );
     const writeTask = createSubtask(task, isReduced ? REDUCED_FRACTION : PREPARED_FRACTION, 1);
     const document = await writer.createDocument({ name, source: 'images', pdf }, writeTask);
-    return { document, isReduced, skippedCount: request.images.length - pages.length };
+    const skippedIndexes = request.images.flatMap((image, index) =>
+      pages.some((page) => page.image === image) ? [] : [index],
+    );
+    return { document, isReduced, skippedIndexes };
   } finally {
     await converter.deleteFiles();
   }

@@ -98,6 +98,17 @@ test('a filter applied to all keeps the other edits of each image', async () => 
   ]);
 });
 
+test('the images in view get their thumbnails first', async () => {
+  const { batch, addFiles, waitUntil } = await createBatch();
+  batch.setFirstVisibleIndex(2);
+
+  await addFiles(Array(3).fill(await createJpeg()));
+  const images = await waitUntil((state) => state.images.some(({ thumbnail }) => thumbnail));
+
+  expect(images.map(({ thumbnail }) => Boolean(thumbnail))).toEqual([false, false, true]);
+  await batch.clear();
+});
+
 test('a failing renderer does not mark a photo as unreadable', async () => {
   const call = () => Promise.reject(new AppError('rendererUnavailable', 'worker died'));
   const { addFiles, waitUntilPrepared } = await createBatch({ renderer: { call } });

@@ -10,31 +10,42 @@ import { type BatchImage, getScanSettings, isPending } from './batchImage';
 import { createPhoto } from './photo';
 
 const THUMBNAIL_SIDE_PX = 420;
-const FIRST_SCREEN_IMAGE_COUNT = 12;
+const VISIBLE_IMAGE_COUNT = 15;
 
 export interface BatchState {
   images: BatchImage[];
   isCleanupEnabled: boolean;
   /** Holds back thumbnails, so that creating the PDF has the renderer to itself. */
   isPaused: boolean;
+  /** The images in view get their thumbnails first. */
+  firstVisibleIndex: number;
+}
+
+interface AddedFile {
+  uri: string;
+  fileName?: string | null;
+  fileSize?: number;
+  isCameraShot?: boolean;
 }
 
 /** The images of one PDF. It owns their files, and makes their thumbnails one at a time. */
 export interface ImageBatch {
   store: StoreApi<BatchState>;
   /** Returns how many of `files` were refused, and deleted, because the batch is full. */
-  add(files: readonly { uri: string; fileSize?: number; isCameraShot?: boolean }[]): number;
+  add(files: readonly AddedFile[]): number;
   remove(ids: readonly string[]): Promise<void>;
   move(id: string, toIndex: number): void;
   edit(id: string, edits: Partial<ScanSettings>): void;
   setFilterOfAll(filter: ScanFilter): void;
   setCleanupEnabled(isCleanupEnabled: boolean): void;
   setPaused(isPaused: boolean): void;
+  setFirstVisibleIndex(firstVisibleIndex: number): void;
   /** Removes every image. */
   clear(): Promise<void>;
 }
 
-function findNextImage({ images, isCleanupEnabled, isPaused }: BatchState): BatchImage | undefined {
+function findNextImage(state: BatchState): BatchImage | undefined {
+  const { images, isCleanupEnabled, isPaused, firstVisibleIndex } = state;
   if (isPaused) return undefined;
   // One detected page is enough for the screen to offer the cleanup.
   const hasDetectedPage = images.some((image) => image.detectedCorners);
@@ -44,7 +55,8 @@ function findNextImage({ images, isCleanupEnabled, isPaused }: BatchState): Batc
       (image) => !hasDetectedPage && !image.failure && image.detectedCorners === undefined,
     );
   // The offer does not wait for the thumbnails that are out of view.
-  return findWork(images.slice(0, FIRST_SCREEN_IMAGE_COUNT)) ?? findWork(images);
+  const visibleImages = images.slice(firstVisibleIndex, firstVisibleIndex + VISIBLE_IMAGE_COUNT);
+  return findWork(visibleImages) ?? findWork(images);
 }
 
 /** Does the image's next piece of background work, and returns the fields that change. */
@@ -71,6 +83,7 @@ export function createImageBatch(services: ImageServices): ImageBatch {
     images: [],
     isCleanupEnabled: false,
     isPaused: false,
+    firstVisibleIndex: 0,
   }));
   const getImages = () => store.getState().images;
 
@@ -105,9 +118,10 @@ export function createImageBatch(services: ImageServices): ImageBatch {
     store,
     remove,
     add(files) {
-      const addedImages = files.map(({ uri, fileSize = 0, isCameraShot }) => ({
+      const addedImages = files.map(({ uri, fileName, fileSize = 0, isCameraShot }) => ({
         id: createUuid(),
         photo: createPhoto(uri, services),
+        fileName,
         isCameraShot,
         sizeBytes: fileSize,
         edits: {},
@@ -127,6 +141,7 @@ export function createImageBatch(services: ImageServices): ImageBatch {
     setFilterOfAll: (filter) => updateImages((image) => applyEdits(image, { filter })),
     setCleanupEnabled: (isCleanupEnabled) => store.setState({ isCleanupEnabled }),
     setPaused: (isPaused) => store.setState({ isPaused }),
+    setFirstVisibleIndex: (firstVisibleIndex) => store.setState({ firstVisibleIndex }),
     clear: () => remove(getImages().map(({ id }) => id)),
   };
 }

@@ -23,7 +23,7 @@ import {
   type GridMove,
 } from './gridLayout';
 
-const HOLD_DURATION_MS = 300;
+export const HOLD_DURATION_MS = 300;
 const LIFTED_SCALE = 1.06;
 /** A page that is lifted near an edge does not scroll the grid until it has moved this far. */
 const AUTO_SCROLL_MIN_TRAVEL = 16;
@@ -41,6 +41,8 @@ interface PageDragOptions {
   layout: GridLayout;
   scrollRef: AnimatedRef<Animated.ScrollView>;
   scrollOffset: SharedValue<number>;
+  /** The height of the scrolled content above the first row. */
+  gridTop?: number;
   onMove: (move: GridMove) => void;
 }
 
@@ -53,7 +55,13 @@ function getTargetIndex(layout: GridLayout, { x, y }: Point, scrollOffset: numbe
  * Hold-and-drag reordering for a grid whose cells unmount as it scrolls. One gesture covers the
  * viewport, and the lifted page follows the finger on the UI thread. React only learns `move`.
  */
-export function usePageDrag({ layout, scrollRef, scrollOffset, onMove }: PageDragOptions) {
+export function usePageDrag({
+  layout,
+  scrollRef,
+  scrollOffset,
+  gridTop = 0,
+  onMove,
+}: PageDragOptions) {
   const drag = useSharedValue<Drag | null>(null);
   const edgeSeconds = useSharedValue(0);
   const [move, setMove] = useState<GridMove | null>(null);
@@ -76,7 +84,7 @@ export function usePageDrag({ layout, scrollRef, scrollOffset, onMove }: PageDra
     () => {
       const current = drag.get();
       if (!current) return null;
-      const toIndex = getTargetIndex(layout, current.pointer, scrollOffset.get());
+      const toIndex = getTargetIndex(layout, current.pointer, scrollOffset.get() - gridTop);
       return { fromIndex: current.fromIndex, toIndex };
     },
     (nextMove, previousMove) => {
@@ -110,8 +118,15 @@ export function usePageDrag({ layout, scrollRef, scrollOffset, onMove }: PageDra
       Gesture.Pan()
         .maxPointers(1)
         .activateAfterLongPress(HOLD_DURATION_MS)
+        // A long press on other content, such as a text field, keeps its own meaning.
+        .onTouchesDown(({ allTouches: [touch] }, stateManager) => {
+          if (!touch || drag.get()) return;
+          const y = touch.y + scrollOffset.get() - gridTop;
+          if (y < 0 || getCellIndex(layout, { x: touch.x, y }) >= layout.itemCount)
+            stateManager.fail();
+        })
         .onStart(({ x, y }) => {
-          const contentY = y + scrollOffset.get();
+          const contentY = y + scrollOffset.get() - gridTop;
           const fromIndex = getCellIndex(layout, { x, y: contentY });
           if (fromIndex >= layout.itemCount) return;
           const origin = getCellOrigin(layout, fromIndex);
@@ -126,11 +141,11 @@ export function usePageDrag({ layout, scrollRef, scrollOffset, onMove }: PageDra
         .onEnd((_, isCompleted) => {
           const current = drag.get();
           if (!current) return;
-          const toIndex = getTargetIndex(layout, current.pointer, scrollOffset.get());
+          const toIndex = getTargetIndex(layout, current.pointer, scrollOffset.get() - gridTop);
           drag.set(null);
           scheduleOnRN(finishMove, isCompleted ? { fromIndex: current.fromIndex, toIndex } : null);
         }),
-    [drag, edgeSeconds, finishMove, layout, scrollOffset],
+    [drag, edgeSeconds, finishMove, gridTop, layout, scrollOffset],
   );
 
   const liftedStyle = useAnimatedStyle(() => {
