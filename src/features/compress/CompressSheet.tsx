@@ -3,11 +3,13 @@ import Check from 'lucide-react-native/icons/check';
 import Minimize2 from 'lucide-react-native/icons/minimize-2';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import type { Chip } from '../../components/IconChip';
 import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
 import { showErrorToast } from '../../components/Toast';
 import { formatFileSize } from '../../core/format';
 import { useLibrary } from '../../documents/hooks';
@@ -44,6 +46,11 @@ export function CompressSheet({ document, isOpen, onClose }: CompressSheetProps)
   const [level, setLevel] = useState<CompressionLevel>('medium');
   const [result, setResult] = useState<Document | 'alreadyOptimized'>();
   const copy = typeof result === 'object' ? result : undefined;
+  const isOperationShown = useStore(
+    operation.store,
+    ({ state, isProgressVisible }) =>
+      state === 'failed' || (state === 'working' && isProgressVisible),
+  );
   const cache = useJpegCache(document, isOpen);
   const isEstimating = isOpen && !copy && operation.state !== 'working';
   const estimates = useSizeEstimates(document, isEstimating, cache);
@@ -74,7 +81,7 @@ export function CompressSheet({ document, isOpen, onClose }: CompressSheetProps)
   return (
     <>
       <Sheet
-        isOpen={isOpen && !copy}
+        isOpen={isOpen && !copy && !isOperationShown}
         onClose={closeSheet}
         title="Compress"
         subtitle={`Now ${formatFileSize(document.sizeBytes)} · saves a copy`}
@@ -89,6 +96,11 @@ export function CompressSheet({ document, isOpen, onClose }: CompressSheetProps)
           estimates={estimates}
           originalSizeBytes={document.sizeBytes}
         />
+        {estimates.hasFailed && (
+          <Text aria-live="polite" variant="metadata" color="textSecondary" isCentered>
+            Sizes could not be estimated. You can still try a level.
+          </Text>
+        )}
         {result === 'alreadyOptimized' ? (
           <Banner
             chip={DONE_CHIP}
