@@ -129,9 +129,14 @@ function splitAmongTiles(word: OcrWord, tiles: readonly Tile[]): [Tile, ScanWord
 
 function assignToTiles(word: OcrWord, tiles: readonly Tile[]): [Tile, ScanWord][] {
   const { box, ...scanWord } = word;
-  const covered = tiles.filter(({ target }) => getDistanceToRect(getRectCenter(target), box) === 0);
+  const [top, bottom] = [box.y, box.y + box.height];
+  // Measuring the distance to every tile for every word would dominate the time of a table.
+  const row = tiles.filter(({ target }) => target.y <= bottom && target.y + target.height >= top);
+  const covered = row.filter(({ target }) => getDistanceToRect(getRectCenter(target), box) === 0);
   if (covered.length > 1) return splitAmongTiles(word, covered);
-  const nearest = minBy(tiles, ({ target }) => getDistanceToRect(getQuadCenter(word.quad), target));
+  const center = getQuadCenter(word.quad);
+  const getTileDistance = ({ target }: Tile) => getDistanceToRect(center, target);
+  const nearest = row.find((tile) => getTileDistance(tile) === 0) ?? minBy(tiles, getTileDistance);
   return nearest ? [[nearest, scanWord]] : [];
 }
 

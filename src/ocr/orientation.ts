@@ -14,6 +14,8 @@ const FALLBACK_MODES = ['crosswise', 'blurred'] as const;
 /** A multiple of the letter height: about four words. */
 const SAMPLE_LENGTH = 16;
 const MIN_LEGIBLE_LETTER_COUNT = 6;
+const MIN_CONCLUSIVE_LETTER_COUNT = 30;
+const MIN_CONCLUSIVE_SHARE = 0.7;
 const ROTATIONS: Rotation[] = [0, 90, 180, 270];
 
 /** What a few words of a scan show about the rest. */
@@ -38,20 +40,15 @@ function shortenStrip(strip: Strip, isFlipped: boolean): Strip {
   };
 }
 
-/**
- * Returns pieces of a few of the longer lines, then the same pieces upside down. Tesseract is
- * confident only of the upright copies, and Vision reads both in the direction of the print.
- */
-function selectSample(lines: readonly ScanLine[], lineCount: number): Strip[] {
+/** Returns pieces of a few of the longer lines. */
+function selectSample(lines: readonly ScanLine[], lineCount: number, isFlipped: boolean): Strip[] {
   const longLines = selectLongestLines(lines, Math.max(lineCount, lines.length / 3));
   const step = Math.ceil(longLines.length / lineCount);
   const indexes = longLines
     .filter((_, index) => index % step === 0)
     .map((line) => lines.indexOf(line));
-  return [false, true].flatMap((isFlipped) => {
-    const strips = createStrips(lines, isFlipped);
-    return indexes.map((index) => shortenStrip(strips[index]!, isFlipped));
-  });
+  const strips = createStrips(lines, isFlipped);
+  return indexes.map((index) => shortenStrip(strips[index]!, isFlipped));
 }
 
 function countLetters({ text }: ScanWord): number {
@@ -59,23 +56,45 @@ function countLetters({ text }: ScanWord): number {
 }
 
 export function hasLegibleWords(words: readonly ScanWord[]): boolean {
-  const certainWords = words.filter((word) => !word.isUncertain && countLetters(word) > 1);
-  return sumBy(certainWords, countLetters) >= MIN_LEGIBLE_LETTER_COUNT;
+  let legibleCount = 0;
+  return words.some((word) => {
+    if (!word.isUncertain && countLetters(word) > 1) legibleCount += countLetters(word);
+    return legibleCount >= MIN_LEGIBLE_LETTER_COUNT;
+  });
 }
 
 /** Returns the direction in which most text is read confidently. A tie goes to the smaller one. */
 export function findReadingDirection(words: readonly ScanWord[]): Rotation {
-  const weighEvidence = (rotation: Rotation) =>
-    sumBy(
-      words.filter(({ quad }) => normalizeRotation(getQuadDegrees(quad)) === rotation),
-      (word) => countLetters(word) * word.confidence ** 3,
-    );
-  return maxBy(ROTATIONS, weighEvidence) ?? 0;
+  const evidence = { 0: 0, 90: 0, 180: 0, 270: 0 };
+  for (const word of words) {
+    evidence[normalizeRotation(getQuadDegrees(word.quad))] +=
+      countLetters(word) * word.confidence ** 3;
+  }
+  return maxBy(ROTATIONS, (rotation) => evidence[rotation]) ?? 0;
 }
 
+/** Inverted print never gives this many certain words. Figures can, so they do not count. */
+function isConclusive(words: readonly ScanWord[]): boolean {
+  const certainWords = words.filter(({ text, isUncertain }) => !isUncertain && !/\d/.test(text));
+  return (
+    sumBy(certainWords, countLetters) >=
+    Math.max(MIN_CONCLUSIVE_LETTER_COUNT, MIN_CONCLUSIVE_SHARE * sumBy(words, countLetters))
+  );
+}
+
+/**
+ * Reads the sample as it lies and, unless that is conclusive, upside down. Tesseract is confident
+ * only of the upright copy, and Vision reads both in the direction of the print.
+ */
 async function sampleScan(scan: Scan, lineCount = SAMPLE_LINE_COUNT): Promise<ScanSample> {
-  const strips = selectSample(scan.layout.lines, lineCount);
-  const wordsByStrip = await scan.readMosaics(arrangeStrips(strips));
+  const strips: Strip[] = [];
+  const wordsByStrip: ScanWord[][] = [];
+  for (const isFlipped of [false, true]) {
+    const sampleStrips = selectSample(scan.layout.lines, lineCount, isFlipped);
+    strips.push(...sampleStrips);
+    wordsByStrip.push(...(await scan.readMosaics(arrangeStrips(sampleStrips))));
+    if (isConclusive(wordsByStrip.flat())) break;
+  }
   const words = wordsByStrip.flat();
   return {
     scan,

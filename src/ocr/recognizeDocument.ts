@@ -58,7 +58,7 @@ export async function recognizePages(
   { pageIndexes, onProgress, ...request }: RecognitionRequest,
   task: Task,
 ): Promise<RecognitionResult> {
-  const context = { ...request, signal: task.signal };
+  const context = { ...request, signal: task.signal, checkpoint: () => task.checkpoint() };
   const result = {
     pages: [],
     wordCount: 0,
@@ -84,7 +84,9 @@ export async function recognizePages(
       // Its failure is reported when it is awaited, unless the current page fails first.
       nextScan.catch(() => {});
     };
-    addPage(result, await recognizePage(context, scan, prepareNextPage));
+    const page = await recognizePage(context, scan, prepareNextPage);
+    await task.checkpoint();
+    addPage(result, page);
     await task.checkpoint();
   }
   return result;
@@ -100,7 +102,9 @@ export async function applyRecognition(
   for (const [index, { pageIndex, wordsJson, uprightRotation }] of result.pages.entries()) {
     const page = pdf.getPage(pageIndex);
     removeInvisibleText(page);
-    writeTextLayer(page, JSON.parse(wordsJson) as LayerWord[]);
+    const words = JSON.parse(wordsJson) as LayerWord[];
+    await task.checkpoint();
+    writeTextLayer(page, words);
     if (shouldTurnUpright && uprightRotation !== 0) {
       setEntries(page.dict, {
         Rotate: normalizeRotation(getPageTransform(page).rotation + uprightRotation),

@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { createNodeOcr } from '../../dev/node/ocr';
 import { recognizeBytes } from '../../test/ocr/recognizeBytes';
 import { buildScanPdf, scanPdf } from '../../test/ocr/scanPdf';
@@ -73,6 +75,30 @@ describe('geometry', () => {
     const { output } = await recognizeBytes(await buildScanPdf([[LINE]], options), { ocr });
 
     expectSameWordBoxes(output, buildTextPdf([LINE], originalEntries));
+  });
+});
+
+describe('the work on a clean, upright page', () => {
+  const images = [];
+
+  beforeAll(async () => {
+    const recognize = (image, options) => {
+      images.push(Buffer.from(image.base64, 'base64'));
+      return ocr.recognize(image, options);
+    };
+    const lines = Array(3).fill('the tenant returned these papers');
+    await recognizeBytes(await buildScanPdf([lines]), { ocr: { ...ocr, recognize } });
+  });
+
+  test('leaves out the inverted sample', async () => {
+    const [sample, page] = await Promise.all(images.map((image) => sharp(image).metadata()));
+
+    expect(images).toHaveLength(2);
+    expect(sample.height).toBe(page.height);
+  });
+
+  test('gives the engine images of one channel', async () => {
+    expect((await sharp(images[0]).metadata()).channels).toBe(1);
   });
 });
 

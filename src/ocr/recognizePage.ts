@@ -70,13 +70,20 @@ async function readLineByLine(
 }
 
 /** Puts the words in reading order and in displayed coordinates. */
-function createLayerWords(scanWords: ScanWord[], { scan, direction }: ScanSample): LayerWord[] {
+async function createLayerWords(
+  { checkpoint }: RecognitionContext,
+  scanWords: ScanWord[],
+  { scan, direction }: ScanSample,
+): Promise<LayerWord[]> {
   const angle = convertToRadians(direction);
   const uprightWords = scanWords.map((word) => ({
     ...word,
     quad: mapQuad(word.quad, (point) => rotatePoint(point, -angle)),
   }));
-  const lines = splitParagraphs(orderWords(uprightWords)).flatMap((paragraph, paragraphIndex) =>
+  await checkpoint();
+  const orderedLines = orderWords(uprightWords);
+  await checkpoint();
+  const lines = splitParagraphs(orderedLines).flatMap((paragraph, paragraphIndex) =>
     paragraph.map(({ words }) => ({ words, paragraphIndex })),
   );
   return lines.flatMap(({ words, paragraphIndex }, lineIndex) =>
@@ -103,7 +110,9 @@ export async function recognizePage(
     context.ocr.inputLayout === 'page'
       ? await readWholeScan(sample, onRendererIdle)
       : await readLineByLine(sample, context.languages, onRendererIdle);
-  const words = createLayerWords(scanWords, sample);
+  await context.checkpoint();
+  const words = await createLayerWords(context, scanWords, sample);
+  await context.checkpoint();
   // A stray mark on a photo is no reason to turn it.
   const direction = hasLegibleWords(words) ? findReadingDirection(words) : 0;
   return { pageIndex: scan.pageIndex, words, uprightRotation: normalizeRotation(-direction) };

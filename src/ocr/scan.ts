@@ -1,3 +1,4 @@
+import type { Task } from '../core/task';
 import type { Ocr, OcrOptions } from '../services/ocr';
 import type { Mosaic, ScanLayout, ScanReference } from '../services/ocrImageCalls';
 import type { RenderedDocument } from '../services/renderer';
@@ -6,6 +7,7 @@ import { locateWords, type ScanWord } from './mosaic';
 export interface RecognitionContext extends OcrOptions {
   ocr: Ocr;
   renderedDocument: RenderedDocument;
+  checkpoint: Task['checkpoint'];
 }
 
 /** A page that the renderer has prepared. */
@@ -16,7 +18,7 @@ export interface Scan extends ScanReference {
 }
 
 export async function openScan(
-  { ocr, renderedDocument, languages, signal }: RecognitionContext,
+  { ocr, renderedDocument, languages, signal, checkpoint }: RecognitionContext,
   reference: ScanReference,
 ): Promise<Scan> {
   const renderMosaic = (mosaic: Mosaic) =>
@@ -30,7 +32,9 @@ export async function openScan(
       const wordsByTile: ScanWord[][] = [];
       for (const [index, image] of images.entries()) {
         const { words } = await ocr.recognize(image, { languages, signal });
+        await checkpoint();
         wordsByTile.push(...locateWords(mosaics[index]!, words));
+        await checkpoint();
       }
       return wordsByTile;
     },

@@ -1,8 +1,8 @@
 import { minBy, sortBy } from 'es-toolkit/array';
 import { median, medianBy } from 'es-toolkit/math';
 
-import type { Quad } from '../core/geometry';
-import { getQuadCenter, getQuadHeight, getQuadPoint } from '../core/quads';
+import { interpolatePoint, type Quad } from '../core/geometry';
+import { getQuadCenter, getQuadHeight } from '../core/quads';
 import { CJK_CHARACTER, RIGHT_TO_LEFT_CHARACTER } from '../core/scripts';
 import { splitBetween } from '../core/splitBetween';
 
@@ -45,36 +45,37 @@ interface Channel {
   right: number;
 }
 
-function createLine<Word extends PositionedWord>(words: Word[], isRow = false): TextLine<Word> {
-  const getEnds = ({ quad }: Word) =>
-    sortBy(
-      [0, 1].map((x) => getQuadPoint(quad, { x, y: 0.5 })),
-      [({ x }) => x],
-    );
-  const start = getEnds(words[0]!)[0]!;
-  const end = getEnds(words.at(-1)!)[1]!;
+/** Returns a line of one word. */
+function createCell<Word extends PositionedWord>(word: Word): TextLine<Word> {
+  const { quad } = word;
+  const first = interpolatePoint(quad[0], quad[3], 0.5);
+  const second = interpolatePoint(quad[1], quad[2], 0.5);
+  const start = first.x <= second.x ? first : second;
+  const end = start === first ? second : first;
   return {
-    words,
+    words: [word],
     left: start.x,
     right: end.x,
     startY: start.y,
     endY: end.y,
-    centerY: medianBy(words, ({ quad }) => getQuadCenter(quad).y),
-    height: medianBy(words, ({ quad }) => getQuadHeight(quad)),
-    isRow,
+    centerY: getQuadCenter(quad).y,
+    height: getQuadHeight(quad),
+    isRow: false,
   };
 }
 
 /** Chains words from left to right, however far apart, so a row can cross several columns. */
 function chainRows<Word extends PositionedWord>(words: readonly Word[]): TextLine<Word>[][] {
   const rows: TextLine<Word>[][] = [];
-  const cells = words.map((word) => createLine([word]));
+  const cells = words.map(createCell);
   for (const cell of sortBy(cells, [({ left }) => left])) {
     const candidates = rows.filter((row) => {
       const { endY, height } = row[row.length - 1]!;
-      const smaller = Math.min(height, cell.height);
+      // Comparisons, because this runs for every pair of a word and a row, and `Math` calls are slow.
+      const smaller = height < cell.height ? height : cell.height;
+      const offset = endY < cell.startY ? cell.startY - endY : endY - cell.startY;
       return (
-        Math.abs(endY - cell.startY) <= MAX_ROW_OFFSET * smaller &&
+        offset <= MAX_ROW_OFFSET * smaller &&
         Math.max(height, cell.height) <= MAX_HEIGHT_RATIO * smaller
       );
     });
@@ -89,10 +90,19 @@ function mergeLines<Word extends PositionedWord>(
   parts: TextLine<Word>[],
   isRow = false,
 ): TextLine<Word> {
-  return createLine(
-    parts.flatMap(({ words }) => words),
+  const [first, last] = [parts[0]!, parts.at(-1)!];
+  if (parts.length === 1) return first;
+  const words = parts.flatMap((part) => part.words);
+  return {
+    words,
+    left: first.left,
+    right: last.right,
+    startY: first.startY,
+    endY: last.endY,
+    centerY: medianBy(words, ({ quad }) => getQuadCenter(quad).y),
+    height: medianBy(words, ({ quad }) => getQuadHeight(quad)),
     isRow,
-  );
+  };
 }
 
 /** Follows the white space of `gap` past `phrases`, nearest first, and returns those beside it. */
@@ -125,10 +135,12 @@ function selectBordering(phrases: readonly TextLine[], x: number): TextLine[] {
   return rows.map((row) => minBy(row, ({ left, right }) => Math.abs((left + right) / 2 - x))!);
 }
 
+const getRelativeWidth = ({ left, right, height }: TextLine) => (right - left) / height;
+const isProse = (phrase: TextLine) => getRelativeWidth(phrase) >= MIN_PROSE_WIDTH;
+
 /** Running text has long lines, many of which start in the middle of a sentence. Cells do not. */
 function isRunningText(phrases: readonly TextLine[]): boolean {
-  const getWidth = ({ left, right, height }: TextLine) => (right - left) / height;
-  const prose = phrases.filter((phrase) => getWidth(phrase) >= MIN_PROSE_WIDTH);
+  const prose = phrases.filter(isProse);
   const continuations = prose.filter(({ words }) => {
     const { text } = words[0]!;
     return /^\p{Ll}/u.test(text) || CJK_CHARACTER.test(text) || RIGHT_TO_LEFT_CHARACTER.test(text);
@@ -136,29 +148,40 @@ function isRunningText(phrases: readonly TextLine[]): boolean {
   return (
     prose.length >= Math.max(MIN_PROSE_PHRASE_COUNT, phrases.length / 3) &&
     (continuations.length >= MIN_LOWERCASE_START_SHARE * prose.length ||
-      medianBy(prose, getWidth) >= MIN_LONG_PROSE_WIDTH)
+      medianBy(prose, getRelativeWidth) >= MIN_LONG_PROSE_WIDTH)
   );
+}
+
+/** The phrases of a page from the top down, and those of them that are as long as prose. */
+interface PagePhrases {
+  all: readonly TextLine[];
+  prose: readonly TextLine[];
 }
 
 /** True if the gap between two phrases of a row separates columns of text, not cells of a table. */
 function isGutter(
   first: TextLine,
   second: TextLine,
-  sortedPhrases: readonly TextLine[],
+  phrases: PagePhrases,
   wideGap: number,
 ): boolean {
   const gap = { left: first.right, right: second.left };
-  const near = sortedPhrases.filter(
+  const minWidth = wideGap * first.height;
+  const x = gap.right - minWidth;
+  const isOnLeft = ({ left, right }: TextLine) => left + right < 2 * x;
+  // This settles the many gaps of a table without following each past all of its cells.
+  const leftProseCount = phrases.prose.filter(isOnLeft).length;
+  const rightProseCount = phrases.prose.length - leftProseCount;
+  if (Math.min(leftProseCount, rightProseCount) < MIN_PROSE_PHRASE_COUNT) return false;
+
+  const near = phrases.all.filter(
     ({ centerY }) => Math.abs(centerY - first.centerY) <= GUTTER_SEARCH_DISTANCE * first.height,
   );
   const index = near.indexOf(first);
-  const minWidth = wideGap * first.height;
   const passed = [
     ...followChannel(gap, near.slice(0, index).reverse(), minWidth).reverse(),
     ...followChannel(gap, near.slice(index), minWidth),
   ];
-  const x = gap.right - minWidth;
-  const isOnLeft = ({ left, right }: TextLine) => left + right < 2 * x;
   const leftSide = selectBordering(passed.filter(isOnLeft), x);
   const rightSide = selectBordering(
     passed.filter((phrase) => !isOnLeft(phrase)),
@@ -186,7 +209,8 @@ export function findTextLines<Word extends PositionedWord>(
       mergeLines(cells),
     ),
   );
-  const phrases = sortBy(phraseRows.flat(), [({ centerY }) => centerY]);
+  const all = sortBy(phraseRows.flat(), [({ centerY }) => centerY]);
+  const phrases = { all, prose: all.filter(isProse) };
   return phraseRows.flatMap((row) =>
     splitBetween(row, (first, second) => isGutter(first, second, phrases, wideGap)).map((parts) =>
       mergeLines(

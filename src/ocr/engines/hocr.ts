@@ -23,15 +23,23 @@ interface HocrElement {
   words: HocrElement[];
 }
 
-/** Reads a property of a `title` attribute such as `bbox 1 2 3 4; x_wconf 95`. */
-function readProperty(title: string, name: string): number[] {
-  const fields = title.split(';').map((property) => property.trim().split(/\s+/));
-  const values = fields.find(([key]) => key === name)?.slice(1) ?? [];
-  return values.every((value) => /^-?\d{1,6}(\.\d+)?$/.test(value)) ? values.map(Number) : [];
+/** Matches a property of a `title` attribute such as `bbox 1 2 3 4; x_wconf 95`. */
+function createPropertyPattern(name: string): RegExp {
+  return new RegExp(String.raw`(?:^|;)\s*${name}((?: -?\d{1,6}(?:\.\d+)?)+)\s*(?:;|$)`);
+}
+
+const BOX = createPropertyPattern('bbox');
+const BASELINE = createPropertyPattern('baseline');
+const ROW_HEIGHT = createPropertyPattern('x_size');
+const CONFIDENCE = createPropertyPattern('x_wconf');
+
+/** Returns no values unless all of them are numbers. */
+function readProperty(title: string, pattern: RegExp): number[] {
+  return pattern.exec(title)?.[1]?.slice(1).split(' ').map(Number) ?? [];
 }
 
 function readBox({ title }: HocrElement): Box | null {
-  const [left = 0, top = 0, right = 0, bottom = 0] = readProperty(title, 'bbox');
+  const [left = 0, top = 0, right = 0, bottom = 0] = readProperty(title, BOX);
   return right > left && bottom > top ? [left, top, right, bottom] : null;
 }
 
@@ -59,8 +67,8 @@ function convertLine(line: HocrElement): EngineWord[] {
   const lineBox = readBox(line);
   if (!lineBox) return [];
   const [lineLeft, lineTop, , lineBottom] = lineBox;
-  const [slope = 0, offset = 0] = readProperty(line.title, 'baseline');
-  const [rowHeight = 0] = readProperty(line.title, 'x_size');
+  const [slope = 0, offset = 0] = readProperty(line.title, BASELINE);
+  const [rowHeight = 0] = readProperty(line.title, ROW_HEIGHT);
   const fontSize = (rowHeight > 0 ? rowHeight : lineBottom - lineTop) * FONT_SIZE_PER_ROW_HEIGHT;
   const getPoint = (x: number, rise: number) => ({
     x,
@@ -69,7 +77,7 @@ function convertLine(line: HocrElement): EngineWord[] {
 
   const words = line.words.flatMap((word) => {
     const [box, text] = [readBox(word), word.text.replace(/\s/g, '')];
-    const [percentage = 0] = readProperty(word.title, 'x_wconf');
+    const [percentage = 0] = readProperty(word.title, CONFIDENCE);
     const confidence = Math.min(Math.max(percentage / 100, 0), 1);
     return box && text ? [{ text, confidence, left: box[0], right: box[2] }] : [];
   });

@@ -1,11 +1,13 @@
 import type { Imaging, Mat } from './imaging';
 import { applyMorphology, findPercentileLevel, shrinkToFit } from './operations';
 
-const SAMPLE_SIDE_PX = 800;
+export const SAMPLE_SIDE_PX = 800;
 /** Wider than the strokes of a heading, in sample pixels. */
 const STROKE_KERNEL_PX = 13;
 /** Areas darker than this share of the lit paper are content, such as a picture, not shadow. */
 const MIN_SHADOW_LEVEL = 0.3;
+/** Paper that is at least this light everywhere has no shadow to remove. */
+const MIN_WHITE_LEVEL = 252;
 
 /** Returns a small image of what the paper of `image` would look like without its print. */
 export function estimatePaper(imaging: Imaging, image: Mat): Mat {
@@ -27,9 +29,17 @@ export function divideByPaper({ cv, createMat }: Imaging, image: Mat, paper: Mat
   return output;
 }
 
-/** Returns a copy of a gray, RGB or RGBA `image` whose paper is evenly white. */
-export function flattenShadows(imaging: Imaging, image: Mat): Mat {
-  const paper = estimatePaper(imaging, image);
+/**
+ * Returns a copy of a gray, RGB or RGBA `image` whose paper is evenly white. A caller that has
+ * already shrunk `image` to `SAMPLE_SIDE_PX` can pass that `sample`.
+ */
+export function flattenShadows(imaging: Imaging, image: Mat, sample = image): Mat {
+  const paper = estimatePaper(imaging, sample);
+  if (paper.data.every((level: number) => level >= MIN_WHITE_LEVEL)) {
+    const copy = imaging.createMat();
+    image.copyTo(copy);
+    return copy;
+  }
   const floorLevel = MIN_SHADOW_LEVEL * findPercentileLevel(paper.data, 0.7);
   paper.data.set(paper.data.map((level: number) => Math.max(level, floorLevel)));
   return divideByPaper(imaging, image, paper);

@@ -1,8 +1,9 @@
+import { once } from 'es-toolkit/function';
+
 import type { Imaging, Mat } from '../imaging/imaging';
-import { applyMorphology, findPercentileLevel, shrinkToFit } from '../imaging/operations';
+import { applyMorphology, findPercentileLevel } from '../imaging/operations';
 import { maskInk } from './ink';
 
-const SAMPLE_SIDE_PX = 800;
 /** Wide enough that the median of a line of body text is its background. */
 const MEDIAN_KERNEL_PX = 9;
 const MAX_PANEL_LEVEL = 0.62;
@@ -34,19 +35,30 @@ function hasLightPrint(sample: Mat, background: Mat, interior: Mat): boolean {
   );
 }
 
-/** Turns banners, table headers and whole pages of light-on-dark print into dark-on-light. */
-export function invertDarkPanels(imaging: Imaging, image: Mat): void {
+/** Masks the pixels whose median is dark, by a majority vote that is faster than the median. */
+function maskDarkBackground(imaging: Imaging, sample: Mat): Mat {
+  const { cv } = imaging;
+  const mask = maskInk(imaging, sample, MAX_PANEL_LEVEL * findPercentileLevel(sample.data, 0.999));
+  const kernelSize = new cv.Size(MEDIAN_KERNEL_PX, MEDIAN_KERNEL_PX);
+  cv.blur(mask, mask, kernelSize, new cv.Point(-1, -1), cv.BORDER_REPLICATE);
+  cv.threshold(mask, mask, 255 / 2, 255, cv.THRESH_BINARY);
+  return mask;
+}
+
+/**
+ * Turns banners, table headers and whole pages of light-on-dark print into dark-on-light.
+ * `sample` is `image` shrunk to `SAMPLE_SIDE_PX`. Returns true if `image` has changed.
+ */
+export function invertDarkPanels(imaging: Imaging, image: Mat, sample: Mat): boolean {
   const { cv, own, createMat } = imaging;
-  const sample = shrinkToFit(imaging, image, SAMPLE_SIDE_PX);
-  const background = createMat();
-  cv.medianBlur(sample, background, MEDIAN_KERNEL_PX);
-  const darkMask = maskInk(
-    imaging,
-    background,
-    MAX_PANEL_LEVEL * findPercentileLevel(sample.data, 0.999),
-  );
+  const darkMask = maskDarkBackground(imaging, sample);
   const contours = own(new cv.MatVector());
   cv.findContours(darkMask, contours, createMat(), cv.RETR_LIST, cv.CHAIN_APPROX_SIMPLE);
+  const getBackground = once(() => {
+    const background = createMat();
+    cv.medianBlur(sample, background, MEDIAN_KERNEL_PX);
+    return background;
+  });
 
   const panels = own(cv.Mat.zeros(sample.rows, sample.cols, cv.CV_8UC1));
   const interior = createMat();
@@ -67,14 +79,15 @@ export function invertDarkPanels(imaging: Imaging, image: Mat): void {
     cv.fillConvexPoly(interior, hull, white);
     // A hull that is mostly light belongs to a dark border or a desk around the page.
     const isDark = cv.mean(darkMask, interior)[0]! >= 255 * MIN_DARK_SHARE;
-    if (isDark && hasLightPrint(sample, background, interior))
+    if (isDark && hasLightPrint(sample, getBackground(), interior))
       cv.fillConvexPoly(panels, hull, white);
   }
-  if (cv.countNonZero(panels) === 0) return;
+  if (cv.countNonZero(panels) === 0) return false;
   // The outline of a panel is inexact, and would leave dark slivers that look like letters.
   const outlines = applyMorphology(imaging, panels, cv.MORPH_GRADIENT, OUTLINE_WIDTH_PX);
   for (const mask of [panels, outlines])
     cv.resize(mask, mask, image.size(), 0, 0, cv.INTER_NEAREST);
   cv.bitwise_not(image, image, panels);
   image.setTo(white, outlines);
+  return true;
 }

@@ -53,7 +53,8 @@ function samplePoints(labels: Mat, blobs: readonly Blob[]): number[] {
   const width = labels.cols;
   const points: number[] = [];
   for (let index = 0, count = 0; index < values.length; index++) {
-    if (selection[values[index]!] && count++ % step === 0) {
+    const label = values[index]!;
+    if (label !== 0 && selection[label] === 1 && count++ % step === 0) {
       // The jitter keeps the pixel grid from favouring some angles.
       points.push(index % width, Math.floor(index / width) + ((index * 0.618) % 1));
     }
@@ -78,16 +79,18 @@ function scoreGrid(points: readonly number[], grid: Grid): number {
   const across = rotatePoint({ x: 0, y: 1 }, convertToRadians(grid.rowDegrees));
   const rowCount = Math.ceil((2 * radius) / cellHeight) + 1;
   const cells = new Int32Array(rowCount * (Math.ceil((2 * radius) / cellLength) + 1));
+  const [columnsPerPixel, rowsPerPixel] = [1 / cellLength, 1 / cellHeight];
   for (let index = 0; index < points.length; index += 2) {
     const x = points[index]!;
     const y = points[index + 1]!;
-    const column = Math.floor((radius + x * along.x + y * along.y) / cellLength);
-    const row = Math.floor((radius + x * across.x + y * across.y) / cellHeight);
+    const column = ((radius + x * along.x + y * along.y) * columnsPerPixel) | 0;
+    const row = ((radius + x * across.x + y * across.y) * rowsPerPixel) | 0;
     cells[column * rowCount + row]!++;
   }
   let score = 0;
   for (let index = EDGE_ROW_COUNT; index < cells.length; index++) {
-    score += (cells[index]! - cells[index - EDGE_ROW_COUNT]!) ** 2;
+    const change = cells[index]! - cells[index - EDGE_ROW_COUNT]!;
+    score += change * change;
   }
   return score;
 }

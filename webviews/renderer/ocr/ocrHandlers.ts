@@ -1,7 +1,7 @@
 import type { OcrDocumentCalls, ScanReference } from '../../../src/services/ocrImageCalls';
 import type { DocumentHandlers } from '../handlerTypes';
+import { encodeGrayPng } from '../imaging/encodeGrayPng';
 import { runImaging } from '../imaging/imaging';
-import { convertMatToPixels } from '../imaging/operations';
 import type { PdfiumDocument } from '../pdfium/document';
 import { inspectPageContent } from './pageObjects';
 import { type PreparedScan, prepareScan } from './prepareScan';
@@ -35,11 +35,8 @@ export const ocrHandlers: DocumentHandlers<OcrDocumentCalls> = {
   inspectPageContent: ({ pageIndex }, { document }) =>
     document.withPage(pageIndex, inspectPageContent),
   analyzeScan: async (params, { document }) => (await getPreparedScan(document, params)).layout,
-  async renderMosaic(params, { document, encodeImage }) {
+  async renderMosaic(params, { document }) {
     const scan = await getPreparedScan(document, params);
-    const pixels = await runImaging((imaging) =>
-      convertMatToPixels(imaging, renderMosaic(imaging, scan, params)),
-    );
-    return encodeImage(pixels, 'png');
+    return runImaging((imaging) => encodeGrayPng(renderMosaic(imaging, scan, params)));
   },
 };

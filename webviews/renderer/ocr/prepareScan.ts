@@ -3,13 +3,15 @@ import {
   convertToRadians,
   getBoundingRect,
   mapQuad,
+  normalizeRotation,
   type Quad,
   rotatePoint,
+  type Rotation,
   type Size,
 } from '../../../src/core/geometry';
-import { applyHomography } from '../../../src/core/quads';
+import { applyHomography, turnQuad } from '../../../src/core/quads';
 import type { PreparationMode, ScanLayout } from '../../../src/services/ocrImageCalls';
-import { flattenShadows } from '../imaging/flattenShadows';
+import { flattenShadows, SAMPLE_SIDE_PX } from '../imaging/flattenShadows';
 import type { Imaging, Mat } from '../imaging/imaging';
 import {
   applyMorphology,
@@ -70,12 +72,24 @@ function cropToQuad(imaging: Imaging, source: PlacedImage, quad: Quad, size: Siz
   };
 }
 
-function correctPerspective(imaging: Imaging, photo: PlacedImage): PlacedImage {
-  const levels = shrinkToFit(imaging, photo.image, THUMBNAIL_SIDE_PX).data;
+function correctPerspective(imaging: Imaging, photo: PlacedImage, sample: Mat): PlacedImage {
+  const levels = shrinkToFit(imaging, sample, THUMBNAIL_SIDE_PX).data;
   const isFlatScan =
     findPercentileLevel(levels, 0.05) >= MIN_FLAT_SCAN_LEVEL * findPercentileLevel(levels, 0.95);
   const page = isFlatScan ? null : detectPage(imaging, photo.image);
   return page ? cropToQuad(imaging, photo, page, getFlatPageSize(page, photo.image.size())) : photo;
+}
+
+/** Returns the page of `scan` as dark print on evenly white paper. */
+function normalizePage(imaging: Imaging, scan: RenderedScan): PlacedImage {
+  // Shrinking reads every pixel, so the steps share one sample until the image changes.
+  const createSample = ({ image }: PlacedImage) => shrinkToFit(imaging, image, SAMPLE_SIDE_PX);
+  const photo = { image: scan.image, corners: convertRectToQuad(scan.region) };
+  let sample = createSample(photo);
+  const page = correctPerspective(imaging, photo, sample);
+  if (page !== photo) sample = createSample(page);
+  if (invertDarkPanels(imaging, page.image, sample)) sample = createSample(page);
+  return { ...page, image: flattenShadows(imaging, page.image, sample) };
 }
 
 /** Brings the print to the size at which its lines are found best. */
@@ -86,13 +100,30 @@ function chooseScale({ width, height }: Size, glyphSize: number): number {
   return Math.min(Math.abs(scale - 1) < MIN_SCALE_CHANGE ? 1 : scale, maxScale);
 }
 
+/** Like `deskewImage` for a multiple of 90 degrees, which needs no resampling. */
+function turnImage(
+  { cv, createMat }: Imaging,
+  source: PlacedImage,
+  rotation: Rotation,
+): PlacedImage {
+  if (rotation === 0) return source;
+  const codes = {
+    90: cv.ROTATE_90_COUNTERCLOCKWISE,
+    180: cv.ROTATE_180,
+    270: cv.ROTATE_90_CLOCKWISE,
+  };
+  const image = createMat();
+  cv.rotate(source.image, image, codes[rotation]);
+  return { image, corners: turnQuad(source.corners, rotation) };
+}
+
 /** Turns the image so that the direction `angleDegrees` becomes horizontal. */
 function deskewImage(imaging: Imaging, source: PlacedImage, angleDegrees: number): PlacedImage {
-  const quarterTurns = 90 * Math.round(angleDegrees / 90);
-  const degrees =
-    Math.abs(angleDegrees - quarterTurns) < MIN_SKEW_DEGREES ? quarterTurns : angleDegrees;
-  if (degrees === 0) return source;
-  const angle = convertToRadians(degrees);
+  const skewDegrees = angleDegrees - 90 * Math.round(angleDegrees / 90);
+  if (Math.abs(skewDegrees) < MIN_SKEW_DEGREES) {
+    return turnImage(imaging, source, normalizeRotation(angleDegrees));
+  }
+  const angle = convertToRadians(angleDegrees);
   const bounds = getBoundingRect(
     getOutline(source.image.size()).map((point) => rotatePoint(point, -angle)),
   );
@@ -116,12 +147,7 @@ export function prepareScan(
   scan: RenderedScan,
   mode: PreparationMode,
 ): PreparedScan {
-  const page = correctPerspective(imaging, {
-    image: scan.image,
-    corners: convertRectToQuad(scan.region),
-  });
-  invertDarkPanels(imaging, page.image);
-  const flattened = flattenShadows(imaging, page.image);
+  const { image: flattened, corners } = normalizePage(imaging, scan);
   if (mode === 'blurred') joinFragments(imaging, flattened);
 
   const survey = shrinkToFit(imaging, flattened, SURVEY_SIDE_PX);
@@ -133,7 +159,7 @@ export function prepareScan(
   const scale = chooseScale(flattened.size(), sourceGlyphSize);
   const glyphSize = sourceGlyphSize * scale;
 
-  const scaled = { ...page, image: scaleImage(imaging, flattened, scale) };
+  const scaled = { corners, image: scaleImage(imaging, flattened, scale) };
   const prepared = deskewImage(
     imaging,
     scaled,
