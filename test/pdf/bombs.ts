@@ -7,12 +7,17 @@ import { buildContentPdf, buildRawPdf, formatRawStream, replaceText } from './fi
 const CATALOG = '<< /Type /Catalog /Pages 2 0 R >>';
 const PAGE_TREE = '<< /Type /Pages /Kids [3 0 R] /Count 1 >>';
 
-function createList(length: number, createItem: (index: number) => string): string[] {
+export function createList(length: number, createItem: (index: number) => string): string[] {
   return Array.from({ length }, (_, index) => createItem(index));
 }
 
 /** Compresses twice, so that `repeatCount` can be in the hundreds of millions. */
-function formatBombStream(prefix: string, text: string, repeatCount: number, entries = ''): string {
+export function formatBombStream(
+  prefix: string,
+  text: string,
+  repeatCount: number,
+  entries = '',
+): string {
   const data = Buffer.alloc(prefix.length + text.length * repeatCount, text);
   data.write(prefix);
   const compressed = deflateSync(deflateSync(data, { level: 1 })).toString('latin1');
@@ -49,10 +54,23 @@ function buildOverlappingPdf(objectCount: number): Uint8Array {
   return buildPagePdf(`/B [${refs}]`, [...objects, ')'.repeat(objectCount)]);
 }
 
+/** The root has 2,000 kids with `kidEntries`. Object 3 lists 10,000 missing objects. */
+function buildSharedArrayPdf(kidEntries: string): Uint8Array {
+  const kids = createList(2_000, (index) => `${index + 4} 0 R`);
+  return buildRawPdf([
+    CATALOG,
+    `<< /Kids [${kids.join(' ')}] /Count ${kids.length} >>`,
+    `[${'99999 0 R '.repeat(10_000)}]`,
+    ...kids.map(() => `<< ${kidEntries} >>`),
+  ]);
+}
+
 export const BOMB_BUILDERS: Record<string, () => Uint8Array> = {
   'a cyclic page tree': () => buildRawPdf([CATALOG, PAGE_TREE, '<< /Kids [2 0 R] >>']),
   'a page tree 5,000 levels deep': () => buildNestedTree(5_000, 1),
   'a page tree that doubles 60 times': () => buildNestedTree(60, 2),
+  'page tree nodes that share their kids': () => buildSharedArrayPdf('/Kids 3 0 R'),
+  'pages that share their annotations': () => buildSharedArrayPdf('/Annots 3 0 R'),
   'arrays nested 100,000 deep': () => buildPagePdf(`/B ${'['.repeat(100_000)}`),
   'content that inflates to 200 MB': () =>
     buildPagePdf('/Contents 4 0 R', [formatBombStream('', ' ', 200_000_000)]),

@@ -3,6 +3,7 @@ import { bytesToHex } from '@noble/ciphers/utils.js';
 
 import { decodeBinaryText, encodeBinaryText } from '../binaryText';
 import { getArray, getItems, isString } from '../objects';
+import { createSharedArrayCheck } from '../sharedArrays';
 
 /* Name trees and number trees. The key of a name tree is held as binary text, one byte a character. */
 
@@ -23,8 +24,11 @@ function readTree<Key>(
 ): Map<Key, PDFObject> {
   const entries = new Map<Key, PDFObject>();
   const nodes = new Set(root ? [root] : []);
+  const checkArray = createSharedArrayCheck();
   for (const node of nodes) {
     const items = getArray(node, entriesKey);
+    checkArray(items);
+    checkArray(getArray(node, 'Kids'));
     for (let index = 0; items && index + 1 < items.size(); index += 2) {
       const key = parseKey(items.lookup(index));
       if (key !== undefined && !entries.has(key)) entries.set(key, items.get(index + 1));

@@ -13,6 +13,8 @@ import type { PdfPage } from '../pdfFile';
 /** Forms that draw each other many times would otherwise take exponential time. */
 const MAX_DRAW_COUNT = 1_000_000;
 const MAX_FORM_DEPTH = 64;
+/** The draws of one content stream are held in memory together. */
+const MAX_INVOCATION_COUNT = 250_000;
 
 export interface ImageDraw {
   ref: PDFRef;
@@ -56,6 +58,9 @@ async function summarizeContent(bytes: Uint8Array, task: Task): Promise<ContentS
       summary.invocations.push({ category: 'Pattern', name: lastOperand, matrix: IDENTITY_MATRIX });
     } else if (SHOW_TEXT_OPERATORS.has(operator) && state.textMode !== INVISIBLE_TEXT_MODE) {
       summary.hasVisibleText = true;
+    }
+    if (summary.invocations.length > MAX_INVOCATION_COUNT) {
+      throw new AppError('tooComplex', `invocation count exceeds ${MAX_INVOCATION_COUNT}`);
     }
     if (task.isCheckpointDue()) await task.checkpoint();
   }

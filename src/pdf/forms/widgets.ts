@@ -3,6 +3,7 @@ import { PDFDict, type PDFObject } from '@cantoo/pdf-lib';
 import { getBoundingRect, type Rect } from '../../core/geometry';
 import { isOverlapping } from '../../core/overlap';
 import type { Task } from '../../core/task';
+import { assertNestingDepth } from '../assemble/pageLinkedTree';
 import { getDict, getItems, getName, getNumber, getNumbers, getText, getValue } from '../objects';
 import { getPageTransform } from '../pageTransform';
 import type { PdfFile } from '../pdfFile';
@@ -59,6 +60,7 @@ function getLineage(widgetDict: PDFDict): PDFDict[] {
   const lineage = new Set<PDFDict>();
   let dict: PDFDict | undefined = widgetDict;
   while (dict && !lineage.has(dict)) {
+    assertNestingDepth(lineage.size);
     lineage.add(dict);
     dict = getDict(dict, 'Parent');
   }

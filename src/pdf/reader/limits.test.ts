@@ -8,35 +8,50 @@ import { buildSync } from 'esbuild';
 import { BOMB_BUILDERS } from '../../../test/pdf/bombs';
 import { buildRawPdf, buildTextPdf } from '../../../test/pdf/fixtures';
 import { rewriteBytes } from '../../../test/pdf/memoryFiles';
-import { MAX_EDITABLE_BYTES } from '../../core/limits';
+import { STRUCTURE_BOMB_BUILDERS } from '../../../test/pdf/structureBombs';
+import { MAX_BATCH_IMAGE_COUNT, MAX_EDITABLE_BYTES, MAX_WORD_COUNT } from '../../core/limits';
 import { createMemorySource } from '../../services/fileSystem';
 import { decodeBinaryText, encodeBinaryText } from '../binaryText';
+import { createImagePdf } from '../images/imagePdf';
 import { inspectPdf } from './inspectPdf';
 import { openPdf } from './openPdf';
 
 const HEAP_LIMIT_MB = 96;
 /** Includes Node itself and typed arrays, which are outside the heap. */
 const RESIDENT_LIMIT_MB = 350;
+/** Processor time, which other processes do not add to. The slowest case takes about 2 s. */
+const CPU_LIMIT_SECONDS = 20;
 
 const directory = mkdtempSync(join(tmpdir(), 'sheaf-limits-'));
 const scriptPath = join(directory, 'editFile.js');
 
 beforeAll(() => {
   const entryPoints = [require.resolve('../../../test/pdf/editFile.ts')];
-  buildSync({ entryPoints, outfile: scriptPath, bundle: true, platform: 'node' });
+  // These two load data files from their own directories.
+  const external = ['fontkit', 'linebreak'];
+  buildSync({ entryPoints, external, outfile: scriptPath, bundle: true, platform: 'node' });
 });
 afterAll(() => rmSync(directory, { recursive: true }));
 
-function editInLimitedProcess(input) {
+/** Returns each tool's outcome. Throws if the process passes a limit. */
+function runInLimitedProcess(input, toolNames) {
   const command = [process.execPath, `--max-old-space-size=${HEAP_LIMIT_MB}`, scriptPath];
   // On Linux a direct child inherits this process's peak memory, so a shell starts it.
-  return JSON.parse(execFileSync('sh', ['-c', '"$@" || exit', 'sh', ...command], { input }));
+  const script = `ulimit -t ${CPU_LIMIT_SECONDS}; "$@" || exit`;
+  const env = { ...process.env, NODE_PATH: join(__dirname, '../../../node_modules') };
+  const { outcomes, peakMb } = JSON.parse(
+    execFileSync('sh', ['-c', script, 'sh', ...command, ...toolNames], { input, env }),
+  );
+  expect(peakMb).toBeLessThan(RESIDENT_LIMIT_MB);
+  return outcomes;
 }
 
 test.each([
   ['a cyclic page tree', 'damagedPdf'],
   ['a page tree 5,000 levels deep', 'tooComplex'],
   ['a page tree that doubles 60 times', 'damagedPdf'],
+  ['page tree nodes that share their kids', 'tooComplex'],
+  ['pages that share their annotations', 'tooComplex'],
   ['arrays nested 100,000 deep', 'tooComplex'],
   ['content that inflates to 200 MB', 'tooComplex'],
   ['a 10 MB content stream used 1,000 times', 'tooComplex'],
@@ -46,9 +61,47 @@ test.each([
   ['overlapping objects', 'tooComplex'],
   ['5,001 pages', 'tooManyPages'],
 ])('a file with %s is refused as %s within the memory limit', (name, expectedOutcome) => {
-  const { outcome, peakMb } = editInLimitedProcess(BOMB_BUILDERS[name]());
-  expect(outcome).toBe(expectedOutcome);
-  expect(peakMb).toBeLessThan(RESIDENT_LIMIT_MB);
+  expect(runInLimitedProcess(BOMB_BUILDERS[name](), ['draw'])).toEqual({ draw: expectedOutcome });
+});
+
+test.each([
+  ['a cyclic outline', { organize: 'done', split: 'done', merge: 'done' }],
+  [
+    'an outline 5,000 levels deep',
+    { organize: 'tooComplex', split: 'tooComplex', merge: 'tooComplex' },
+  ],
+  ['outline items that share their children', { organize: 'done' }],
+  ['fields that share their kids', { organize: 'tooComplex', findSignature: 'tooComplex' }],
+  ['structure elements that share their kids', { organize: 'tooComplex' }],
+  ['name tree nodes that share their kids', { organize: 'tooComplex' }],
+  ['fields 5,000 levels deep', { fill: 'tooComplex' }],
+  [
+    'forms 5,000 levels deep',
+    { compress: 'tooComplex', recognize: 'tooComplex', split: 'tooComplex' },
+  ],
+  ['forms that double 60 times', { compress: 'tooComplex', recognize: 'done', split: 'done' }],
+  ['content of 5 million operands', { compress: 'tooComplex' }],
+  ['content with an array of 5 million strings', { recognize: 'tooComplex' }],
+  ['content that saves its state 5 million times', { compress: 'tooComplex' }],
+  ['content of a million different numbers', { recognize: 'done' }],
+  ['content of 2 million invisible strings', { recognize: 'tooComplex' }],
+  ['content of 2 million draws', { compress: 'tooComplex' }],
+])('a file with %s ends as %j within the memory limit', (name, expectedOutcomes) => {
+  const input = STRUCTURE_BOMB_BUILDERS[name]();
+  expect(runInLimitedProcess(input, Object.keys(expectedOutcomes))).toEqual(expectedOutcomes);
+});
+
+test.each([
+  ['too many words', 'tooManyWords', `<p>${'a '.repeat(MAX_WORD_COUNT + 1)}</p>`],
+  ['too many pages', 'tooManyPages', `<h1>${'<br>'.repeat(160_000)}End</h1>`],
+])('text with %s is refused as %s within the memory limit', (_, expectedOutcome, html) => {
+  expect(runInLimitedProcess(html, ['exportText'])).toEqual({ exportText: expectedOutcome });
+});
+
+test('a batch past the image limit is refused before any image is read', () => {
+  expect(() => createImagePdf(Array(MAX_BATCH_IMAGE_COUNT + 1), {})).toThrow(
+    expect.objectContaining({ code: 'tooManyImages' }),
+  );
 });
 
 test('a file with too many pages to edit can still be inspected', async () => {

@@ -4,6 +4,7 @@ import { AppError } from '../../core/errors';
 import type { Task } from '../../core/task';
 import { getArray, getDict, getNumber, toName } from '../objects';
 import type { PdfPage } from '../pdfFile';
+import { createSharedArrayCheck } from '../sharedArrays';
 
 const MAX_TREE_DEPTH = 256;
 const INHERITED_KEYS = ['Resources', 'MediaBox', 'CropBox', 'Rotate'].map(toName);
@@ -43,6 +44,7 @@ export async function readPageTree(
   const pages: PdfPage[] = [];
   const visitedNodes = new Set<PDFDict>();
   const stack: PendingNode[] = [{ value: catalog?.get(toName('Pages')), inherited: [], depth: 0 }];
+  const checkArray = createSharedArrayCheck();
   let hasMissingNode = false;
 
   for (let pending = stack.pop(); pending; pending = stack.pop()) {
@@ -60,6 +62,7 @@ export async function readPageTree(
       if (depth >= MAX_TREE_DEPTH) {
         throw new AppError('tooComplex', `the page tree is deeper than ${MAX_TREE_DEPTH}`);
       }
+      checkArray(getArray(node, 'Kids'));
       const attributes = collectAttributes(node, inherited);
       for (const kid of kids.reverse()) {
         stack.push({ value: kid, inherited: attributes, depth: depth + 1 });

@@ -16,6 +16,8 @@ import { narrowResources } from './narrowResources';
 import { getLayerInfo } from './textLayer';
 
 const MAX_FORM_VISIT_COUNT = 1000;
+/** More than one operation for each character of a newspaper page. */
+const MAX_REMOVED_COUNT = 100_000;
 /** After these, the text position no longer depends on the width of earlier text. */
 const POSITION_OPERATORS = ['BT', 'ET', 'Td', 'TD', 'Tm', 'T*', "'", '"'];
 
@@ -79,6 +81,9 @@ function cleanContent(
   for (const operation of parseContentStream(content)) {
     const { operator } = operation;
     const [operand] = operation.operands;
+    if (removable.length + pending.length > MAX_REMOVED_COUNT) {
+      throw new AppError('tooComplex', `invisible operation count exceeds ${MAX_REMOVED_COUNT}`);
+    }
     if (POSITION_OPERATORS.includes(operator)) removable.push(...pending.splice(0));
     if (SHOW_TEXT_OPERATORS.has(operator)) {
       if (mode === INVISIBLE_TEXT_MODE) pending.push(operation);

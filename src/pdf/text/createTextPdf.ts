@@ -10,7 +10,7 @@ import type { AssetLoader } from '../../services/assetLoader';
 import { setEntries } from '../objects';
 import { createPdf, type PdfFile } from '../pdfFile';
 import { normalizeCharacters, removeInvisible } from './characters';
-import { layOutRows } from './layOutRows';
+import { getMinimumHeight, layOutRows } from './layOutRows';
 import { paginate } from './paginate';
 import { type Block, getBlockText, parseBlocks } from './parseBlocks';
 import { TextShaper } from './shaper';
@@ -44,6 +44,11 @@ async function readBlocks({ title, bodyHtml }: TextDocument, task: Task): Promis
   return isBlank(titleBlock) ? body : [titleBlock, ...body];
 }
 
+function checkPageCount(pageCount: number): void {
+  if (pageCount <= MAX_EDITABLE_PAGE_COUNT) return;
+  throw new AppError('tooManyPages', `pageCount ${pageCount} exceeds ${MAX_EDITABLE_PAGE_COUNT}`);
+}
+
 /** Typesets the editor's text. Fails with `emptyText`, `tooManyWords`, `tooManyPages` or `unsupportedCharacters`. */
 export async function createTextPdf(
   textDocument: TextDocument,
@@ -51,21 +56,21 @@ export async function createTextPdf(
   task: Task,
 ): Promise<PdfFile> {
   const blocks = await readBlocks(textDocument, task);
+  const size = PAGE_SIZES[textDocument.pageSize];
+  const margin = MARGINS_MM[textDocument.margin] * POINTS_PER_MM;
+  const columnHeight = size.height - 2 * margin;
+  // Empty lines are not words, and laying out thousands of pages of them would exhaust memory.
+  checkPageCount(Math.ceil(getMinimumHeight(blocks) / columnHeight));
   const shaper = new TextShaper(assetLoader);
   await shaper.loadFonts(
     blocks.flatMap(({ marker, spans }) => (marker ? [{ text: marker }, ...spans] : spans)),
     task,
   );
 
-  const size = PAGE_SIZES[textDocument.pageSize];
-  const margin = MARGINS_MM[textDocument.margin] * POINTS_PER_MM;
   const layoutTask = createSubtask(task, 0, LAYOUT_PROGRESS_SHARE);
   const rows = await layOutRows(shaper, blocks, size.width - 2 * margin, layoutTask);
-  const pages = paginate(rows, size.height - 2 * margin);
-  if (pages.length > MAX_EDITABLE_PAGE_COUNT) {
-    const message = `pageCount ${pages.length} exceeds ${MAX_EDITABLE_PAGE_COUNT}`;
-    throw new AppError('tooManyPages', message);
-  }
+  const pages = paginate(rows, columnHeight);
+  checkPageCount(pages.length);
 
   const pdf = createPdf();
   const { context } = pdf;

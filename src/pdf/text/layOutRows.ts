@@ -1,7 +1,7 @@
 import type { Task } from '../../core/task';
 import { layOutLines } from './layOutLines';
 import type { TextLine } from './model';
-import type { Block, BlockKind } from './parseBlocks';
+import { type Block, type BlockKind, getBlockText } from './parseBlocks';
 import type { TextShaper } from './shaper';
 
 /** One line of a document, with its list marker. Measurements are in points. */
@@ -45,6 +45,13 @@ function getSpaceBetween(previous: Block | undefined, block: Block): number {
 /** Positions `line` at `indent` from the margin at which `isRightToLeft` text starts. */
 function alignLine(line: TextLine, indent: number, isRightToLeft: boolean, columnWidth: number) {
   return { line, x: isRightToLeft ? columnWidth - indent - line.width : indent };
+}
+
+/** Returns the height of `blocks` if no line had to wrap. */
+export function getMinimumHeight(blocks: readonly Block[]): number {
+  const getHeight = (block: Block) =>
+    getBlockText(block).split('\n').length * BLOCK_STYLES[block.kind].lineHeight;
+  return blocks.reduce((sum, block) => sum + getHeight(block), 0);
 }
 
 /** Lays blocks out as one column of unlimited height. */
