@@ -5,6 +5,7 @@ import {
   type FileInfo,
   type FileSystem,
 } from '../../src/services/fileSystem';
+import { throwIfDiskIsFull, waitWhileDiskIs } from './diskState';
 
 const URI_PREFIX = `${location.origin}/opfs/`;
 /** Chromium stages each write in a sibling file with this extension. */
@@ -64,6 +65,7 @@ async function getFile(uri: string): Promise<File> {
 }
 
 async function readBytes(uri: string): Promise<Uint8Array> {
+  await waitWhileDiskIs('stalled-reads');
   return new Uint8Array(await (await getFile(uri)).arrayBuffer());
 }
 
@@ -77,6 +79,7 @@ async function getInfo(uri: string): Promise<FileInfo | null> {
 }
 
 async function listFiles(directoryName: DirectoryName): Promise<FileInfo[]> {
+  if (directoryName === 'documents') await waitWhileDiskIs('stalled-reads');
   const infos: FileInfo[] = [];
   for await (const handle of (await openDirectory(directoryName)).values()) {
     if (handle.kind !== 'file' || handle.name.endsWith(SWAP_FILE_EXTENSION)) continue;
@@ -92,14 +95,8 @@ async function deleteFile(uri: string): Promise<void> {
   await directory.removeEntry(name).catch(ignoreMissingFile);
 }
 
-/** With `?disk=full` in the address, every write fails. The address is read at each write. */
-function throwIfDiskIsFull(): void {
-  if (new URLSearchParams(location.search).get('disk') === 'full') {
-    throw new AppError('notEnoughSpace', 'the disk=full query parameter is set');
-  }
-}
-
 async function writeBlob(uri: string, blob: Blob): Promise<void> {
+  await waitWhileDiskIs('stalled');
   throwIfDiskIsFull();
   const { directory, name } = await resolveUri(uri);
   const stream = await (await directory.getFileHandle(name, { create: true })).createWritable();

@@ -38,6 +38,9 @@ test('list, search and selection @main', async ({ page }) => {
   await dragTouch(page, [await getCenter(getButton(page, 'Lease agreement'))], { holdMs: 700 });
   await page.getByRole('checkbox', { name: /^Letter to the bank/ }).tap();
   await capture(page, 'files-selection');
+  await tapButton(page, 'Delete');
+  await capture(page, 'files-delete-several');
+  await tapButton(page, 'Cancel');
   await tapButton(page, 'Done');
 
   await page.getByRole('searchbox').fill('deposit');

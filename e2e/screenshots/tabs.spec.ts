@@ -12,6 +12,9 @@ test('settings @main', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Settings');
   await capture(page, 'settings');
+  await tapButton(page, 'Scan language');
+  await capture(page, 'settings-scan-language');
+  await tapButton(page, 'Close sheet');
   await tapButton(page, 'Personalised ads');
   await capture(page, 'settings-ad-consent');
   await page.getByRole('radio', { name: /^Off/ }).tap();

@@ -32,6 +32,9 @@ test('writing @main', async ({ page }) => {
   await capture(page, 'text-editing');
   await tapButton(page, 'Normal margin');
   await capture(page, 'text-margin');
+  await tapButton(page, 'Close sheet');
+  await tapButton(page, 'Page size');
+  await capture(page, 'text-page-size');
 });
 
 test('lists and right-to-left text', async ({ page }) => {

@@ -1,8 +1,9 @@
+import { MAX_EDITABLE_PAGE_COUNT } from '../../src/core/limits';
 import { scanPdf } from '../../test/ocr/scanPdf';
 import { buildTextPdf } from '../../test/pdf/fixtures';
 import { encryptWithQpdf } from '../../test/pdf/readers';
 import { buildLeasePdf } from '../../test/viewer/fixtures';
-import { openAppWithDocument, setAppState, tapButton } from '../support/app';
+import { getButton, openAppWithDocument, setAppState, tapButton } from '../support/app';
 import { capture } from '../support/capture';
 import { dragAcrossWords, waitForPageImage, waitForPageWords } from '../support/pages';
 import { submitViewerPassword } from '../support/protect';
@@ -20,6 +21,11 @@ test('viewer, its modes and highlight @main', async ({ page }) => {
   await waitForPageImage(page);
   await capture(page, 'viewer');
 
+  await tapButton(page, 'Zoom in');
+  await getButton(page, 'Zoom out').waitFor();
+  await capture(page, 'viewer-zoomed');
+  await tapButton(page, 'Zoom out');
+
   await tapButton(page, 'Go to page');
   await capture(page, 'viewer-go-to-page');
   await tapButton(page, 'Page 1');
@@ -28,12 +34,17 @@ test('viewer, its modes and highlight @main', async ({ page }) => {
   await page.getByRole('searchbox', { name: 'Search this PDF' }).fill('deposit');
   await expect(page.getByText('1 of 12', { exact: true })).toBeVisible();
   await capture(page, 'viewer-search');
+  await page.getByRole('searchbox', { name: 'Search this PDF' }).fill('giraffe');
+  await capture(page, 'viewer-search-no-matches');
   await tapButton(page, 'Done');
 
   await tapButton(page, 'Select text');
   await waitForPageWords(page);
+  await capture(page, 'viewer-select-text-empty');
   await dragAcrossWords(page, lease, 'agrees', 'length');
   await capture(page, 'viewer-select-text');
+  await tapButton(page, 'Extend');
+  await capture(page, 'viewer-select-text-extending');
   await tapButton(page, 'Done');
 
   await waitForPageImage(page);
@@ -76,6 +87,14 @@ test('password prompt @main', async ({ page }) => {
   await submitViewerPassword(page, 'abce');
   await page.getByText('Incorrect password').waitFor();
   await capture(page, 'viewer-password');
+});
+
+test('a file past the page limit', async ({ page }) => {
+  const pageTexts = Array(MAX_EDITABLE_PAGE_COUNT + 1).fill('Record');
+  await openAppWithDocument(page, 'Archive', buildTextPdf(pageTexts));
+  await waitForPageImage(page);
+  await tapButton(page, 'Highlight');
+  await capture(page, 'viewer-limit');
 });
 
 test('damaged and missing files', async ({ page }) => {

@@ -32,6 +32,13 @@ test('denied', async ({ page }) => {
   await capture(page, 'voice-denied');
 });
 
+test('busy microphone', async ({ page }) => {
+  await openVoiceCreator(page, { dictation: 'busy' });
+  await tapButton(page, 'Start dictation');
+  await page.getByRole('dialog').waitFor();
+  await capture(page, 'voice-busy');
+});
+
 test('unsupported', async ({ page }) => {
   await openVoiceCreator(page, { dictation: 'unsupported' });
   await capture(page, 'voice-unsupported');

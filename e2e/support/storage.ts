@@ -55,6 +55,17 @@ export function listFiles(
   }, directoryName);
 }
 
+/** Sets the preview's `disk` query parameter in the running app, or removes it. */
+export async function setDiskState(
+  page: Page,
+  state?: 'full' | 'stalled' | 'stalled-reads',
+): Promise<void> {
+  await page.evaluate(
+    (query) => history.replaceState(null, '', query),
+    state ? `?disk=${state}` : '?',
+  );
+}
+
 /** Makes every later database call fail. In a browser, SQLite runs in the page's only worker. */
 export async function breakDatabase(page: Page): Promise<void> {
   await page.evaluate(() => {

@@ -77,6 +77,9 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: '100%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+    // The dark theme's toast is nearly white, like the pages under it.
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
     borderRadius: radii.button,
     backgroundColor: colors.inverseSurface,
   },

@@ -119,9 +119,9 @@ export function PageViewport({
 
   function zoomBy(factor: number) {
     const current = getViewport();
-    // At the top of the list the first lines stay in view; elsewhere the middle does.
+    // At the top or left of the list, the start of the text stays in view; elsewhere the middle does.
     const focalPoint = {
-      x: viewportSize.width / 2,
+      x: Math.min(current.x, viewportSize.width / 2),
       y: Math.min(current.y, viewportSize.height / 2),
     };
     const zoomed = zoomViewport(current, current.zoom * factor, focalPoint);

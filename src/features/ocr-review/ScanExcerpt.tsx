@@ -47,10 +47,12 @@ export function ScanExcerpt({
   const scrollX = Math.max(0, fitsFromLineStart ? lineStartX : centeredX);
   const scrollY = Math.max(0, (bounds.y + bounds.height / 2) * scale - viewport.height / 2);
 
+  const isMeasured = viewport.height > 0;
   useEffect(() => {
+    if (!isMeasured) return;
     horizontalRef.current?.scrollTo({ x: scrollX });
     verticalRef.current?.scrollTo({ y: scrollY });
-  }, [scrollX, scrollY]);
+  }, [isMeasured, scrollX, scrollY]);
 
   const outline = {
     left: bounds.x * scale - OUTLINE_MARGIN,
