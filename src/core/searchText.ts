@@ -11,9 +11,12 @@ export interface SearchableText {
 }
 
 /** Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points. */
-const OPTIONAL_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u0670]/g;
-const INVISIBLE_CHARACTERS = /[\u0640\u200b-\u200f\u2060\ufeff]/g;
-const HYPHENS = /[-\u00ad\u2010\u2011]/g;
+const OPTIONAL_MARKS = '\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u0670';
+const INVISIBLE_CHARACTERS = '\u0640\u200b-\u200f\u2060\ufeff';
+const HYPHENS = '\\-\u00ad\u2010\u2011';
+const IGNORED_CHARACTERS = new RegExp(`[${OPTIONAL_MARKS}${INVISIBLE_CHARACTERS}${HYPHENS}]`, 'g');
+/** Leaves out single spaces, because replacing each of them by itself is slow on Hermes. */
+const IRREGULAR_SPACE = /\s{2,}|[^\S ]/g;
 const TRAILING_HYPHEN = /\S[-\u00ad\u2010\u2011]$/;
 /** Printable ASCII without spaces or hyphens, in which only the case can change. */
 const ASCII_WORD = /^[!-,.-~]*$/;
@@ -41,17 +44,15 @@ export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(OPTIONAL_MARKS, '')
-    .replace(INVISIBLE_CHARACTERS, '')
-    .replace(HYPHENS, '')
+    .replace(IGNORED_CHARACTERS, '')
     .replace(SUBSTITUTED_CHARACTERS, (character) => SUBSTITUTES[character] ?? character)
     .normalize('NFC')
-    .replace(/\s+/g, ' ')
+    .replace(IRREGULAR_SPACE, ' ')
     .trim();
 }
 
 function isLineBreakSpace(textBefore: string, textAfter: string): boolean {
-  return !TRAILING_HYPHEN.test(textBefore) && !isUnspacedBoundary(textBefore, textAfter);
+  return !TRAILING_HYPHEN.test(textBefore.slice(-2)) && !isUnspacedBoundary(textBefore, textAfter);
 }
 
 function isFollowedBySpace(word: SearchableWord, nextWord: SearchableWord | undefined): boolean {
