@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type FileSystem, writeOrDiscard } from '../services/fileSystem';
+import { reportBackgroundError } from './backgroundErrors';
 import type { Connection } from './database/connection';
 import { deleteRows, replaceRows } from './database/statements';
 import type { Signature } from './model';
@@ -22,6 +23,16 @@ export interface SignatureStore {
 
 type SignatureRow = Omit<Signature, 'strokes'> & { strokes: string };
 
+/** SQLite has no checksums, so it returns corrupt text as it is. Such a row gives no signature. */
+function parseRow(row: SignatureRow): Signature[] {
+  try {
+    return [{ ...row, strokes: JSON.parse(row.strokes) as Signature['strokes'] }];
+  } catch (error) {
+    reportBackgroundError(error);
+    return [];
+  }
+}
+
 export async function createSignatureStore(
   connection: Connection,
   fileSystem: FileSystem,
@@ -29,9 +40,7 @@ export async function createSignatureStore(
   const rows = await connection.query<SignatureRow>(
     'SELECT * FROM signatures ORDER BY createdAt DESC',
   );
-  const state = createStore<readonly Signature[]>(() =>
-    rows.map((row) => ({ ...row, strokes: JSON.parse(row.strokes) as Signature['strokes'] })),
-  );
+  const state = createStore<readonly Signature[]>(() => rows.flatMap(parseRow));
   const getPngUri = ({ pngPath }: Signature) => fileSystem.getUri('private', pngPath);
 
   // The image is written before its row and deleted after it, so a crash can only orphan an image.

@@ -26,9 +26,15 @@ afterEach(async () => {
 
 async function launchLibrary(rootDirectory: string, options: TestLibraryOptions) {
   const nodeFileSystem = createNodeFileSystem(rootDirectory);
+  const openNodeDatabase = createNodeDatabaseOpener(path.join(rootDirectory, 'private'));
   const { fileSystem, openDatabase, faults } = injectFaults(
     nodeFileSystem,
-    createNodeDatabaseOpener(path.join(rootDirectory, 'private')),
+    async (...parameters) => {
+      const database = await openNodeDatabase(...parameters);
+      // A few thousand open databases exhaust the memory of sql.js.
+      cleanups.push(() => database.closeAsync());
+      return database;
+    },
   );
   const renderer = options.renderer ?? createNodeRenderer(nodeFileSystem);
   const library = await createDocumentLibrary({ fileSystem, openDatabase, renderer });

@@ -6,7 +6,9 @@ import type { Schema } from './schemas';
 import { replaceRows, type Row, runInTransaction } from './statements';
 
 // SQLite's own messages, which every platform passes on untranslated.
-const CORRUPTION_MESSAGE = /malformed|not a database|unsupported file format/;
+// A changed byte in the header or the stored schema gives one of the later ones.
+const CORRUPTION_MESSAGE =
+  /malformed|not a database|unsupported file format|readonly database|no such (column|table)|no column named/;
 const DISK_FULL_MESSAGE = /disk is full/;
 
 /** One SQLite file. Calls run one at a time; a corrupt file is rebuilt and the call repeated. */
@@ -56,6 +58,25 @@ async function salvageRows(database: Database, table: string): Promise<Row[]> {
   return rows;
 }
 
+/** A column whose name is corrupt is found by its position. A row that lacks a value is left out. */
+async function restoreRows(database: Database, table: string, rows: Row[]): Promise<void> {
+  const columns = await database.getAllAsync<{ name: string; notnull: number }>(
+    `PRAGMA table_info(${table})`,
+    [],
+  );
+  const names = columns.map(({ name }) => name);
+  const restoreRow = (row: Row): Row =>
+    Object.fromEntries(
+      Object.entries(row).map(([name, value], index) => [
+        names.includes(name) ? name : (names[index] ?? name),
+        value,
+      ]),
+    );
+  const isComplete = (row: Row) =>
+    columns.every(({ name, notnull }) => !notnull || row[name] !== null);
+  await replaceRows(database, table, rows.map(restoreRow).filter(isComplete));
+}
+
 export async function openConnection(
   openDatabase: OpenDatabase,
   schema: Schema,
@@ -72,7 +93,7 @@ export async function openConnection(
     database = await openDatabase(schema.fileName, { discardExisting: true });
     await applyMigrations(database, schema);
     await runInTransaction(database, async () => {
-      for (const [table, rows] of rowsByTable) await replaceRows(database, table, rows);
+      for (const [table, rows] of rowsByTable) await restoreRows(database, table, rows);
     });
   }
 
