@@ -4,6 +4,7 @@ import { getButton, openAppWithDocument, setAppState, tapButton } from './suppor
 import { getEditorBody } from './support/editor';
 import { startRecognition, waitForRecognition } from './support/ocr';
 import { getWordCenter, waitForPageWords } from './support/pages';
+import { killWorkerAtRequest } from './support/rendererFaults';
 import { listFiles, readDocument } from './support/storage';
 import { expect, test } from './support/test';
 import { dragTouch } from './support/touch';
@@ -58,9 +59,16 @@ test('acceptance 9: a photographed page can be searched and selected after OCR',
 test('a sideways scan is turned upright, also while the app is in the background', async ({
   page,
 }) => {
+  // The system may end the renderer's process while the app is in the background.
+  let hasRendererDied = false;
+  await killWorkerAtRequest(page, async (request) => {
+    if (hasRendererDied || !request.includes('renderMosaic')) return false;
+    await setAppState(page, 'background');
+    return (hasRendererDied = true);
+  });
   await openScan(page, {}, { rotation: 90 });
   await startRecognition(page);
-  await setAppState(page, 'background');
+  await expect.poll(() => hasRendererDied).toBe(true);
   await setAppState(page, 'active');
   await waitForRecognition(page);
 

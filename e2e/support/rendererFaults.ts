@@ -3,7 +3,10 @@ import type { Page } from '@playwright/test';
 /* These faults apply to the renderer's page, which is a frame in the preview. Set them before launch. */
 
 /** Ends the renderer's worker at each request whose JSON `isFatal` accepts. */
-export async function killWorkerAtRequest(page: Page, isFatal: (request: string) => boolean) {
+export async function killWorkerAtRequest(
+  page: Page,
+  isFatal: (request: string) => boolean | Promise<boolean>,
+) {
   await page.exposeFunction('isFatalRequest', isFatal);
   await page.addInitScript(`if (window !== top) {
     const { postMessage } = Worker.prototype;
