@@ -72,6 +72,16 @@ test('repeated picks, removal and Move decide the pages, and an unreadable file 
   expect(readPageColors(await createPdf(page))).toEqual(['blue', 'green']);
 });
 
+test('a damaged PNG is named and left out, and an intact one becomes a page', async ({ page }) => {
+  const png = await createSolidImage(COLORS.blue).png({ compressionLevel: 0 }).toBuffer();
+  const damagedPng = Buffer.from(png).fill(7, 2000, 2010);
+
+  await pickFiles(page, 'Photos', [png, damagedPng].map(convertToPickedFile));
+
+  await expect(page.getByText('Image 2 (IMG_1.jpeg) cannot be read')).toBeVisible();
+  expect(readPageColors(await createPdf(page))).toEqual(['blue']);
+});
+
 test('scan cleanup: a skewed photo with an adjusted corner becomes a searchable page', async ({
   page,
 }) => {

@@ -94,7 +94,7 @@ test('reordering', async ({ page }) => {
   await capture(page, 'scan-editor-discard');
 });
 
-test('a batch over the limits @main', async ({ page }) => {
+test('a batch over the limits', async ({ page }) => {
   const { jpeg } = await generatePagePhoto('dark', 1, { scale: 2, layout: 'letter' });
   const photoPath = test.info().outputPath('photo.jpg');
   const largeJpeg = sharp(jpeg).resize(2400).jpeg({ quality: 100, chromaSubsampling: '4:4:4' });

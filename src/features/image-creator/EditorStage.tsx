@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
 interface EditorStageProps {
-  /** Shown along the bottom edge, where it covers no corner. */
+  /** Shown along the bottom edge, since a toast would cover the top corners. */
   problem?: string;
   children: ReactNode;
 }
