@@ -100,7 +100,7 @@ export function getBytes(dict: PDFDict | undefined, key: string): Uint8Array | u
 export function getItems(dict: PDFDict | undefined, key: string): PDFObject[] {
   const value = getValue(dict, key);
   if (!(value instanceof PDFArray)) return value ? [value] : [];
-  return value.asArray().map((_item, index) => value.lookup(index) ?? PDFNull);
+  return value.asArray().map((item) => dict?.context.lookup(item) ?? PDFNull);
 }
 
 export function getNumbers(dict: PDFDict | undefined, key: string): number[] | undefined {

@@ -2,12 +2,14 @@ import { type PDFContext, PDFDict, PDFNull, PDFRef, PDFStream } from '@cantoo/pd
 import { concatBytes } from '@noble/ciphers/utils.js';
 
 import { AppError } from '../core/errors';
-import { decodeBinaryText, encodeBinaryText } from './binaryText';
+import { decodeBinaryTextInSteps, encodeBinaryText } from './binaryText';
 import { skipInlineImage } from './contentStream';
-import { decodeStream, MAX_DECODED_BYTES } from './filters/decodeStream';
+import { decodeStreamInSteps, MAX_DECODED_BYTES } from './filters/decodeStream';
+import { createSyntaxStream } from './filters/deflate';
 import { ObjectParser, REGULAR_CHARACTER } from './objectParser';
 import { getArray, getDict, setEntries, toName, type Entries } from './objects';
 import type { PdfPage } from './pdfFile';
+import { runSteps, type Steps } from './steps';
 
 export type ResourceCategory = 'Font' | 'XObject' | 'ExtGState' | 'Properties';
 
@@ -17,11 +19,13 @@ const LINE_FEED = encodeBinaryText('\n');
 const MIN_COMPRESSED_LENGTH = 512;
 
 /** Tokens that open or close a scope, and the comments, strings and names that can contain them. */
-const SCOPE_TOKEN = new RegExp(
+const SCOPE_TOKEN =
   String.raw`\([^()\\]*\)|[([\]]|%[^\r\n]*|/${REGULAR_CHARACTER}*|` +
-    String.raw`[qQ](?![A-Za-z])|BI\b|\b(?:B[DM]C|EMC)\b(?!>)`,
-  'g',
-);
+  String.raw`[qQ](?![A-Za-z])|BI\b|\b(?:B[DM]C|EMC)\b(?!>)`;
+
+/** Skips a limited length of text that starts no scope token, so that every match is quick. */
+const NEXT_SCOPE_TOKEN = new RegExp(String.raw`[^([\]%/qQBE]{0,1024}(?:(${SCOPE_TOKEN})|[^])`, 'y');
+const SCANNED_LENGTH_PER_STEP = 16_384;
 
 /** The results of `getExtendedCopy`, by original and added entry. The context stands for none. */
 const extendedCopies = new WeakMap<PDFDict | PDFContext, Map<string, PDFRef>>();
@@ -35,25 +39,38 @@ export function getContentRefs({ dict }: PdfPage): PDFRef[] {
 }
 
 /** Returns the page's content streams, decoded and joined. */
-export function readPageContent(page: PdfPage): Uint8Array {
+export function* readPageContentInSteps(page: PdfPage): Steps<Uint8Array> {
   const parts: Uint8Array[] = [];
   let remainingBytes = MAX_DECODED_BYTES;
   for (const ref of getContentRefs(page)) {
-    const bytes = decodeStream(page.dict.context.lookup(ref, PDFStream), remainingBytes);
+    const bytes = yield* decodeStreamInSteps(
+      page.dict.context.lookup(ref, PDFStream),
+      remainingBytes,
+    );
     remainingBytes -= bytes.length;
     parts.push(bytes, LINE_FEED);
   }
   return concatBytes(...parts);
 }
 
+export function readPageContent(page: PdfPage): Uint8Array {
+  return runSteps(readPageContentInSteps(page));
+}
+
 /** Finds what the content leaves unbalanced, several times faster than a full parse. */
-function measureScopes(page: PdfPage) {
-  const text = decodeBinaryText(readPageContent(page));
+function* measureScopes(page: PdfPage) {
+  const text = yield* decodeBinaryTextInSteps(yield* readPageContentInSteps(page));
   const parser = new ObjectParser(page.dict.context);
   const scopes = { stateDepth: 0, minStateDepth: 0, markedContentDepth: 0, isInArray: false };
-  SCOPE_TOKEN.lastIndex = 0;
-  for (let match = SCOPE_TOKEN.exec(text); match; match = SCOPE_TOKEN.exec(text)) {
-    const token = match[0];
+  let stepEnd = SCANNED_LENGTH_PER_STEP;
+  for (let position = 0; position < text.length;) {
+    if (position > stepEnd) {
+      stepEnd = position + SCANNED_LENGTH_PER_STEP;
+      yield;
+    }
+    NEXT_SCOPE_TOKEN.lastIndex = position;
+    const token = NEXT_SCOPE_TOKEN.exec(text)?.[1];
+    position = NEXT_SCOPE_TOKEN.lastIndex;
     if (token === 'q') {
       scopes.stateDepth += 1;
     } else if (token === 'Q') {
@@ -66,14 +83,14 @@ function measureScopes(page: PdfPage) {
     } else if (token === 'EMC') {
       scopes.markedContentDepth = Math.max(scopes.markedContentDepth - 1, 0);
     } else if (token === 'BI') {
-      SCOPE_TOKEN.lastIndex = skipInlineImage(text, SCOPE_TOKEN.lastIndex);
+      position = skipInlineImage(text, position);
     } else if (token === '(') {
-      parser.setText(text, SCOPE_TOKEN.lastIndex);
+      parser.setText(text, position);
       // Readers would take any appended content for the rest of the string.
       if (parser.parseObject(token) === PDFNull) {
-        throw new AppError('damagedPdf', `content string at offset ${match.index} has no end`);
+        throw new AppError('damagedPdf', `content string at offset ${position - 1} has no end`);
       }
-      SCOPE_TOKEN.lastIndex = parser.position;
+      position = parser.position;
     }
   }
   return scopes;
@@ -84,15 +101,15 @@ function registerContent({ dict }: PdfPage, bytes: Uint8Array, entries?: Entries
   return context.register(
     bytes.length < MIN_COMPRESSED_LENGTH
       ? context.stream(bytes, entries)
-      : context.flateStream(bytes, entries),
+      : createSyntaxStream(context, bytes, entries),
   );
 }
 
 /** Returns the page's content streams between others that save the state and close every scope. */
-function isolateContent(page: PdfPage): PDFRef[] {
+function* isolateContent(page: PdfPage): Steps<PDFRef[]> {
   const refs = getContentRefs(page);
   if (refs.length === 0) return refs;
-  const { stateDepth, minStateDepth, markedContentDepth, isInArray } = measureScopes(page);
+  const { stateDepth, minStateDepth, markedContentDepth, isInArray } = yield* measureScopes(page);
   const saveCount = 1 - minStateDepth;
   const closingText =
     (isInArray ? '\n] TJ' : '') +
@@ -109,15 +126,23 @@ function isolateContent(page: PdfPage): PDFRef[] {
  * Draws `content` over the page, in user space and starting from the default graphics state.
  * `entries` go in the dictionary of the new stream, whose reference is returned.
  */
+export function* appendPageContentInSteps(
+  page: PdfPage,
+  content: string | Uint8Array,
+  entries?: Entries,
+): Steps<PDFRef> {
+  const bytes = concatBytes(...['\nq\n', content, '\nQ\n'].map(encodeBinaryText));
+  const ref = registerContent(page, bytes, entries);
+  setEntries(page.dict, { Contents: [...(yield* isolateContent(page)), ref] });
+  return ref;
+}
+
 export function appendPageContent(
   page: PdfPage,
   content: string | Uint8Array,
   entries?: Entries,
 ): PDFRef {
-  const bytes = concatBytes(...['\nq\n', content, '\nQ\n'].map(encodeBinaryText));
-  const ref = registerContent(page, bytes, entries);
-  setEntries(page.dict, { Contents: [...isolateContent(page), ref] });
-  return ref;
+  return runSteps(appendPageContentInSteps(page, content, entries));
 }
 
 /** Replaces a child dictionary, which other pages may share, by a copy. */

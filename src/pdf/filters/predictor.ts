@@ -2,8 +2,11 @@ import type { PDFDict } from '@cantoo/pdf-lib';
 
 import { AppError } from '../../core/errors';
 import { getNumber } from '../objects';
+import type { Steps } from '../steps';
 
 const TIFF_PREDICTOR = 2;
+/** About 10 ms on Hermes. */
+const BYTES_PER_STEP = 32_768;
 
 function predictPaeth(left: number, above: number, aboveLeft: number): number {
   const leftDistance = Math.abs(above - aboveLeft);
@@ -22,7 +25,11 @@ const PNG_PREDICTORS: ((left: number, above: number, aboveLeft: number) => numbe
   predictPaeth,
 ];
 
-function undoPngPredictor(input: Uint8Array, rowLength: number, pixelLength: number): Uint8Array {
+function* undoPngPredictor(
+  input: Uint8Array,
+  rowLength: number,
+  pixelLength: number,
+): Steps<Uint8Array> {
   const output = new Uint8Array(input.length - Math.ceil(input.length / (rowLength + 1)));
   let inputIndex = 0;
   for (let rowStart = 0; rowStart < output.length; rowStart += rowLength) {
@@ -36,20 +43,29 @@ function undoPngPredictor(input: Uint8Array, rowLength: number, pixelLength: num
       const aboveLeft = hasLeft && rowStart > 0 ? output[index - rowLength - pixelLength]! : 0;
       output[index] = input[inputIndex++]! + predict(left, above, aboveLeft);
     }
+    if (rowStart % BYTES_PER_STEP < rowLength) yield;
   }
   return output;
 }
 
-function undoTiffPredictor(input: Uint8Array, rowLength: number, pixelLength: number): Uint8Array {
+function* undoTiffPredictor(
+  input: Uint8Array,
+  rowLength: number,
+  pixelLength: number,
+): Steps<Uint8Array> {
   const output = new Uint8Array(input);
   for (let index = 0; index < output.length; index++) {
     if (index % rowLength >= pixelLength) output[index]! += output[index - pixelLength]!;
+    if (index % BYTES_PER_STEP === 0) yield;
   }
   return output;
 }
 
 /** Reverses the predictor that the parameters of a Flate or LZW filter name. */
-export function undoPredictor(input: Uint8Array, parameters: PDFDict | undefined): Uint8Array {
+export function* undoPredictor(
+  input: Uint8Array,
+  parameters: PDFDict | undefined,
+): Steps<Uint8Array> {
   const predictor = getNumber(parameters, 'Predictor') ?? 1;
   if (predictor <= 1) return input;
   const componentBits = getNumber(parameters, 'BitsPerComponent') ?? 8;
@@ -60,5 +76,5 @@ export function undoPredictor(input: Uint8Array, parameters: PDFDict | undefined
   if (pixelLength < 1 || rowLength < 1 || (isTiff && componentBits !== 8)) {
     throw new AppError('damagedPdf', `unsupported predictor parameters ${String(parameters)}`);
   }
-  return (isTiff ? undoTiffPredictor : undoPngPredictor)(input, rowLength, pixelLength);
+  return yield* (isTiff ? undoTiffPredictor : undoPngPredictor)(input, rowLength, pixelLength);
 }

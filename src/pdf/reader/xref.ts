@@ -2,14 +2,17 @@ import { PDFDict } from '@cantoo/pdf-lib';
 
 import { AppError } from '../../core/errors';
 import type { Task } from '../../core/task';
-import { decodeStream } from '../filters/decodeStream';
+import { decodeBinaryTextInSteps } from '../binaryText';
+import { decodeStreamInSteps } from '../filters/decodeStream';
 import { getNumber, getNumbers } from '../objects';
+import { runStepsInTask } from '../steps';
 import { SourceStream } from '../streams';
 import type { IndirectObjectReader } from './indirectObjectReader';
 
 const MAX_OBJECT_COUNT = 1_000_000;
 const MAX_XREF_BYTES = MAX_OBJECT_COUNT * 20;
 const TAIL_LENGTH = 2048;
+const SEARCH_LENGTH = 262_144;
 
 /** An object is at an offset of the file or inside an object stream. Null marks a free number. */
 export type XrefEntry = { offset: number } | { objectStreamNumber: number } | null;
@@ -30,14 +33,24 @@ function createXrefError(offset: number): AppError {
   return new AppError('damagedPdf', `no valid cross-reference section at offset ${offset}`);
 }
 
+async function findTrailer({ source }: IndirectObjectReader, tableOffset: number, task: Task) {
+  const end = Math.min(tableOffset + MAX_XREF_BYTES, source.size);
+  for (let start = tableOffset; start < end; start += SEARCH_LENGTH) {
+    const offset = source.search(/trailer/, start, Math.min(start + SEARCH_LENGTH, end));
+    if (offset !== undefined) return offset;
+    await task.checkpoint();
+  }
+  return undefined;
+}
+
 async function readTable(reader: IndirectObjectReader, offset: number, task: Task): Promise<Xref> {
-  const { source } = reader;
-  const end = source.search(/trailer/, offset, Math.min(offset + MAX_XREF_BYTES, source.size));
+  const end = await findTrailer(reader, offset, task);
   if (end === undefined) throw createXrefError(offset);
   const trailer = reader.readBody(end + 'trailer'.length).object;
   if (!(trailer instanceof PDFDict)) throw createXrefError(offset);
 
-  const text = source.readText(offset, end - offset);
+  const bytes = reader.source.read(offset, end - offset);
+  const text = await runStepsInTask(decodeBinaryTextInSteps(bytes), task);
   // A line is an entry or, without its type, the header of a subsection.
   const linePattern = /(\d{1,10})\s+\d+(?:\s+([nf]))?/g;
   const entries: Xref['entries'] = new Map();
@@ -63,7 +76,8 @@ async function readStream(reader: IndirectObjectReader, offset: number, task: Ta
   }
 
   const data = reader.findStreamData(body.endOffset, getNumber(trailer, 'Length'));
-  const bytes = decodeStream(new SourceStream(trailer, data, null), MAX_XREF_BYTES);
+  const stream = new SourceStream(trailer, data, null);
+  const bytes = await runStepsInTask(decodeStreamInSteps(stream, MAX_XREF_BYTES), task);
   let position = 0;
   const readField = (width: number) => {
     let value = 0;
@@ -99,9 +113,10 @@ async function readSection(reader: IndirectObjectReader, offset: number, task: T
   // A hybrid file lists its compressed objects in a stream, and as free in the table.
   const streamOffset = getNumber(table.trailer, 'XRefStm');
   if (streamOffset !== undefined) {
-    (await readStream(reader, streamOffset, task)).entries.forEach((entry, objectNumber) => {
+    for (const [objectNumber, entry] of (await readStream(reader, streamOffset, task)).entries) {
       if (!table.entries.get(objectNumber)) table.entries.set(objectNumber, entry);
-    });
+      if (task.isCheckpointDue()) await task.checkpoint();
+    }
   }
   return table;
 }
@@ -119,9 +134,10 @@ export async function readXref(reader: IndirectObjectReader, task: Task): Promis
   while (offset && !visitedOffsets.has(offset)) {
     visitedOffsets.add(offset);
     const olderSection = await readSection(reader, offset, task);
-    olderSection.entries.forEach((entry, objectNumber) => {
+    for (const [objectNumber, entry] of olderSection.entries) {
       if (!xref.entries.has(objectNumber)) xref.entries.set(objectNumber, entry);
-    });
+      if (task.isCheckpointDue()) await task.checkpoint();
+    }
     checkObjectCount(xref.entries.size);
     offset = getNumber(olderSection.trailer, 'Prev');
   }

@@ -4,9 +4,10 @@ import type { PageRange } from '../../core/pageRange';
 import type { Task } from '../../core/task';
 import { createFormEntries } from '../formXObject';
 import { formatMatrix, multiplyMatrices } from '../matrix';
-import { addPageResource, appendPageContent } from '../pageContent';
+import { addPageResource, appendPageContentInSteps } from '../pageContent';
 import { getPageTransform } from '../pageTransform';
 import type { PdfFile } from '../pdfFile';
+import { runStepsInTask } from '../steps';
 import type { TextShaper } from '../text/shaper';
 import { TextPainter } from '../text/textPainter';
 import {
@@ -74,10 +75,7 @@ export async function addWatermark(
     const opacityName = addPageResource(page, 'ExtGState', opacityRef);
     const formName = addPageResource(page, 'XObject', formRef);
     const content = `${formatMatrix(matrix)} cm ${opacityName} gs ${formName} Do`;
-    appendPageContent(page, markAsWatermark(content));
-
-    if (!task.isCheckpointDue()) continue;
     task.reportProgress({ fraction: (pageNumber - pageFrom) / (pageTo - pageFrom + 1) });
-    await task.checkpoint();
+    await runStepsInTask(appendPageContentInSteps(page, markAsWatermark(content)), task);
   }
 }
