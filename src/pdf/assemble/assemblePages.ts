@@ -3,6 +3,7 @@ import { type PDFContext, PDFDict, type PDFObject } from '@cantoo/pdf-lib';
 import type { Task } from '../../core/task';
 import { getDict, setEntries, toName } from '../objects';
 import type { PdfFile, PdfPage } from '../pdfFile';
+import { runStepsInTask } from '../steps';
 import { copyForm } from './formFields';
 import { createNameTree, readNameTree } from './keyedTrees';
 import { copyOptionalContent } from './optionalContent';
@@ -74,7 +75,10 @@ export async function assemblePages(
   { catalogKeys, task }: AssemblyOptions,
 ): Promise<void> {
   const { catalog, context } = target;
-  const parts = selections.map((selection) => createPart(context, selection));
+  const parts: Part[] = [];
+  for (const selection of selections) {
+    parts.push(await runStepsInTask(createPart(context, selection), task));
+  }
   const flushParts = async () => {
     for (const { copier } of parts) await copier.flush(task);
   };
@@ -82,7 +86,7 @@ export async function assemblePages(
   const AcroForm = copyForm(context, parts);
   await task.checkpoint();
   const Outlines = copyOutline(context, parts);
-  const StructTreeRoot = await copyStructure(context, parts, task);
+  const StructTreeRoot = await runStepsInTask(copyStructure(context, parts), task);
   const Names = copyNames(context, parts, AcroForm !== undefined);
   const keptEntryRefs = parts.map((part) => includeCatalogEntries(part, catalogKeys));
   await flushParts();

@@ -2,10 +2,10 @@ import { PDFArray, PDFDict, PDFName, PDFNumber, type PDFObject } from '@cantoo/p
 
 import type { Task } from '../../core/task';
 import { decodeBinaryText } from '../binaryText';
+import { appendToGroup } from '../groups';
 import { getArray, getDict, getName, getValue, isString } from '../objects';
 import type { PdfFile } from '../pdfFile';
 import { readNameTree } from './keyedTrees';
-import { appendToGroup } from './pageLinkedTree';
 
 export interface Destination {
   pageIndex: number;

@@ -2,11 +2,22 @@ import { type PDFContext, PDFDict, type PDFObject, type PDFRef } from '@cantoo/p
 
 import type { Task } from '../../core/task';
 import { decodeBinaryText } from '../binaryText';
-import { getBoolean, getDict, getName, getNumber, getValue, isString, toName } from '../objects';
+import {
+  getArray,
+  getBoolean,
+  getDict,
+  getName,
+  getNumber,
+  getValue,
+  isString,
+  toName,
+} from '../objects';
+import { appendToGroup } from '../groups';
+import { createSharedArrayCheck } from '../sharedArrays';
+import { runSteps } from '../steps';
 import { renameClashingFields } from './fieldNames';
 import { createBinaryString, findFreeSuffix, listDicts } from './keyedTrees';
 import {
-  appendToGroup,
   indexTree,
   type PageLinkedTree,
   selectSubtree,
@@ -35,14 +46,15 @@ export function indexFields(
     appendToGroup(childrenByParent, isParentField ? parent : undefined, field);
     if (isParentField) fields.add(parent);
   }
+  const checkArray = createSharedArrayCheck();
   return indexTree(
     {
       // The fields of a /Parent cycle are under no root.
       roots: [...(childrenByParent.get(undefined) ?? []), ...fields],
-      listChildren: (field) => [
-        ...listDicts(field, 'Kids'),
-        ...(childrenByParent.get(field) ?? []),
-      ],
+      listChildren(field) {
+        checkArray(getArray(field, 'Kids'));
+        return [...listDicts(field, 'Kids'), ...(childrenByParent.get(field) ?? [])];
+      },
       findPageIndex: (field) =>
         pageIndexes.get(field) ??
         (getValue(field, 'Kids') ? undefined : pageIndexes.get(getDict(field, 'P'))),
@@ -106,11 +118,11 @@ class FormFonts {
  */
 function selectFields(part: Part): Subtree<PDFDict> {
   const { fields } = part.source;
-  if (!part.omitsPages || !part.includesDocumentData) return selectSubtree(fields, part);
+  if (!part.omitsPages || !part.includesDocumentData) return runSteps(selectSubtree(fields, part));
   const documentLeaves = fields.documentLeaves.filter(
     ({ value }) => getName(value, 'Subtype') !== 'Widget',
   );
-  return selectSubtree({ ...fields, documentLeaves }, part);
+  return runSteps(selectSubtree({ ...fields, documentLeaves }, part));
 }
 
 /** Schedules the fields of the selected pages and returns the top-level ones. */

@@ -11,6 +11,7 @@ import {
 
 import type { Task } from '../../core/task';
 import { toName } from '../objects';
+import { runStepsInTask, type Steps } from '../steps';
 import { copyStream } from '../streams';
 
 export type EntryOwner = PDFDict | PDFStream;
@@ -18,10 +19,21 @@ export type EntryOwner = PDFDict | PDFStream;
 /** Given a resolved value, returns the source object to copy in its stead, or undefined to omit it. */
 export type EntryRewriter = (value: PDFObject, owner: EntryOwner) => PDFObject | undefined;
 
+/** Returns the source dictionary to copy instead of `dict`. */
+export type DeferredRewriter = (dict: PDFDict, owner: EntryOwner) => Steps<PDFDict>;
+
 /** Objects of the target file by key. Undefined omits the entry. */
 export type EntryOverrides = Record<string, PDFObject | undefined>;
 
 type Container = PDFDict | PDFArray | PDFStream;
+
+/** An entry of a copied dictionary that waits for its rewriter. */
+interface PendingEntry {
+  entries: Map<PDFName, PDFObject>;
+  key: PDFName;
+  value: PDFObject;
+  rewriting: Steps<PDFDict>;
+}
 
 const LENGTH = toName('Length');
 
@@ -38,7 +50,9 @@ export class ObjectCopier {
   private readonly refs = new Map<Container, PDFRef>();
   private readonly overrides = new Map<PDFDict, EntryOverrides>();
   private readonly rewriters = new Map<PDFName, EntryRewriter>();
-  private pendingObjects: [Container, PDFRef][] = [];
+  private readonly deferredRewriters = new Map<PDFName, DeferredRewriter>();
+  private readonly pendingObjects: [Container, PDFRef][] = [];
+  private readonly pendingEntries: PendingEntry[] = [];
 
   constructor(
     private readonly source: PDFContext,
@@ -76,6 +90,11 @@ export class ObjectCopier {
     this.rewriters.set(toName(key), rewriter);
   }
 
+  /** For slow work on the dictionary at `key`. The copy has the entry after the next `flush`. */
+  rewriteEntriesOnFlush(key: string, rewriter: DeferredRewriter): void {
+    this.deferredRewriters.set(toName(key), rewriter);
+  }
+
   /** Copies a direct object now and schedules the indirect objects that it refers to. */
   copy(value: PDFObject | undefined): PDFObject | undefined {
     const object = value instanceof PDFRef ? this.source.lookup(value) : value;
@@ -95,13 +114,20 @@ export class ObjectCopier {
     return values.flatMap((value) => this.copy(value) ?? []);
   }
 
-  async flush(task: Task): Promise<void> {
-    while (this.pendingObjects.length > 0) {
-      const batch = this.pendingObjects;
-      this.pendingObjects = [];
-      for (const [object, ref] of batch) {
+  flush(task: Task): Promise<void> {
+    return runStepsInTask(this.copyPending(), task);
+  }
+
+  private *copyPending(): Steps {
+    while (this.pendingObjects.length > 0 || this.pendingEntries.length > 0) {
+      for (const [object, ref] of this.pendingObjects.splice(0)) {
         this.target.assign(ref, this.copyContainer(object));
-        if (task.isCheckpointDue()) await task.checkpoint();
+        yield;
+      }
+      for (const { entries, key, value, rewriting } of this.pendingEntries.splice(0)) {
+        const copy = this.copyRewritten(value, yield* rewriting);
+        if (copy) entries.set(key, copy);
+        yield;
       }
     }
   }
@@ -124,23 +150,38 @@ export class ObjectCopier {
     const dict = getOwnerDict(owner);
     const entries = dict.asMap();
     if (owner !== dict) entries.delete(LENGTH);
-    const overrides = Object.entries(this.overrides.get(dict) ?? {});
-    for (const [key] of overrides) entries.delete(toName(key));
+    const overrides = this.overrides.get(dict);
+    for (const key in overrides) entries.delete(toName(key));
 
     entries.forEach((value, key) => {
-      const rewriter = this.rewriters.get(key);
-      const copy = this.copy(rewriter ? this.rewrite(rewriter, value, owner) : value);
-      if (copy) entries.set(key, copy);
-      else entries.delete(key);
+      const copy = this.copyEntry(entries, key, value, owner);
+      if (!copy) entries.delete(key);
+      else if (copy !== value) entries.set(key, copy);
     });
-    for (const [key, value] of overrides) if (value) entries.set(toName(key), value);
+    for (const key in overrides) {
+      const value = overrides[key];
+      if (value) entries.set(toName(key), value);
+    }
     return PDFDict.fromMapWithContext(entries, this.target);
   }
 
-  private rewrite(rewriter: EntryRewriter, value: PDFObject, owner: EntryOwner) {
-    const resolved = this.source.lookup(value);
-    const rewritten = resolved && rewriter(resolved, owner);
-    // An unchanged indirect object stays shared between its owners.
-    return rewritten === resolved ? value : rewritten;
+  private copyEntry(
+    entries: Map<PDFName, PDFObject>,
+    key: PDFName,
+    value: PDFObject,
+    owner: EntryOwner,
+  ): PDFObject | undefined {
+    const rewriter = this.rewriters.get(key);
+    const deferredRewriter = this.deferredRewriters.get(key);
+    const resolved = (rewriter || deferredRewriter) && this.source.lookup(value);
+    if (rewriter) return this.copyRewritten(value, resolved && rewriter(resolved, owner));
+    if (!deferredRewriter || !(resolved instanceof PDFDict)) return this.copy(value);
+    this.pendingEntries.push({ entries, key, value, rewriting: deferredRewriter(resolved, owner) });
+    return undefined;
+  }
+
+  /** An unchanged indirect object stays shared between its owners. */
+  private copyRewritten(value: PDFObject, rewritten: PDFObject | undefined) {
+    return this.copy(rewritten === this.source.lookup(value) ? value : rewritten);
   }
 }

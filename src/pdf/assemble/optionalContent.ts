@@ -1,8 +1,9 @@
 import { PDFArray, type PDFContext, PDFDict, type PDFObject } from '@cantoo/pdf-lib';
 
+import { appendToGroup } from '../groups';
 import { getArray, getDict, getName, getValue, isString } from '../objects';
 import { listDicts } from './keyedTrees';
-import { appendToGroup, assertNestingDepth } from './pageLinkedTree';
+import { assertNestingDepth } from './pageLinkedTree';
 import type { Part } from './sourceIndex';
 
 interface LayerPosition {

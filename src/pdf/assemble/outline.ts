@@ -2,6 +2,7 @@ import { type PDFContext, type PDFDict, PDFNumber, type PDFRef } from '@cantoo/p
 
 import type { Task } from '../../core/task';
 import { getDict, getNumber } from '../objects';
+import { runSteps } from '../steps';
 import { type DestinationIndex, getLocalDestination } from './destinations';
 import type { ObjectCopier } from './objectCopier';
 import { indexTree, type PageLinkedTree, selectSubtree, type TreeNode } from './pageLinkedTree';
@@ -13,16 +14,16 @@ interface OutlineItem {
   children: OutlineItem[];
 }
 
-function listChildItems(parent: PDFDict | undefined): PDFDict[] {
-  const items = new Set<PDFDict>();
-  for (
-    let item = getDict(parent, 'First');
-    item && !items.has(item);
-    item = getDict(item, 'Next')
-  ) {
-    items.add(item);
+/** Stops at an item of `listedItems`, which is in a cycle or already has a parent. */
+function listChildItems(parent: PDFDict | undefined, listedItems: Set<PDFDict>): PDFDict[] {
+  const items: PDFDict[] = [];
+  let item = getDict(parent, 'First');
+  while (item && !listedItems.has(item)) {
+    listedItems.add(item);
+    items.push(item);
+    item = getDict(item, 'Next');
   }
-  return [...items];
+  return items;
 }
 
 export function indexOutline(
@@ -30,10 +31,11 @@ export function indexOutline(
   destinations: DestinationIndex,
   task: Task,
 ): Promise<PageLinkedTree<PDFDict>> {
+  const listedItems = new Set<PDFDict>();
   return indexTree<PDFDict>(
     {
-      roots: listChildItems(getDict(catalog, 'Outlines')),
-      listChildren: listChildItems,
+      roots: listChildItems(getDict(catalog, 'Outlines'), listedItems),
+      listChildren: (item) => listChildItems(item, listedItems),
       findPageIndex: (item) => destinations.resolve(getLocalDestination(item))?.pageIndex,
     },
     task,
@@ -41,7 +43,7 @@ export function indexOutline(
 }
 
 function selectItems(part: Part): OutlineItem[] {
-  const { getChildren } = selectSubtree(part.source.outline, part);
+  const { getChildren } = runSteps(selectSubtree(part.source.outline, part));
   const createItem = (node: TreeNode<PDFDict>): OutlineItem => ({
     dict: node.value,
     copier: part.copier,
@@ -67,7 +69,7 @@ function linkItems(items: OutlineItem[], parentRef: PDFRef) {
       Count: First && PDFNumber.of(isOpen ? childCount : -childCount),
     });
   }
-  return { First: refs[0], Last: refs.at(-1), visibleCount };
+  return { First: refs[0], Last: refs[refs.length - 1], visibleCount };
 }
 
 /** Joins the outline items of the selected pages. Undefined if there are none. */

@@ -1,9 +1,11 @@
 import { type PDFContext, PDFDict, type PDFObject, PDFStream } from '@cantoo/pdf-lib';
 
 import { getArray, getDict, getName, getNumber, getValue, toName } from '../objects';
+import type { Steps } from '../steps';
 import { getLocalDestination, isGoToAction } from './destinations';
 import { listDicts } from './keyedTrees';
 import { getOwnerDict, ObjectCopier } from './objectCopier';
+import { ResourcePruner } from './resourcePruner';
 import type { Part, SourcePages } from './sourceIndex';
 
 function hasVisibleBorder(link: PDFDict): boolean {
@@ -16,7 +18,7 @@ function hasVisibleBorder(link: PDFDict): boolean {
  * Schedules the selected pages and their annotations. Links are given explicit destinations, so
  * names that clash between sources cannot misdirect them.
  */
-export function createPart(context: PDFContext, selection: SourcePages): Part {
+export function* createPart(context: PDFContext, selection: SourcePages): Steps<Part> {
   const { source, pageIndexes } = selection;
   const selectedIndexes = new Set(pageIndexes);
   const omitsPages = selectedIndexes.size < source.pdf.getPages().length;
@@ -51,9 +53,8 @@ export function createPart(context: PDFContext, selection: SourcePages): Part {
     isGoToAction(getOwnerDict(owner)) ? resolveDestination(value) : value,
   );
   if (omitsPages) {
-    copier.rewriteEntries('Resources', (value, owner) =>
-      value instanceof PDFDict ? source.resourcePruner.prune(value, owner) : value,
-    );
+    const pruner = new ResourcePruner(source.resourceCache);
+    copier.rewriteEntriesOnFlush('Resources', (resources, owner) => pruner.prune(resources, owner));
     // A field's default resources can be the dictionary that all pages share. It needs only fonts.
     copier.rewriteEntries('DR', (value) =>
       value instanceof PDFDict ? value.context.obj({ Font: value.get(toName('Font')) }) : value,
@@ -75,6 +76,7 @@ export function createPart(context: PDFContext, selection: SourcePages): Part {
       B: undefined,
       DPart: undefined,
     });
+    yield;
   }
   return { ...selection, copier, omitsPages };
 }

@@ -11,7 +11,7 @@ import type { ObjectCopier } from './objectCopier';
 import { indexOutline } from './outline';
 import { type PageLabel, readPageLabels } from './pageLabels';
 import type { PageLinkedTree, PageSelection } from './pageLinkedTree';
-import { ResourcePruner } from './resourcePruner';
+import { ResourceCache } from './resourcePruner';
 import { indexStructure, type StructureIndex } from './structureTree';
 
 /** The page index of each page dictionary and annotation. */
@@ -27,7 +27,7 @@ export interface SourceIndex {
   calculationOrder: Map<PDFDict, number>;
   structure: StructureIndex;
   pageLabels: PageLabel[];
-  resourcePruner: ResourcePruner;
+  resourceCache: ResourceCache;
   /** Whether `dict` is, belongs to or leads to a page. */
   isPageData(dict: PDFDict): boolean;
 }
@@ -72,9 +72,6 @@ export async function indexSource(pdf: PdfFile, task: Task): Promise<SourceIndex
   const outline = await indexOutline(catalog, destinations, task);
   const fields = await indexFields(catalog, widgetsByPage, pageIndexes, task);
   const structure = await indexStructure(catalog, pageIndexes, task);
-  const treeValues = new Set(
-    [outline, fields, structure.tree].flatMap((tree) => tree.nodes.map((node) => node.value)),
-  );
   return {
     pdf,
     destinations,
@@ -83,8 +80,12 @@ export async function indexSource(pdf: PdfFile, task: Task): Promise<SourceIndex
     calculationOrder: new Map(listDicts(form, 'CO').map((field, index) => [field, index])),
     structure,
     pageLabels: readPageLabels(pdf),
-    resourcePruner: new ResourcePruner(),
+    resourceCache: new ResourceCache(),
     isPageData: (dict) =>
-      pageIndexes.has(dict) || treeValues.has(dict) || PAGE_DATA_TYPES.has(getName(dict, 'Type')),
+      pageIndexes.has(dict) ||
+      structure.tree.dicts.has(dict) ||
+      outline.dicts.has(dict) ||
+      fields.dicts.has(dict) ||
+      PAGE_DATA_TYPES.has(getName(dict, 'Type')),
   };
 }

@@ -2,7 +2,9 @@ import { type PDFContext, PDFDict, PDFNumber, type PDFObject, type PDFRef } from
 
 import type { Task } from '../../core/task';
 import { decodeBinaryText } from '../binaryText';
-import { getBytes, getDict, getItems, getValue } from '../objects';
+import { getArray, getBytes, getDict, getValue } from '../objects';
+import { createSharedArrayCheck } from '../sharedArrays';
+import type { Steps } from '../steps';
 import { createNameTree, readNumberTree } from './keyedTrees';
 import {
   indexTree,
@@ -29,10 +31,12 @@ function isElement(value: PDFObject): value is PDFDict {
   return value instanceof PDFDict && getValue(value, 'S') !== undefined;
 }
 
-function listKids(value: PDFObject | undefined): PDFObject[] {
-  return value instanceof PDFDict
-    ? getItems(value, 'K').filter((kid) => kid instanceof PDFDict || kid instanceof PDFNumber)
-    : [];
+/** Loads the kids one at a time, because each can be in another object stream. */
+function* loadKids(parent: PDFDict): Generator<PDFObject> {
+  for (const item of getArray(parent, 'K')?.asArray() ?? [getValue(parent, 'K')]) {
+    const kid = parent.context.lookup(item);
+    if (kid instanceof PDFDict || kid instanceof PDFNumber) yield kid;
+  }
 }
 
 export async function indexStructure(
@@ -50,12 +54,17 @@ export async function indexStructure(
   // A leaf that names no page, such as an empty table cell, is on the page of the leaf before it.
   let leafPageIndex = 0;
   const root = getDict(catalog, 'StructTreeRoot');
+  const checkArray = createSharedArrayCheck();
   const tree = await indexTree<PDFObject>(
     {
-      roots: listKids(root),
-      listChildren: listKids,
-      findPageIndex(value, parent) {
-        if (listKids(value).length > 0) return undefined;
+      roots: root ? loadKids(root) : [],
+      listChildren(value) {
+        if (!(value instanceof PDFDict)) return [];
+        checkArray(getArray(value, 'K'));
+        return loadKids(value);
+      },
+      findPageIndex(value, parent, isLeaf) {
+        if (!isLeaf) return undefined;
         leafPageIndex = findDeclaredPage(value, parent) ?? leafPageIndex;
         return leafPageIndex;
       },
@@ -65,19 +74,25 @@ export async function indexStructure(
   return { root, tree, parentTree: readNumberTree(getDict(root, 'ParentTree')) };
 }
 
-function findIncompleteNodes({ nodes, getChildren }: Subtree<PDFObject>): Set<StructureNode> {
-  const incompleteNodes = new Set(
-    nodes.filter((node) => getChildren(node).length < node.childCount),
-  );
+function* findIncompleteNodes({
+  nodes,
+  getChildren,
+}: Subtree<PDFObject>): Steps<Set<StructureNode>> {
+  const incompleteNodes = new Set<StructureNode>();
+  for (const node of nodes) {
+    if (node.childCount === 0) continue;
+    if (getChildren(node).length < node.childCount) incompleteNodes.add(node);
+    yield;
+  }
   for (const { parent } of incompleteNodes) if (parent) incompleteNodes.add(parent);
   return incompleteNodes;
 }
 
 /** Schedules the elements of the selected pages and returns them, with the new root's kids. */
-async function includeElements(context: PDFContext, part: Part, rootRef: PDFRef, task: Task) {
+function* includeElements(context: PDFContext, part: Part, rootRef: PDFRef) {
   const { copier, source } = part;
-  const subtree = selectSubtree(source.structure.tree, part);
-  const incompleteNodes = findIncompleteNodes(subtree);
+  const subtree = yield* selectSubtree(source.structure.tree, part);
+  const incompleteNodes = yield* findIncompleteNodes(subtree);
   const copyKid = ({ value }: StructureNode) => {
     if (!(value instanceof PDFDict)) return [value];
     const annotation = getDict(value, 'Obj');
@@ -94,7 +109,7 @@ async function includeElements(context: PDFContext, part: Part, rootRef: PDFRef,
       K: context.obj(subtree.getChildren(node).flatMap(copyKid)),
       ...(incompleteNodes.has(node) && OMITTED_TEXT),
     });
-    if (task.isCheckpointDue()) await task.checkpoint();
+    yield;
   }
   return { elements, rootKids: subtree.getChildren(undefined).flatMap(copyKid) };
 }
@@ -115,11 +130,10 @@ function joinRootDicts(context: PDFContext, parts: readonly Part[], key: string)
  * Joins the tags of the selected pages. The parent tree is filled as the pages and annotations are
  * copied, each with a new key. Undefined if no source is tagged.
  */
-export async function copyStructure(
+export function* copyStructure(
   context: PDFContext,
   parts: readonly Part[],
-  task: Task,
-): Promise<PDFRef | undefined> {
+): Steps<PDFRef | undefined> {
   const rootRef = context.nextRef();
   const parentTreeItems = context.obj([]);
   const kids: PDFObject[] = [];
@@ -139,11 +153,12 @@ export async function copyStructure(
     copier.rewriteEntries('StructParent', renumberKey);
     copier.rewriteEntries('StructParents', renumberKey);
 
-    const { elements, rootKids } = await includeElements(context, part, rootRef, task);
+    const { elements, rootKids } = yield* includeElements(context, part, rootRef);
     for (const kid of rootKids) kids.push(kid);
     for (const element of elements) {
       const id = getBytes(element, 'ID');
       if (id) idEntries.push([decodeBinaryText(id), copier.include(element)]);
+      yield;
     }
   }
   if (kids.length === 0) return undefined;

@@ -4,6 +4,7 @@ import { hasErrorCode } from '../../core/errors';
 import { ResourcePruner } from '../assemble/resourcePruner';
 import { getDict, setEntries } from '../objects';
 import type { PdfPage } from '../pdfFile';
+import { runSteps } from '../steps';
 
 /** A category of resources with more entries than this is too large to copy for each page. */
 const MAX_COPIED_ENTRY_COUNT = 16;
@@ -27,7 +28,9 @@ export function narrowResources(page: PdfPage): void {
   const resources = getDict(page.dict, 'Resources');
   if (!resources?.keys().some((key) => isLarge(resources.lookup(key)))) return;
   try {
-    setEntries(page.dict, { Resources: new ResourcePruner().prune(resources, page.dict) });
+    setEntries(page.dict, {
+      Resources: runSteps(new ResourcePruner().prune(resources, page.dict)),
+    });
   } catch (error) {
     // What an undecodable form uses is unknown, so the page keeps everything.
     if (!hasErrorCode(error, 'damagedPdf')) throw error;
