@@ -1,15 +1,25 @@
 import { PDFContext, PDFRef, type PDFObject } from '@cantoo/pdf-lib';
 
+import type { ObjectStream } from './reader/objectStream';
+
 /** The highest object number that a file may use (ISO 32000-1, annex C). */
 export const MAX_OBJECT_NUMBER = 8_388_607;
 
 /** The objects of a file, which are parsed on first use. */
 export interface ObjectLoader {
+  readonly highestNumber: number;
+  /** The number of objects in object streams. 0 for a file that had to be repaired. */
+  readonly packedObjectCount: number;
   hasObject(objectNumber: number): boolean;
   loadObject(objectNumber: number): PDFObject | undefined;
+  findObjectStream(objectNumber: number): ObjectStream | undefined;
 }
 
 export interface LazyContext extends PDFContext {
+  readonly loader: ObjectLoader | undefined;
+  /** Tells whether the object was looked up, assigned or deleted, and so may have changed. */
+  isInMemory(ref: PDFRef): boolean;
+  countObjectsInMemory(): number;
   /** Tells whether `ref` has a target, without loading it. */
   hasObject(ref: PDFRef): boolean;
   /** Like `lookup`, but an object that it has to load is not kept, nor is any change to it. */
@@ -33,6 +43,8 @@ export function createLazyContext(loader?: ObjectLoader): LazyContext {
 
   function resolve(value: PDFObject | undefined): PDFObject | undefined {
     if (!(value instanceof PDFRef)) return value;
+    const knownObject = objects.get(value);
+    if (knownObject) return knownObject;
     const object = peek(value);
     if (object) objects.set(value, object);
     return object;
@@ -47,6 +59,9 @@ export function createLazyContext(loader?: ObjectLoader): LazyContext {
       lookupMaybe(resolve(value), ...types),
     assign: (ref: PDFRef, object: PDFObject) => void objects.set(ref, object),
     delete: (ref: PDFRef) => Boolean(objects.set(ref, undefined)),
+    loader,
+    isInMemory: (ref: PDFRef) => objects.has(ref),
+    countObjectsInMemory: () => objects.size,
     peek,
     hasObject: (ref: PDFRef) =>
       objects.has(ref)

@@ -17,13 +17,16 @@ import { MAX_OBJECT_NUMBER } from './lazyContext';
 
 const MAX_NESTING_DEPTH = 100;
 const MAX_CONTAINER_COUNT = 100_000;
+const MAX_ARRAY_LENGTH = 500_000;
+const MAX_CACHED_TOKEN_COUNT = 100_000;
 
 export const SPACE = String.raw`[\0\t\n\f\r ]`;
 export const REGULAR_CHARACTER = String.raw`[^\0\t\n\f\r ()<>[\]{}/%]`;
+export const REFERENCE = String.raw`\d{1,10}${SPACE}+\d{1,5}${SPACE}+R(?!G)`;
 
 const TOKEN_PATTERNS = [
   `/${REGULAR_CHARACTER}*`,
-  String.raw`\d{1,10}${SPACE}+\d{1,5}${SPACE}+R(?!G)`,
+  REFERENCE,
   String.raw`[+\-.\d]+`,
   '<<|>>|<[^>]*>?',
   `${REGULAR_CHARACTER}+`,
@@ -103,7 +106,7 @@ export class ObjectParser {
     if (token[0] === '/') object = parseName(token);
     else if (!NUMBER_START.test(token)) return undefined;
     else object = token.endsWith('R') ? parseReference(token) : parseNumber(token);
-    this.objectsByToken.set(token, object);
+    if (this.objectsByToken.size < MAX_CACHED_TOKEN_COUNT) this.objectsByToken.set(token, object);
     return object;
   }
 
@@ -129,6 +132,9 @@ export class ObjectParser {
     const array = PDFArray.withContext(this.context);
     for (let token = this.readToken(); !this.isContainerEnd(token, ']'); token = this.readToken()) {
       array.push(this.parseObject(token, depth) ?? PDFNull);
+      if (array.size() > MAX_ARRAY_LENGTH) {
+        throw new AppError('tooComplex', `array length exceeds ${MAX_ARRAY_LENGTH}`);
+      }
     }
     return array;
   }

@@ -25,6 +25,9 @@ export class FileObjects implements ObjectLoader {
   /** Objects that are loaded before this is set are not decrypted. */
   security: Security | null = null;
   isRebuilt = false;
+  /** These two are set by `verifyIndex`. */
+  highestNumber = 0;
+  packedObjectCount = 0;
 
   private readonly reader: IndirectObjectReader;
   private readonly parser = new ObjectParser(this.context);
@@ -82,7 +85,10 @@ export class FileObjects implements ObjectLoader {
   /** Fails with `damagedPdf` unless every offset in the index leads to its object. */
   async verifyIndex(task: Task): Promise<void> {
     for (const [objectNumber, entry] of this.entries) {
-      if (entry && 'offset' in entry) this.readHeader(objectNumber, entry.offset);
+      if (!entry) continue;
+      if (objectNumber > this.highestNumber) this.highestNumber = objectNumber;
+      if ('offset' in entry) this.readHeader(objectNumber, entry.offset);
+      else this.packedObjectCount += 1;
       if (task.isCheckpointDue()) await task.checkpoint();
     }
   }
@@ -104,6 +110,12 @@ export class FileObjects implements ObjectLoader {
     } finally {
       this.loadDepth -= 1;
     }
+  }
+
+  findObjectStream(objectNumber: number): ObjectStream | undefined {
+    const entry = this.entries.get(objectNumber);
+    const isPacked = entry && 'objectStreamNumber' in entry;
+    return isPacked ? this.getObjectStream(entry.objectStreamNumber) : undefined;
   }
 
   private setXref({ entries, trailer }: Xref): void {

@@ -1,13 +1,20 @@
-import { PDFNumber, type PDFDict, type PDFObject, type PDFRef } from '@cantoo/pdf-lib';
-import { zlibSync } from 'fflate';
+import {
+  PDFNumber,
+  type PDFDict,
+  type PDFObject,
+  type PDFRef,
+  type PDFStream,
+} from '@cantoo/pdf-lib';
 
-import { encodeBinaryText } from '../binaryText';
-import { toName } from '../objects';
+import { createSyntaxStream } from '../filters/deflate';
+import type { ObjectLoader } from '../lazyContext';
+import { getNumber, toName } from '../objects';
 import type { PdfFile } from '../pdfFile';
+import { runSteps, type Steps } from '../steps';
 import type { OutputBuffer } from './outputBuffer';
 import { serializeObject } from './serializeObject';
-import { convertStreamData, createPlainData, type StoredData } from './streamData';
-import type { ObjectLocation } from './xrefWriter';
+import { convertStreamData, getStoredData, type StoredData } from './streamData';
+import { FREE_LOCATION, type ObjectLocation } from './xrefWriter';
 
 /** Keeps the compression of one object stream to about 20 ms on Hermes. */
 const OBJECT_STREAM_LENGTH = 32_768;
@@ -22,23 +29,29 @@ export class ObjectWriter {
   /** Every object that has been referred to, in that order. */
   readonly referencedObjects: NumberedRef[] = [];
   /** Where each object was written, starting with object 1. */
-  readonly locations: ObjectLocation[] = [];
+  readonly locations: ObjectLocation[];
 
   private readonly pdf: PdfFile;
   private readonly output: OutputBuffer;
+  private readonly numberedSource: ObjectLoader | undefined;
+  private lastAllocatedNumber = 0;
   private readonly referenceTexts = new Map<PDFRef, string>();
   private packedObjects = { objectNumbers: [] as number[], header: '', body: '' };
 
-  constructor(pdf: PdfFile, output: OutputBuffer) {
+  /** The objects of `numberedSource` keep their numbers. */
+  constructor(pdf: PdfFile, output: OutputBuffer, numberedSource?: ObjectLoader) {
     this.pdf = pdf;
     this.output = output;
+    this.numberedSource = numberedSource;
+    this.locations = new Array(numberedSource?.highestNumber ?? 0).fill(FREE_LOCATION);
   }
 
   readonly formatReference = (ref: PDFRef): string => {
     let text = this.referenceTexts.get(ref);
     if (text === undefined) {
       if (!this.pdf.context.hasObject(ref)) return 'null';
-      const objectNumber = this.allocateNumber();
+      const keepsNumber = this.numberedSource?.hasObject(ref.objectNumber);
+      const objectNumber = keepsNumber ? ref.objectNumber : this.allocateNumber();
       this.referencedObjects.push({ ref, objectNumber });
       text = `${objectNumber} 0 R`;
       this.referenceTexts.set(ref, text);
@@ -85,23 +98,33 @@ export class ObjectWriter {
     const { objectNumbers, header, body } = this.packedObjects;
     if (objectNumbers.length === 0) return;
     this.packedObjects = { objectNumbers: [], header: '', body: '' };
+    const stream = createSyntaxStream(this.pdf.context, header + body, { First: header.length });
+    // The stream is short, so it is written without a pause.
+    runSteps(this.writeObjectStream(stream, objectNumbers));
+  }
+
+  /** `stream` holds the objects with `objectNumbers`, in that order, and is only deflated. */
+  *writeObjectStream(stream: PDFStream, objectNumbers: readonly number[]): Steps {
     const objectStreamNumber = this.allocateNumber();
     objectNumbers.forEach((objectNumber, index) => {
       this.locations[objectNumber - 1] = { objectStreamNumber, index };
     });
-    const data = createPlainData(zlibSync(encodeBinaryText(header + body)));
     const dict = this.pdf.context.obj({
       Type: 'ObjStm',
       N: objectNumbers.length,
-      First: header.length,
+      First: getNumber(stream.dict, 'First'),
       Filter: 'FlateDecode',
     });
-    // The stream is short, so it is written without a pause.
-    Array.from(this.writeStream(objectStreamNumber, dict, data));
+    const chunks = this.writeStream(objectStreamNumber, dict, getStoredData(stream));
+    while (!chunks.next().done) yield;
   }
 
   private allocateNumber(): number {
-    return this.locations.push(0);
+    let objectNumber = this.lastAllocatedNumber + 1;
+    while (this.numberedSource?.hasObject(objectNumber)) objectNumber += 1;
+    this.lastAllocatedNumber = objectNumber;
+    this.locations[objectNumber - 1] = FREE_LOCATION;
+    return objectNumber;
   }
 
   private serialize(objectNumber: number, object: PDFObject): string {

@@ -6,8 +6,10 @@ import type { ByteSink } from '../../services/fileSystem';
 import { getDict, getOrCreateDict, setEntries, toName } from '../objects';
 import type { PdfFile } from '../pdfFile';
 import { readFileId } from '../security/encryptionSettings';
+import { runStepsInTask } from '../steps';
 import { DeferredStream } from '../streams';
-import { ObjectWriter } from './objectWriter';
+import { findReusableSource, ObjectStreamReuse } from './objectStreamReuse';
+import { type NumberedRef, ObjectWriter } from './objectWriter';
 import { OutputBuffer } from './outputBuffer';
 import { serializeObject } from './serializeObject';
 import { createPlainData, getStoredData } from './streamData';
@@ -26,7 +28,12 @@ function getStreamWeight(stream: PDFStream): number {
 }
 
 /** Streams wait until no other object is left, so that most of the work is known in advance. */
-async function writeReachableObjects(pdf: PdfFile, writer: ObjectWriter, task: Task) {
+async function writeReachableObjects(
+  pdf: PdfFile,
+  writer: ObjectWriter,
+  reuse: ObjectStreamReuse | undefined,
+  task: Task,
+) {
   const { referencedObjects } = writer;
   const streams: { objectNumber: number; stream: PDFStream; weight: number }[] = [];
   let objectIndex = 0;
@@ -44,18 +51,19 @@ async function writeReachableObjects(pdf: PdfFile, writer: ObjectWriter, task: T
     return task.checkpoint();
   }
 
-  while (objectIndex < referencedObjects.length || streamIndex < streams.length) {
+  function writeOrSchedule({ ref, objectNumber }: NumberedRef) {
+    if (reuse?.holdObject(ref)) return;
+    const object = pdf.context.peek(ref) ?? PDFNull;
+    if (!(object instanceof PDFStream)) return writer.writeObject(objectNumber, object);
+    const weight = getStreamWeight(object);
+    streams.push({ objectNumber, stream: object, weight });
+    totalStreamWeight += weight;
+  }
+
+  for (;;) {
     if (objectIndex < referencedObjects.length) {
-      const { ref, objectNumber } = referencedObjects[objectIndex++]!;
-      const object = pdf.context.peek(ref) ?? PDFNull;
-      if (object instanceof PDFStream) {
-        const weight = getStreamWeight(object);
-        streams.push({ objectNumber, stream: object, weight });
-        totalStreamWeight += weight;
-      } else {
-        writer.writeObject(objectNumber, object);
-      }
-    } else {
+      writeOrSchedule(referencedObjects[objectIndex++]!);
+    } else if (streamIndex < streams.length) {
       const { objectNumber, stream, weight } = streams[streamIndex++]!;
       const data =
         stream instanceof DeferredStream
@@ -65,6 +73,10 @@ async function writeReachableObjects(pdf: PdfFile, writer: ObjectWriter, task: T
         if (task.isCheckpointDue()) await pauseWithProgress(share * weight);
       }
       writtenStreamWeight += weight;
+    } else if (reuse?.hasHeldObjects) {
+      await runStepsInTask(reuse.writeHeldObjects(), task);
+    } else {
+      break;
     }
     if (task.isCheckpointDue()) await pauseWithProgress(0);
   }
@@ -108,7 +120,9 @@ function formatIdEntry(pdf: PdfFile, trailer: PDFDict): string {
 export async function writePdf(pdf: PdfFile, sink: ByteSink, task: Task): Promise<void> {
   await task.checkpoint();
   const output = new OutputBuffer(sink);
-  const writer = new ObjectWriter(pdf, output);
+  const source = findReusableSource(pdf);
+  const writer = new ObjectWriter(pdf, output, source);
+  const reuse = source && new ObjectStreamReuse(pdf.context, source, writer);
   const trailer = pdf.buildTrailer();
   declareEncryptionExtension(pdf);
   removeUsageRights(pdf);
@@ -118,7 +132,7 @@ export async function writePdf(pdf: PdfFile, sink: ByteSink, task: Task): Promis
   if (pdf.security) {
     trailerEntries += `/Encrypt ${writer.writeEncryptionDict(pdf.security.dict)} 0 R`;
   }
-  await writeReachableObjects(pdf, writer, task);
+  await writeReachableObjects(pdf, writer, reuse, task);
 
   const xrefOffset = output.offset;
   const { locations } = writer;

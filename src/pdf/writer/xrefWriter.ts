@@ -2,10 +2,14 @@ import { concatBytes } from '@noble/ciphers/utils.js';
 import { Zlib } from 'fflate';
 
 import type { Task } from '../../core/task';
+import { SYNTAX_DEFLATE_OPTIONS } from '../filters/deflate';
 import type { OutputBuffer } from './outputBuffer';
 
 /** The offset of an object in the file, or its position in an object stream. */
 export type ObjectLocation = number | { objectStreamNumber: number; index: number };
+
+/** The location of a number that no object has. Only a cross-reference stream can hold it. */
+export const FREE_LOCATION = 0;
 
 /** The type, a value of four bytes and an index of two. */
 const STREAM_ENTRY_LENGTH = 7;
@@ -42,6 +46,7 @@ export async function writeXrefTable(
 function encodeStreamEntries(locations: ObjectLocation[]): Uint8Array {
   const table = new DataView(new ArrayBuffer(locations.length * STREAM_ENTRY_LENGTH));
   locations.forEach((location, index) => {
+    if (location === FREE_LOCATION) return;
     const position = index * STREAM_ENTRY_LENGTH;
     const isOffset = typeof location === 'number';
     table.setUint8(position, isOffset ? 1 : 2);
@@ -59,7 +64,7 @@ export async function writeXrefStream(
   task: Task,
 ): Promise<void> {
   const compressedChunks: Uint8Array[] = [];
-  const compressor = new Zlib((chunk) => compressedChunks.push(chunk));
+  const compressor = new Zlib(SYNTAX_DEFLATE_OPTIONS, (chunk) => compressedChunks.push(chunk));
   compressor.push(FREE_STREAM_ENTRY);
   await forEachChunk(locations, task, (chunk) => compressor.push(encodeStreamEntries(chunk)));
   compressor.push(encodeStreamEntries([output.offset]), true);
