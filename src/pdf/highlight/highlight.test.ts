@@ -11,6 +11,7 @@ import {
 } from '../../../test/pdf/readers';
 import { readHighlightAnnotations } from '../../../test/viewer/annotations';
 import { convertRectToQuad } from '../../core/geometry';
+import { createTask } from '../../core/task';
 import { applyHighlightEdits } from './highlightEdits';
 import { readHighlights, readPageHighlights } from './readHighlights';
 import { writeHighlightEdits } from './writeHighlights';
@@ -33,7 +34,7 @@ const saveEdits = (bytes, edits, password) =>
   editBytes(bytes, (pdf) => writeHighlightEdits(pdf, edits), password);
 const addHighlight = (bytes, fields, password) =>
   saveEdits(bytes, [{ type: 'add', highlight: createHighlight(fields) }], password);
-const readSaved = async (bytes) => readPageHighlights(await openBytes(bytes));
+const readSaved = async (bytes) => readPageHighlights(await openBytes(bytes), createTask());
 
 function expectColor(pixel, expectedPixel) {
   pixel.forEach((value, channel) =>
@@ -86,7 +87,7 @@ test('keeps the text under a highlight black', async () => {
 test('stores any text as text, and gives the index eight numbers per quad', async () => {
   const text = 'a) \\ (b /Root 東京 😀';
   const pdf = await openBytes(await addHighlight(buildTextPdf(['A', 'B']), { pageIndex: 1, text }));
-  expect(readHighlights(pdf)).toEqual([
+  expect(await readHighlights(pdf)).toEqual([
     { pageIndex: 1, text, colour: '#FFD600', quads: [[100, 200, 180, 200, 180, 220, 100, 220]] },
   ]);
 });

@@ -1,9 +1,11 @@
 import { PDFDict } from '@cantoo/pdf-lib';
 
 import { clamp, mapQuad, type Quad } from '../../core/geometry';
-import { getItems, getName, getNumber, getNumbers, getText } from '../objects';
+import { createTask, type Task } from '../../core/task';
+import { getArray, getName, getNumber, getNumbers, getText } from '../objects';
 import { getPageTransform } from '../pageTransform';
 import type { PdfFile, PdfPage } from '../pdfFile';
+import { runStepsInTask, type Steps } from '../steps';
 import { type PageHighlight, TEXT_KEY } from './model';
 
 const HIDDEN_FLAG = 2;
@@ -44,12 +46,23 @@ function readColor(annotation: PDFDict): string {
   return `#${digits.join('').toUpperCase()}`;
 }
 
+interface HighlightAnnotation {
+  annotation: PDFDict;
+  highlight: PageHighlight;
+}
+
 /** Returns the page's visible Highlight annotations, each with its dictionary. */
-export function findHighlightAnnotations(page: PdfPage, pageIndex: number) {
-  return getItems(page.dict, 'Annots').flatMap((annotation, annotationIndex) => {
+export function* findHighlightAnnotations(
+  page: PdfPage,
+  pageIndex: number,
+): Steps<HighlightAnnotation[]> {
+  const found: HighlightAnnotation[] = [];
+  for (const [annotationIndex, item] of getArray(page.dict, 'Annots')?.asArray().entries() ?? []) {
+    yield;
+    const annotation = page.dict.context.lookup(item);
     if (!(annotation instanceof PDFDict) || getName(annotation, 'Subtype') !== 'Highlight')
-      return [];
-    if ((getNumber(annotation, 'F') ?? 0) & HIDDEN_FLAG) return [];
+      continue;
+    if ((getNumber(annotation, 'F') ?? 0) & HIDDEN_FLAG) continue;
     const { toDisplayed } = getPageTransform(page);
     const highlight: PageHighlight = {
       id: `${pageIndex}:${annotationIndex}:${getNumbers(annotation, 'Rect')?.map(Math.round)}`,
@@ -58,20 +71,29 @@ export function findHighlightAnnotations(page: PdfPage, pageIndex: number) {
       text: getText(annotation, TEXT_KEY) ?? getText(annotation, 'Contents') ?? '',
       colour: readColor(annotation),
     };
-    return [{ annotation, highlight }];
-  });
+    found.push({ annotation, highlight });
+  }
+  return found;
 }
 
-export function readPageHighlights(pdf: PdfFile): PageHighlight[] {
-  return pdf
-    .getPages()
-    .flatMap((page, pageIndex) => findHighlightAnnotations(page, pageIndex))
-    .map(({ highlight }) => highlight);
+function* collectHighlights(pdf: PdfFile): Steps<PageHighlight[]> {
+  const highlights: PageHighlight[] = [];
+  for (const [pageIndex, page] of pdf.getPages().entries()) {
+    for (const { highlight } of yield* findHighlightAnnotations(page, pageIndex)) {
+      highlights.push(highlight);
+    }
+  }
+  return highlights;
+}
+
+export function readPageHighlights(pdf: PdfFile, task: Task): Promise<PageHighlight[]> {
+  return runStepsInTask(collectHighlights(pdf), task);
 }
 
 /** Returns the highlights in the index's form, in which a quad is eight numbers. */
-export function readHighlights(pdf: PdfFile) {
-  return readPageHighlights(pdf).map(({ pageIndex, quads, text, colour }) => ({
+export async function readHighlights(pdf: PdfFile, task = createTask()) {
+  const highlights = await readPageHighlights(pdf, task);
+  return highlights.map(({ pageIndex, quads, text, colour }) => ({
     pageIndex,
     quads: quads.map((quad) => quad.flatMap(({ x, y }) => [x, y])),
     text,

@@ -3,17 +3,21 @@ import {
   colorToComponents,
   PDFDict,
   PDFHexString,
+  type PDFContext,
   type PDFObject,
   PDFRef,
   PDFString,
 } from '@cantoo/pdf-lib';
 
-import { getBoundingRect, mapQuad, type Quad } from '../../core/geometry';
-import { convertRectToArray, createFormEntries } from '../formXObject';
+import { getBoundingRect, mapQuad, type Point, type Quad } from '../../core/geometry';
+import { createTask } from '../../core/task';
+import { createFormEntries } from '../formXObject';
+import { appendToGroup } from '../groups';
 import { formatOperands } from '../numberFormat';
-import { getArray, getDict, setEntries } from '../objects';
+import { type Entries, getArray, getDict, setEntries, toName } from '../objects';
 import { getPageTransform } from '../pageTransform';
 import type { PdfFile, PdfPage } from '../pdfFile';
+import { runStepsInTask, type Steps } from '../steps';
 import { applyHighlightEdits, type HighlightEdit } from './highlightEdits';
 import { HIGHLIGHT_OPACITY, type PageHighlight, TEXT_KEY } from './model';
 import { findHighlightAnnotations, readUserSpaceQuads } from './readHighlights';
@@ -25,48 +29,72 @@ function formatPath(quad: Quad): string {
   return `${segments.join(' ')} h`;
 }
 
-/** Sets the colour, and the /Rect and appearance stream that follow from the quads. */
-function paintAnnotation(annotation: PDFDict, colour: string): void {
-  const { context } = annotation;
-  const quads = readUserSpaceQuads(annotation);
-  const bounds = getBoundingRect(quads.flat());
-  const rgb = colorToComponents(colorString(colour).rgb);
-  // One fill for all of the quads, so that overlapping lines are not painted twice.
-  const content = `/Highlight gs ${formatOperands(rgb)} rg\n${quads.map(formatPath).join('\n')}\nf`;
-  const appearance = context.stream(content, {
-    ...createFormEntries(bounds),
-    Resources: { ExtGState: { Highlight: { BM: 'Multiply', ca: HIGHLIGHT_OPACITY } } },
-  });
-  setEntries(annotation, {
-    Rect: convertRectToArray(bounds),
-    C: rgb,
-    CA: HIGHLIGHT_OPACITY,
-    AP: { N: context.register(appearance) },
-    M: PDFString.fromDate(new Date()),
-  });
+/** Returns the entries that follow from a highlight's colour and its quads, in user space. */
+type Painter = (quads: Quad[], colour: string) => Entries;
+
+/** The highlights of one painter share what they have in common. */
+function createPainter(context: PDFContext): Painter {
+  const resourcesRef = context.register(
+    context.obj({ ExtGState: { Highlight: { BM: 'Multiply', ca: HIGHLIGHT_OPACITY } } }),
+  );
+  const opacity = context.obj(HIGHLIGHT_OPACITY);
+  const modificationDate = PDFString.fromDate(new Date());
+  const paintsByColour = new Map<string, { components: PDFObject; operators: string }>();
+
+  function createPaint(colour: string) {
+    const rgb = colorToComponents(colorString(colour).rgb);
+    return { components: context.obj(rgb), operators: `/Highlight gs ${formatOperands(rgb)} rg` };
+  }
+
+  return (quads, colour) => {
+    const paint = paintsByColour.get(colour) ?? createPaint(colour);
+    paintsByColour.set(colour, paint);
+    const formEntries = createFormEntries(getBoundingRect(quads.flat()));
+    const bounds = context.obj(formEntries.BBox);
+    // One fill for all of the quads, so that overlapping lines are not painted twice.
+    const content = `${paint.operators}\n${quads.map(formatPath).join('\n')}\nf`;
+    const appearance = context.stream(content, {
+      ...formEntries,
+      BBox: bounds,
+      Resources: resourcesRef,
+    });
+    return {
+      Rect: bounds,
+      C: paint.components,
+      CA: opacity,
+      AP: { N: context.register(appearance) },
+      M: modificationDate,
+    };
+  };
 }
 
-function createAnnotation(page: PdfPage, { quads, text, colour }: PageHighlight): PDFRef {
+function roundPoint({ x, y }: Point): Point {
+  return { x: Math.round(x * 100) / 100, y: Math.round(y * 100) / 100 };
+}
+
+function createAnnotation(page: PdfPage, highlight: PageHighlight, paint: Painter): PDFRef {
   const { context } = page.dict;
   const { toUserSpace } = getPageTransform(page);
+  const quads = highlight.quads.map((quad) =>
+    mapQuad(quad, (point) => roundPoint(toUserSpace(point))),
+  );
   const quadPoints = quads
-    .map((quad) => mapQuad(quad, toUserSpace))
     .flatMap(([topLeft, topRight, bottomRight, bottomLeft]) => [
       topLeft,
       topRight,
       bottomLeft,
       bottomRight,
     ])
-    .flatMap(({ x, y }) => [x, y].map((value) => Number(value.toFixed(2))));
+    .flatMap(({ x, y }) => [x, y]);
   const annotation = context.obj({
     Type: 'Annot',
     Subtype: 'Highlight',
     F: PRINT_FLAG,
     P: page.ref,
     QuadPoints: quadPoints,
-    [TEXT_KEY]: PDFHexString.fromText(text),
+    [TEXT_KEY]: PDFHexString.fromText(highlight.text),
+    ...paint(quads, highlight.colour),
   });
-  paintAnnotation(annotation, colour);
   return context.register(annotation);
 }
 
@@ -82,9 +110,14 @@ function dependsOn(annotation: PDFObject | undefined, removed: ReadonlySet<PDFDi
   return false;
 }
 
-function writePageEdits(pdf: PdfFile, pageIndex: number, edits: readonly HighlightEdit[]): void {
+function* writePageEdits(
+  pdf: PdfFile,
+  pageIndex: number,
+  edits: readonly HighlightEdit[],
+  paint: Painter,
+): Steps {
   const page = pdf.getPage(pageIndex);
-  const saved = findHighlightAnnotations(page, pageIndex);
+  const saved = yield* findHighlightAnnotations(page, pageIndex);
   const edited = applyHighlightEdits(
     saved.map(({ highlight }) => highlight),
     edits,
@@ -95,32 +128,44 @@ function writePageEdits(pdf: PdfFile, pageIndex: number, edits: readonly Highlig
   for (const { annotation, highlight } of saved) {
     const colour = unsaved.get(highlight.id)?.colour;
     if (colour === undefined) removed.add(annotation);
-    else if (colour !== highlight.colour) paintAnnotation(annotation, colour);
+    else if (colour !== highlight.colour) {
+      setEntries(annotation, paint(readUserSpaceQuads(annotation), colour));
+    }
     unsaved.delete(highlight.id);
+    yield;
   }
-  const added = [...unsaved.values()];
-  if (removed.size === 0 && added.length === 0) return;
+  if (removed.size === 0 && unsaved.size === 0) return;
 
   const entries = getArray(page.dict, 'Annots')?.asArray() ?? [];
-  const removedEntries = entries.filter((entry) => dependsOn(pdf.context.lookup(entry), removed));
+  const removedEntries = new Set(
+    entries.filter((entry) => dependsOn(pdf.context.lookup(entry), removed)),
+  );
   for (const entry of removedEntries) {
     if (entry instanceof PDFRef) pdf.deleteObject(entry);
   }
   // A new array, because pages can share one.
-  setEntries(page.dict, {
-    Annots: [
-      ...entries.filter((entry) => !removedEntries.includes(entry)),
-      ...added.map((highlight) => createAnnotation(page, highlight)),
-    ],
-  });
+  const annotations = pdf.context.obj(entries.filter((entry) => !removedEntries.has(entry)));
+  page.dict.set(toName('Annots'), annotations);
+  for (const highlight of unsaved.values()) {
+    annotations.push(createAnnotation(page, highlight, paint));
+    yield;
+  }
+}
+
+function* writeEdits(pdf: PdfFile, edits: readonly HighlightEdit[]): Steps {
+  const paint = createPainter(pdf.context);
+  const editsByPage = new Map<number, HighlightEdit[]>();
+  for (const edit of edits) appendToGroup(editsByPage, edit.highlight.pageIndex, edit);
+  for (const [pageIndex, pageEdits] of editsByPage) {
+    yield* writePageEdits(pdf, pageIndex, pageEdits, paint);
+  }
 }
 
 /** Adds, recolours and removes Highlight annotations. Other annotations are left as they are. */
-export function writeHighlightEdits(pdf: PdfFile, edits: readonly HighlightEdit[]): void {
-  const editsByPage = new Map<number, HighlightEdit[]>();
-  for (const edit of edits) {
-    const { pageIndex } = edit.highlight;
-    editsByPage.set(pageIndex, [...(editsByPage.get(pageIndex) ?? []), edit]);
-  }
-  editsByPage.forEach((pageEdits, pageIndex) => writePageEdits(pdf, pageIndex, pageEdits));
+export function writeHighlightEdits(
+  pdf: PdfFile,
+  edits: readonly HighlightEdit[],
+  task = createTask(),
+): Promise<void> {
+  return runStepsInTask(writeEdits(pdf, edits), task);
 }
