@@ -3,7 +3,12 @@ import sharp from 'sharp';
 
 import { createNodeAssetLoader } from '../../../dev/node/assetLoader';
 import { buildFormPdf } from '../../../test/forms/fixtures';
-import { buildContentPdf, buildTextPdf } from '../../../test/pdf/fixtures';
+import {
+  buildContentPdf,
+  buildRawPdf,
+  buildTextPdf,
+  formatRawStream,
+} from '../../../test/pdf/fixtures';
 import { editBytes } from '../../../test/pdf/memoryFiles';
 import {
   checkPdf,
@@ -194,4 +199,27 @@ test('a protected file keeps its text and gains the ink', async () => {
   expect(readPageTexts(output, { password })).toEqual(['Lease']);
   expect(renderPage(output, 0, { password }).getPixel(2, 350)).toEqual([0, 0, 0]);
   expect(() => checkPdf(output)).toThrow('invalid password');
+});
+
+describe('on a page with an opaque stamp', () => {
+  const stampedPdf = buildRawPdf([
+    '<< /Type /Catalog /Pages 2 0 R >>',
+    '<< /Type /Pages /Kids [3 0 R] /Count 1 >>',
+    '<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Annots [4 0 R] >>',
+    '<< /Subtype /Stamp /Rect [90 682 290 722] /AP << /N 5 0 R >> >>',
+    formatRawStream('0 1 0 rg 0 0 200 40 re f', '/Subtype /Form /BBox [0 0 200 40]'),
+  ]);
+
+  test('the ink shows above the stamp', async () => {
+    const { getPixel } = renderPage(await signBytes(stampedPdf, [createPlacement(100, 100)]), 0);
+
+    expect(getPixel(102, 140)).toEqual([0, 0, 0]);
+    expect(getPixel(200, 140)).toEqual([0, 255, 0]);
+  });
+
+  test('a signature beside the stamp adds no annotation', async () => {
+    const output = await signBytes(stampedPdf, [createPlacement(100, 400)]);
+
+    expect(expandPdf(output).match(/\/Subtype \/Stamp/g)).toHaveLength(1);
+  });
 });

@@ -1,15 +1,18 @@
 import { colorString, colorToComponents, type PDFRef } from '@cantoo/pdf-lib';
 
-import type { Rect } from '../../core/geometry';
+import { convertRectToQuad, getBoundingRect, type Rect } from '../../core/geometry';
 import { isOverlapping } from '../../core/overlap';
 import type { Task } from '../../core/task';
+import { createSyntaxStream } from '../filters/deflate';
 import { readPageWidgets } from '../forms/widgets';
 import { createFormEntries } from '../formXObject';
 import { formatMatrix, type Matrix, multiplyMatrices } from '../matrix';
 import { formatOperands } from '../numberFormat';
-import { addPageResource, appendPageContent } from '../pageContent';
+import { addPageResource, appendPageContentInSteps } from '../pageContent';
 import { getPageTransform } from '../pageTransform';
 import type { PdfFile } from '../pdfFile';
+import { runStepsInTask } from '../steps';
+import { drawOverAnnotations } from './coveringAnnotations';
 import { detachBackground, drawOverAppearance } from './coveringWidgets';
 import { formatPdfPath, type Ink } from './ink';
 
@@ -26,7 +29,7 @@ function embedInk({ context }: PdfFile, { outlines, bounds }: Ink): PDFRef {
   // One fill each, because crossing outlines that wind in opposite directions would cancel out.
   const content = outlines.map((outline) => `${formatPdfPath(outline)} f`).join('\n');
   return context.register(
-    context.flateStream(content, {
+    createSyntaxStream(context, content, {
       ...createFormEntries(bounds),
       Resources: {},
     }),
@@ -52,10 +55,8 @@ export async function drawSignatures(
     const inkRef = inkRefs.get(ink) ?? embedInk(pdf, ink);
     inkRefs.set(ink, inkRef);
     const resourceName = addPageResource(page, 'XObject', inkRef);
-    const matrix = multiplyMatrices(
-      getInkToDisplayedMatrix(placement),
-      getPageTransform(page).displayedToUser,
-    );
+    const { displayedToUser, toUserSpace } = getPageTransform(page);
+    const matrix = multiplyMatrices(getInkToDisplayedMatrix(placement), displayedToUser);
     const components = formatOperands(colorToComponents(colorString(color).rgb));
     const inkState = `${formatMatrix(matrix)} cm ${components} rg`;
 
@@ -63,7 +64,10 @@ export async function drawSignatures(
       ({ isVisible, location }) => isVisible && isOverlapping(location.rect, placement.rect),
     );
     const backgrounds = coveringWidgets.map(detachBackground).join('');
-    appendPageContent(page, `${backgrounds}${inkState} ${resourceName} Do`);
+    const content = `${backgrounds}${inkState} ${resourceName} Do`;
+    await runStepsInTask(appendPageContentInSteps(page, content), task);
     for (const widget of coveringWidgets) drawOverAppearance(widget, inkRef, inkState);
+    const bounds = getBoundingRect(convertRectToQuad(placement.rect).map(toUserSpace));
+    drawOverAnnotations(page, bounds, inkRef, inkState);
   }
 }
