@@ -7,9 +7,10 @@ import { PAGE_SIZES, type PageSizeName } from '../../core/pageSizes';
 import { createSubtask, type Task } from '../../core/task';
 import { countWords } from '../../core/wordCount';
 import type { AssetLoader } from '../../services/assetLoader';
+import { createSyntaxStream } from '../filters/deflate';
 import { setEntries } from '../objects';
 import { createPdf, type PdfFile } from '../pdfFile';
-import { normalizeCharacters, removeInvisible } from './characters';
+import { normalizeCharacters, removeInvisible, splitLongText } from './characters';
 import { getMinimumHeight, layOutRows } from './layOutRows';
 import { paginate } from './paginate';
 import { type Block, getBlockText, parseBlocks } from './parseBlocks';
@@ -28,14 +29,22 @@ const POINTS_PER_MM = 72 / 25.4;
 const LAYOUT_PROGRESS_SHARE = 0.6;
 
 function isBlank(block: Block): boolean {
-  return removeInvisible(normalizeCharacters(getBlockText(block))).trim() === '';
+  return splitLongText(getBlockText(block)).every(
+    (part) => removeInvisible(normalizeCharacters(part)).trim() === '',
+  );
 }
 
 async function readBlocks({ title, bodyHtml }: TextDocument, task: Task): Promise<Block[]> {
   const blocks = await parseBlocks(bodyHtml, task);
   const lastTextIndex = blocks.findLastIndex((block) => !isBlank(block));
   if (lastTextIndex < 0) throw new AppError('emptyText', 'bodyHtml has no visible text');
-  const wordCount = blocks.reduce((sum, block) => sum + countWords(getBlockText(block)), 0);
+  let wordCount = 0;
+  for (const block of blocks) {
+    for (const part of splitLongText(getBlockText(block))) {
+      wordCount += countWords(part);
+      if (task.isCheckpointDue()) await task.checkpoint();
+    }
+  }
   if (wordCount > MAX_WORD_COUNT) {
     throw new AppError('tooManyWords', `wordCount ${wordCount} exceeds ${MAX_WORD_COUNT}`);
   }
@@ -83,7 +92,7 @@ export async function createTextPdf(
       ),
     );
     setEntries(pdf.addPage(size).dict, {
-      Contents: context.register(context.flateStream(operators.join(''))),
+      Contents: context.register(createSyntaxStream(context, operators.join(''))),
       Resources: context.obj({ Font: painter.fontResources }),
     });
     const label = `Page ${pageIndex + 1} of ${pages.length}`;

@@ -103,6 +103,7 @@ export function* layOutLines(
 
   let start = 0;
   for (const end of findLineBreaks(text, shaper.splitThaiWords)) {
+    paragraph.resolveUpTo(end);
     const wordEnd = findWordEnd(text, start, end);
     const word = shapeRange(start, wordEnd);
     const wordWidth = sumWidths(word);

@@ -3,7 +3,7 @@ import { collectGraphemes } from 'unicode-segmenter/grapheme';
 import { AppError } from '../../core/errors';
 import { createTask } from '../../core/task';
 import type { AssetLoader, FontName } from '../../services/assetLoader';
-import { normalizeCharacters, removeInvisible } from './characters';
+import { normalizeCharacters, removeInvisible, splitLongText } from './characters';
 import { type FontFamily, listFamilies, rankCjkFamilies, selectFont } from './fontFamilies';
 import { hasThaiText, loadThaiWordSplitter, type ThaiWordSplitter } from './lineBreaks';
 import { createRun, type GlyphRun, type StyledFont, type TextSpan, type TextStyle } from './model';
@@ -49,7 +49,11 @@ export class TextShaper {
 
     const visited = new Set<string>();
     const unsupported = new Set<string>();
-    for (const span of spans) {
+    const parts = spans.flatMap((span) =>
+      span.text ? splitLongText(span.text).map((text) => ({ ...span, text })) : span,
+    );
+    await task.checkpoint();
+    for (const span of parts) {
       // The font of a space also covers the rest of ASCII.
       for (const text of [' ', ...(normalizeCharacters(span.text).match(NON_ASCII_TEXT) ?? [])]) {
         for (const grapheme of splitGraphemes(text)) {
