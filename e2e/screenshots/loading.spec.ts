@@ -24,7 +24,7 @@ const TOOL_SCREENS = {
 const captureLoading = (page, name) => capture(page, `${name}-loading`, { isLoading: true });
 
 test('storage that cannot be opened at launch @main', async ({ page }) => {
-  await page.goto('/?disk=full');
+  await page.goto('/?database=full');
   await getButton(page, 'Try again').waitFor();
   await capture(page, 'launch-failed');
 });
