@@ -34,6 +34,8 @@ export interface RenderScanParams {
 export interface ScanImageCalls {
   /** Returns `ScanSettings.corners`: null unless a page is found with confidence. */
   detectPage(params: { uri: string }): Quad | null;
+  /** Returns the offset at which each scan of a JPEG ends. */
+  findJpegScanEnds(params: { uri: string }): number[];
   /** The result is opaque, with white behind the photo's transparency. */
   renderScan(params: RenderScanParams): EncodedImage;
   /** Checks the checksums and the compressed rows. Platform decoders accept some damaged files. */

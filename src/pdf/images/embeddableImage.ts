@@ -1,5 +1,7 @@
+import { hasErrorCode } from '../../core/errors';
 import type { Rotation, Size } from '../../core/geometry';
-import { type FileSystem, withSource } from '../../services/fileSystem';
+import { withSource } from '../../services/fileSystem';
+import type { ImageServices } from '../../services/imageServices';
 import { createImageError } from './binary';
 import { detectImageFormat, FORMAT_HEADER_LENGTH } from './imageFormat';
 import { type JpegLayout, parseJpeg } from './jpeg';
@@ -17,11 +19,29 @@ const ORIENTATION_CYCLES: Orientation[][] = [
   [2, 7, 4, 5],
 ];
 
+/**
+ * The renderer's worker has a JIT compiler and its own thread. Resolves to undefined if the renderer
+ * is unavailable, so that photos still become a PDF, through the same search on Hermes.
+ */
+async function requestScanEnds(renderer: ImageServices['renderer'], uri: string) {
+  try {
+    return await renderer.call('findJpegScanEnds', { uri });
+  } catch (error) {
+    if (hasErrorCode(error, 'rendererUnavailable')) return undefined;
+    throw error;
+  }
+}
+
 /** Decodes nothing. Fails with `unreadableImage` unless `uri` is a JPEG or an opaque PNG. */
-export function readEmbeddableImage(fileSystem: FileSystem, uri: string): Promise<EmbeddableImage> {
+export function readEmbeddableImage(
+  { fileSystem, renderer }: Pick<ImageServices, 'fileSystem' | 'renderer'>,
+  uri: string,
+): Promise<EmbeddableImage> {
   return withSource(fileSystem, uri, async (source) => {
     const format = detectImageFormat(source.read(0, FORMAT_HEADER_LENGTH));
-    if (format === 'jpeg') return { uri, format, ...parseJpeg(source) };
+    if (format === 'jpeg') {
+      return { uri, format, ...parseJpeg(source, await requestScanEnds(renderer, uri)) };
+    }
     const layout = format === 'png' && parsePng(source);
     if (!layout) throw createImageError(`uri ${uri} with format ${format} needs conversion`);
     return { uri, format: 'png', ...layout };

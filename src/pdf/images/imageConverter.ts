@@ -20,18 +20,15 @@ export interface ImageConverter {
   deleteFiles(): Promise<void>;
 }
 
-export function createImageConverter({
-  fileSystem,
-  imageCodec,
-  renderer,
-}: ImageServices): ImageConverter {
+export function createImageConverter(services: ImageServices): ImageConverter {
+  const { fileSystem, imageCodec, renderer } = services;
   const ownedUris: string[] = [];
 
   async function writeImage({ base64, format }: EncodedImage): Promise<EmbeddableImage> {
     const uri = fileSystem.getUri('temporary', `${createUuid()}.${format}`);
     ownedUris.push(uri);
     await fileSystem.writeBase64(uri, base64);
-    return readEmbeddableImage(fileSystem, uri);
+    return readEmbeddableImage(services, uri);
   }
 
   async function renderScan(params: RenderScanParams, options?: CallOptions) {
@@ -48,7 +45,7 @@ export function createImageConverter({
   async function transcode(sourceUri: string, options: TranscodeOptions) {
     const { uri } = await imageCodec.transcode(sourceUri, options);
     ownedUris.push(uri);
-    return options.format === 'png' ? loadPng(uri) : readEmbeddableImage(fileSystem, uri);
+    return options.format === 'png' ? loadPng(uri) : readEmbeddableImage(services, uri);
   }
 
   async function load(uri: string) {
@@ -60,7 +57,7 @@ export function createImageConverter({
       return loadPng(uri);
     }
     try {
-      return await readEmbeddableImage(fileSystem, uri);
+      return await readEmbeddableImage(services, uri);
     } catch (error) {
       if (!hasErrorCode(error, 'unreadableImage')) throw error;
       // Besides other formats, the codec reads JPEGs that are slightly damaged or unusually coded.

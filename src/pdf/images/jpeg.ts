@@ -191,16 +191,24 @@ function readLayout(source: ByteSource, findEnd: typeof findScanEnd): JpegLayout
 }
 
 /**
- * Fails with `unreadableImage` unless `source` is a JPEG that a PDF can hold as it is. Every byte
- * of the image is searched, since no header proves that nothing was appended to it.
+ * Returns the offset at which each scan ends. Every byte of the image is searched, since no header
+ * proves that nothing was appended to it. That takes about 7 ms per megabyte on Hermes.
  */
-export function parseJpeg(source: ByteSource): JpegLayout {
-  return readLayout(source, findScanEnd);
+export function findScanEnds(source: ByteSource): number[] {
+  return readSegments(source, findScanEnd)
+    .filter(({ marker }) => marker === Marker.startOfScan)
+    .map(({ offset, length }) => offset + length);
+}
+
+/** Fails with `unreadableImage` unless `source` is a JPEG that a PDF can hold as it is. */
+export function parseJpeg(source: ByteSource, scanEnds = findScanEnds(source)): JpegLayout {
+  let scanIndex = 0;
+  return readLayout(source, () => scanEnds[scanIndex++] ?? source.size);
 }
 
 /**
- * Like `parseJpeg`, without the search of about 7 ms per megabyte on Hermes. `ranges` can include
- * appended data, so they are for a decoder only and must not be copied into a PDF.
+ * Like `parseJpeg`, without the search. `ranges` can include appended data, so they are for a
+ * decoder only and must not be copied into a PDF.
  */
 export function parseJpegHeader(source: ByteSource): JpegLayout {
   return readLayout(source, findFinalEndMarker);

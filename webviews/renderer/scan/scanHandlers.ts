@@ -1,4 +1,6 @@
 import { clamp, mapQuad } from '../../../src/core/geometry';
+import { findScanEnds } from '../../../src/pdf/images/jpeg';
+import { createMemorySource } from '../../../src/services/fileSystem';
 import {
   changesPixels,
   type RenderScanParams,
@@ -44,6 +46,9 @@ export const scanHandlers: ImageHandlers<ScanImageCalls> = {
       detectPage(imaging, convertPixelsToMat(imaging, photo)),
     );
     return corners && mapQuad(corners, ({ x, y }) => ({ x: x / photo.width, y: y / photo.height }));
+  },
+  async findJpegScanEnds({ uri }, context) {
+    return findScanEnds(createMemorySource(await context.readFile(uri)));
   },
   async renderScan(params, context) {
     const image = await renderPixels(params, context);
