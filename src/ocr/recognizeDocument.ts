@@ -5,7 +5,7 @@ import { getPageTransform } from '../pdf/pageTransform';
 import type { PdfFile } from '../pdf/pdfFile';
 import type { LayerWord } from '../pdf/text-layer/model';
 import { removeInvisibleText } from '../pdf/text-layer/removeInvisibleText';
-import { writeTextLayer } from '../pdf/text-layer/textLayer';
+import { attachTextLayer, formatTextLayer } from '../pdf/text-layer/textLayer';
 import type { Ocr } from '../services/ocr';
 import type { RenderedDocument } from '../services/renderer';
 import { type RecognizedPage, recognizePage } from './recognizePage';
@@ -102,9 +102,9 @@ export async function applyRecognition(
   for (const [index, { pageIndex, wordsJson, uprightRotation }] of result.pages.entries()) {
     const page = pdf.getPage(pageIndex);
     removeInvisibleText(page);
-    const words = JSON.parse(wordsJson) as LayerWord[];
+    const layer = formatTextLayer(page, JSON.parse(wordsJson) as LayerWord[]);
     await task.checkpoint();
-    writeTextLayer(page, words);
+    attachTextLayer(page, layer);
     if (shouldTurnUpright && uprightRotation !== 0) {
       setEntries(page.dict, {
         Rotate: normalizeRotation(getPageTransform(page).rotation + uprightRotation),

@@ -1,11 +1,14 @@
 import { Parser } from 'htmlparser2';
 
 import type { Quad } from '../../core/geometry';
+import { createTask, type Task } from '../../core/task';
 import { ASCENT, DESCENT } from '../../pdf/text-layer/model';
 import type { OcrResult } from '../../services/ocr';
 import { createOcrResult, type EngineWord } from './ocrResult';
 
 const LINE_CLASSES = ['ocr_line', 'ocr_header', 'ocr_caption', 'ocr_textfloat'];
+/** Takes about 10 ms to parse on Hermes. */
+const CHUNK_LENGTH = 8192;
 const MIN_CERTAIN_CONFIDENCE = 0.8;
 /** `x_size` spans ascenders and descenders, which is a little less than the font size. */
 const FONT_SIZE_PER_ROW_HEIGHT = 1.07;
@@ -43,11 +46,11 @@ function readBox({ title }: HocrElement): Box | null {
   return right > left && bottom > top ? [left, top, right, bottom] : null;
 }
 
-function readLines(hocr: string): HocrElement[] {
+async function readLines(hocr: string, task: Task): Promise<HocrElement[]> {
   const lines: HocrElement[] = [];
   /** For each open tag, the word that its text belongs to. */
   const openWords: (HocrElement | undefined)[] = [];
-  new Parser({
+  const parser = new Parser({
     onopentag(_name, { class: className = '', title = '' }) {
       const element = { title, text: '', words: [] };
       if (LINE_CLASSES.includes(className)) lines.push(element);
@@ -59,7 +62,12 @@ function readLines(hocr: string): HocrElement[] {
       if (word) word.text += text;
     },
     onclosetag: () => openWords.pop(),
-  }).end(hocr);
+  });
+  for (let start = 0; start < hocr.length; start += CHUNK_LENGTH) {
+    parser.write(hocr.slice(start, start + CHUNK_LENGTH));
+    await task.checkpoint();
+  }
+  parser.end();
   return lines;
 }
 
@@ -99,6 +107,6 @@ function convertLine(line: HocrElement): EngineWord[] {
 }
 
 /** Converts Tesseract's hOCR. A line or word without a valid box is left out. */
-export function parseHocr(hocr: string): OcrResult {
-  return createOcrResult(readLines(hocr).map(convertLine));
+export async function parseHocr(hocr: string, task = createTask()): Promise<OcrResult> {
+  return createOcrResult((await readLines(hocr, task)).map(convertLine));
 }

@@ -1,3 +1,4 @@
+import { createTask } from '../../core/task';
 import type { Ocr } from '../../services/ocr';
 import { runEngineCall } from './ocrResult';
 
@@ -55,7 +56,7 @@ export function createTesseractOcr(engine: TesseractEngine): Ocr {
         () => engine.cancel(),
       );
       const { parseHocr } = await import('./hocr');
-      return parseHocr(hocr);
+      return parseHocr(hocr, createTask({ signal }));
     },
   };
 }

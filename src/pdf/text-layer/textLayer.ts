@@ -62,32 +62,58 @@ function cleanText(text: string): string {
   return text.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
 }
 
-function embedLayer(page: PdfPage, displayedWords: readonly LayerWord[]): PDFRef {
-  const { context } = page.dict;
-  const { size, toUserSpace } = getPageTransform(page);
+interface FormattedLayer {
+  content: string;
+  /** The font's characters in the order of their CIDs. */
+  characters: string[];
+  summary: LayerSummary;
+}
+
+/** The first half of `writeTextLayer`, for a caller that yields between the two. */
+export function formatTextLayer(
+  page: PdfPage,
+  displayedWords: readonly LayerWord[],
+): FormattedLayer {
+  const { toUserSpace } = getPageTransform(page);
   const words = displayedWords
     .map((word) => ({ ...word, text: cleanText(word.text), quad: mapQuad(word.quad, toUserSpace) }))
     .filter(({ text }) => text !== '');
   const characters = [...new Set(` ${words.map(({ text }) => text).join('')}`)];
+  const summary = {
+    wordCount: words.length,
+    uncertainWordCount: words.filter(({ isUncertain }) => isUncertain).length,
+    hasCorrections: displayedWords.some(({ isCorrected }) => isCorrected),
+  };
+  return { content: formatLayerContent(words, characters), characters, summary };
+}
+
+function embedLayer(page: PdfPage, { content, characters, summary }: FormattedLayer): PDFRef {
+  const { context } = page.dict;
+  const { size, toUserSpace } = getPageTransform(page);
   const bounds = getBoundingRect(convertRectToQuad({ x: 0, y: 0, ...size }).map(toUserSpace));
-  const form = context.flateStream(formatLayerContent(words, characters), {
+  const form = context.flateStream(content, {
     ...createFormEntries(bounds),
     Resources: { Font: { [FONT_RESOURCE_NAME]: embedGlyphlessFont(context, characters) } },
     [LAYER_KEY]: {
       Characters: PDFHexString.fromText(characters.join('')),
-      WordCount: words.length,
-      UncertainWordCount: words.filter(({ isUncertain }) => isUncertain).length,
-      HasCorrections: displayedWords.some(({ isCorrected }) => isCorrected),
+      WordCount: summary.wordCount,
+      UncertainWordCount: summary.uncertainWordCount,
+      HasCorrections: summary.hasCorrections,
     },
   });
   return context.register(form);
 }
 
-/** Adds the page's invisible text, or replaces what an earlier call wrote. */
-export function writeTextLayer(page: PdfPage, words: readonly LayerWord[]): void {
+/** The second half of `writeTextLayer`. */
+export function attachTextLayer(page: PdfPage, layer: FormattedLayer): void {
   narrowResources(page);
-  const ref = embedLayer(page, words);
+  const ref = embedLayer(page, layer);
   const name = findLayer(page)?.name;
   if (name) detachDict(detachDict(page.dict, 'Resources'), 'XObject').set(name, ref);
   else appendPageContent(page, `${addPageResource(page, 'XObject', ref)} Do`);
+}
+
+/** Adds the page's invisible text, or replaces what an earlier call wrote. */
+export function writeTextLayer(page: PdfPage, words: readonly LayerWord[]): void {
+  attachTextLayer(page, formatTextLayer(page, words));
 }
