@@ -100,3 +100,14 @@ test('a double tap on Import opens one picker', async () => {
   fireEvent.press(screen.getByLabelText('Import'));
   expect(getDocumentAsync).toHaveBeenCalledTimes(1);
 });
+
+test('a double tap on Save renames once', async () => {
+  const { library } = await renderFiles(1);
+  library.renameDocument = jest.fn(() => new Promise(() => {}));
+  fireEvent.press(screen.getByLabelText('Options for Scan 0'));
+  fireEvent.press(await screen.findByLabelText('Rename'));
+  const saveButton = await screen.findByLabelText('Save');
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  expect(library.renameDocument).toHaveBeenCalledTimes(1);
+});

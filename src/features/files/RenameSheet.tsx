@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
@@ -14,15 +14,20 @@ function RenameForm({ document, onClose }: { document: Document; onClose: () => 
   const library = useLibrary();
   const [name, setName] = useState(document.name);
   const [error, setError] = useState<string>();
+  // A second rename would finish later, and close whichever sheet is open by then.
+  const isSavingRef = useRef(false);
 
   async function saveName() {
     const problem = describeNameProblem(name);
     if (problem) return setError(problem);
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
     try {
       const renamedDocument = await library.renameDocument(document.id, name);
       if (renamedDocument.name !== document.name) showToast(`Renamed to “${renamedDocument.name}”`);
       onClose();
     } catch (renameError) {
+      isSavingRef.current = false;
       setError(describeError(renameError).message);
     }
   }
