@@ -4,11 +4,12 @@ import { AppError } from '../../core/errors';
 import type { Size } from '../../core/geometry';
 import type { Task } from '../../core/task';
 import { INVISIBLE_TEXT_MODE, parseContentStream, SHOW_TEXT_OPERATORS } from '../contentStream';
-import { decodeStream } from '../filters/decodeStream';
+import { decodeStreamInSteps } from '../filters/decodeStream';
 import { convertToMatrix, IDENTITY_MATRIX, type Matrix, multiplyMatrices } from '../matrix';
 import { getDict, getItems, getName, getNumber, getNumbers } from '../objects';
-import { readPageContent } from '../pageContent';
+import { readPageContentInSteps } from '../pageContent';
 import type { PdfPage } from '../pdfFile';
+import { runStepsInTask, type Steps } from '../steps';
 
 /** Forms that draw each other many times would otherwise take exponential time. */
 const MAX_DRAW_COUNT = 1_000_000;
@@ -30,7 +31,8 @@ interface ContentSummary {
   hasVisibleText: boolean;
 }
 
-async function summarizeContent(bytes: Uint8Array, task: Task): Promise<ContentSummary> {
+async function summarizeContent(decoding: Steps<Uint8Array>, task: Task): Promise<ContentSummary> {
+  const bytes = await runStepsInTask(decoding, task);
   const summary: ContentSummary = {
     invocations: [],
     graphicsStateNames: new Set(),
@@ -92,7 +94,7 @@ export class ImageDrawFinder {
     const draws: ImageDraw[] = [];
     if (!canDrawImages(resources)) return { draws, hasVisibleText: false };
     const unit = getNumber(page.dict, 'UserUnit') ?? 1;
-    const summary = await summarizeContent(readPageContent(page), this.task);
+    const summary = await summarizeContent(readPageContentInSteps(page), this.task);
     await this.collectDraws(summary, resources, [unit, 0, 0, unit, 0, 0], [], draws);
     return { draws, hasVisibleText: summary.hasVisibleText };
   }
@@ -123,7 +125,8 @@ export class ImageDrawFinder {
       const formResources = getDict(stream.dict, 'Resources') ?? resources;
       if (openForms.includes(stream) || !canDrawImages(formResources)) continue;
       const summary =
-        this.summaries.get(stream) ?? (await summarizeContent(decodeStream(stream), this.task));
+        this.summaries.get(stream) ??
+        (await summarizeContent(decodeStreamInSteps(stream), this.task));
       this.summaries.set(stream, summary);
       const formMatrix = multiplyMatrices(
         convertToMatrix(getNumbers(stream.dict, 'Matrix')),
