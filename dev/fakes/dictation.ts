@@ -20,8 +20,9 @@ function* generateScript(): Generator<DictationEvent, undefined> {
 }
 
 /**
- * Dictates a fixed script. `scenario` is `denied`, `busy` (the microphone), `unsupported` (no
- * offline recognition at all), `missing-language` (only English is installed) or null.
+ * Dictates a fixed script. `scenario` is `denied`, `busy` (the microphone), `interrupted`,
+ * `unsupported` (no offline recognition at all), `missing-language` (only English is installed)
+ * or null.
  */
 export function createFakeDictation(scenario: string | null): Dictation {
   const events = createEmitter<DictationEvent>();
@@ -52,6 +53,8 @@ export function createFakeDictation(scenario: string | null): Dictation {
         events.emit({ type: 'end', failure: 'permissionDenied' });
       } else if (scenario === 'busy') {
         events.emit({ type: 'end', failure: 'microphoneUnavailable' });
+      } else if (scenario === 'interrupted') {
+        events.emit({ type: 'end', failure: 'interrupted' });
       } else {
         timer = setInterval(emitNextWord, WORD_INTERVAL_MS);
       }

@@ -1,4 +1,5 @@
 import { buildApplicationForm } from '../../test/forms/fixtures';
+import { buildScanPdf } from '../../test/ocr/scanPdf';
 import { buildLeasePdf, buildSignedLeasePdf } from '../../test/viewer/fixtures';
 import {
   fillField,
@@ -10,6 +11,7 @@ import {
 } from '../support/app';
 import { capture } from '../support/capture';
 import { typeInEditor } from '../support/editor';
+import { startRecognition } from '../support/ocr';
 import { dragAcrossWords, waitForPageImage, waitForPageWords } from '../support/pages';
 import { getCheckbox, openMerge, openOrganizer } from '../support/pageTools';
 import { fillPasswords } from '../support/protect';
@@ -98,6 +100,8 @@ test('signing', async ({ page }) => {
   await tapButton(page, 'Back');
   await capture(page, 'signature-pad-discard');
   await tapButton(page, 'Keep editing');
+  await captureProgressAndFailure(page, 'signature-pad', () => tapButton(page, 'Save signature'));
+  await tapButton(page, 'Close');
   await tapButton(page, 'Save signature');
   await tapButton(page, 'Done');
   await captureProgressAndFailure(page, 'sign', () => tapButton(page, 'Save'));
@@ -120,6 +124,20 @@ test('exporting images', async ({ page }) => {
   await openTool(page, 'Share');
   await tapButton(page, 'Export pages as images');
   await captureProgressAndFailure(page, 'share-images', () => tapButton(page, 'Export 6 images'));
+});
+
+test('printing', async ({ page }) => {
+  await openTool(page, 'Share');
+  await captureProgressAndFailure(page, 'print', () => tapButton(page, 'Print'));
+});
+
+test('saving corrections', async ({ page }) => {
+  const scan = await buildScanPdf([['The tenant agrees to pay a deposit']]);
+  await openAppWithDocument(page, 'Lease agreement', scan, { ocr: 'fixed' });
+  await startRecognition(page);
+  await tapButton(page, 'Check 2 words');
+  await fillField(page, 'Correction', '1,200');
+  await captureProgressAndFailure(page, 'review-save', () => tapButton(page, 'Save'));
 });
 
 test('importing', async ({ page }) => {

@@ -32,12 +32,14 @@ test('denied', async ({ page }) => {
   await capture(page, 'voice-denied');
 });
 
-test('busy microphone', async ({ page }) => {
-  await openVoiceCreator(page, { dictation: 'busy' });
-  await tapButton(page, 'Start dictation');
-  await page.getByRole('dialog').waitFor();
-  await capture(page, 'voice-busy');
-});
+for (const scenario of ['busy', 'interrupted']) {
+  test(`${scenario} microphone`, async ({ page }) => {
+    await openVoiceCreator(page, { dictation: scenario });
+    await tapButton(page, 'Start dictation');
+    await page.getByRole('dialog').waitFor();
+    await capture(page, `voice-${scenario}`);
+  });
+}
 
 test('unsupported', async ({ page }) => {
   await openVoiceCreator(page, { dictation: 'unsupported' });

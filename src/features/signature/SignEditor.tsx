@@ -1,4 +1,3 @@
-import SignatureIcon from 'lucide-react-native/icons/signature';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -20,6 +19,7 @@ import { spacing } from '../../theme';
 import { useAppNavigation } from '../routes';
 import { ToolStatus } from '../ToolStatus';
 import { useDocumentEditor } from '../useDocumentEditor';
+import { SIGN_CHIP } from './chip';
 import { getInk } from './InkView';
 import { PlacementOverlay } from './PlacementOverlay';
 import { createPlacementStore } from './placementStore';
@@ -34,7 +34,7 @@ interface SignEditorProps {
 export function SignEditor({ documentId, pageSizes }: SignEditorProps) {
   const navigation = useAppNavigation();
   const { renderedDocument, error, retry, pageIndex, setPageIndex } = useOpenDocument(documentId);
-  const editor = useDocumentEditor(documentId, { chip: { icon: SignatureIcon, color: 'blue' } });
+  const editor = useDocumentEditor(documentId, { chip: SIGN_CHIP });
   const library = useLibrary();
   const signatures = useSignatures();
   const pageListRef = useRef<PageListHandle>(null);

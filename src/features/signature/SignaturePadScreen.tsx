@@ -20,6 +20,7 @@ import { useLibrary } from '../../documents/hooks';
 import { useOperation } from '../../documents/useOperation';
 import { inkColors, spacing } from '../../theme';
 import type { ScreenProps } from '../routes';
+import { SIGN_CHIP } from './chip';
 import { DrawingPad } from './DrawingPad';
 
 const INK_OPTIONS = [
@@ -118,7 +119,7 @@ export function SignaturePadScreen({ navigation }: ScreenProps<'SignaturePad'>) 
           style={styles.action}
         />
       </View>
-      <OperationSheet operation={operation} />
+      <OperationSheet operation={operation} chip={SIGN_CHIP} />
       {guard.sheet}
     </Screen>
   );
