@@ -2,15 +2,7 @@ import { buildInputs, NEW_PASSWORD, PASSWORD } from '../test/documents/operation
 import { convertToPickedFile } from '../test/images/fixtures';
 import { checkPdf, readPageTexts, readPdfInfo } from '../test/pdf/readers';
 import { buildSignedLeasePdf } from '../test/viewer/fixtures';
-import {
-  fillField,
-  getButton,
-  getField,
-  openApp,
-  openTab,
-  pickFiles,
-  tapButton,
-} from './support/app';
+import { fillField, getButton, getField, openApp, openTab, tapButton } from './support/app';
 import { doubleTapButton } from './support/doubleTap';
 import { waitForRecognition } from './support/ocr';
 import { fillPasswords } from './support/protect';
@@ -27,15 +19,36 @@ test.beforeAll(async () => (inputs = await buildInputs()));
 
 const BUTTONS = [
   {
-    label: 'Done',
+    label: 'Take photo',
     async open(page) {
       await tapButton(page, 'Images');
-      await pickFiles(page, 'Photos', [convertToPickedFile(inputs.jpeg)]);
+      await tapButton(page, 'Camera');
+      await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
+    },
+    async expectOneEffect(page) {
+      await expect(page.getByText('1 photo')).toBeVisible();
+      await tapButton(page, 'Done');
+    },
+  },
+  {
+    label: 'Photos',
+    async open(page) {
+      page.on('filechooser', (chooser) => chooser.setFiles(convertToPickedFile(inputs.jpeg)));
+    },
+    async expectOneEffect(page) {
+      await tapButton(page, 'Remove image 2');
+      await expect(page.getByText('1 of 200')).toBeVisible();
+    },
+  },
+  {
+    label: 'Done',
+    async open(page) {
       await tapButton(page, 'Image 1');
       await tapButton(page, 'Rotate');
     },
     async expectOneEffect(page) {
       await tapButton(page, 'Remove image 1');
+      await tapButton(page, 'Remove');
       await tapButton(page, 'Back');
     },
   },
@@ -145,6 +158,8 @@ const BUTTONS = [
       expect.poll(() => listFiles(page)).toEqual(['Scan (2).pdf', 'Signed (2).pdf', 'Signed.pdf']),
   },
 ];
+
+test.use({ permissions: ['camera'] });
 
 test('a double tap on each of the other main buttons acts once', async ({ page }) => {
   test.slow();
