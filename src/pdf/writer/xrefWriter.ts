@@ -66,7 +66,11 @@ export async function writeXrefStream(
   const compressedChunks: Uint8Array[] = [];
   const compressor = new Zlib(SYNTAX_DEFLATE_OPTIONS, (chunk) => compressedChunks.push(chunk));
   compressor.push(FREE_STREAM_ENTRY);
-  await forEachChunk(locations, task, (chunk) => compressor.push(encodeStreamEntries(chunk)));
+  await forEachChunk(locations, task, (chunk) => {
+    compressor.push(encodeStreamEntries(chunk));
+    // The compressor would otherwise collect several chunks and compress them in one block.
+    compressor.flush();
+  });
   compressor.push(encodeStreamEntries([output.offset]), true);
 
   const data = concatBytes(...compressedChunks);
