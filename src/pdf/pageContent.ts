@@ -30,7 +30,7 @@ const SCANNED_LENGTH_PER_STEP = 16_384;
 /** The results of `getExtendedCopy`, by original and added entry. The context stands for none. */
 const extendedCopies = new WeakMap<PDFDict | PDFContext, Map<string, PDFRef>>();
 
-export function getContentRefs({ dict }: PdfPage): PDFRef[] {
+function getContentRefs({ dict }: PdfPage): PDFRef[] {
   const items = getArray(dict, 'Contents')?.asArray() ?? [dict.get(toName('Contents'))];
   return items.filter(
     (item): item is PDFRef =>

@@ -5,7 +5,7 @@ import type { Task } from '../../core/task';
 import { appendToGroup } from '../groups';
 import { runStepsInTask, type Steps } from '../steps';
 
-export const MAX_NESTING_DEPTH = 256;
+const MAX_NESTING_DEPTH = 256;
 const MAX_SORTED_NODE_COUNT = 5000;
 
 export interface TreeNode<Value> {
