@@ -6,6 +6,7 @@ import { decodeStreamInSteps } from '../filters/decodeStream';
 import { parseName, REGULAR_CHARACTER } from '../objectParser';
 import { getDict, getItems, getName, getNumber, getStream, toName } from '../objects';
 import type { Steps } from '../steps';
+import { listDicts } from './keyedTrees';
 import { type EntryOwner, getOwnerDict } from './objectCopier';
 import { assertNestingDepth } from './pageLinkedTree';
 
@@ -22,11 +23,27 @@ export class ResourceCache {
   readonly resourcesByCategory = new Map<PDFDict, PDFObject[]>();
 }
 
+/** Returns the values of a dictionary, or else `object` itself. */
+function listValues(object: PDFObject | undefined): (PDFObject | undefined)[] {
+  return object instanceof PDFDict ? object.keys().map((key) => object.lookup(key)) : [object];
+}
+
+/** Returns the annotation appearances that have no resources, and so use those of `page`. */
+function listDependentAppearances(page: PDFDict): PDFStream[] {
+  return listDicts(page, 'Annots')
+    .flatMap((annotation) => listValues(getDict(annotation, 'AP')))
+    .flatMap(listValues)
+    .filter((item) => item instanceof PDFStream)
+    .filter(({ dict }) => !getDict(dict, 'Resources'));
+}
+
 /** Returns the content of a page, form, tiling pattern or Type 3 font. */
 function listContentStreams(owner: EntryOwner): PDFStream[] {
   if (owner instanceof PDFStream) return [owner];
   const glyphs = getDict(owner, 'CharProcs');
-  const items = glyphs?.keys().map((key) => glyphs.lookup(key)) ?? getItems(owner, 'Contents');
+  const items = glyphs
+    ? listValues(glyphs)
+    : [...getItems(owner, 'Contents'), ...listDependentAppearances(owner)];
   return items.filter((item) => item instanceof PDFStream);
 }
 

@@ -63,6 +63,17 @@ test('finds a resource name anywhere in long content', async () => {
   expect(findWords(await keepPages(input, [0]), ['Alpha', 'Bravo'])).toEqual(['Alpha', 'Bravo']);
 });
 
+test("keeps a page's resource that only its annotation draws", async () => {
+  const resources = '/Resources << /XObject << /Seal 6 0 R /Unused 7 0 R >> >>';
+  const input = buildTwoPagePdf(
+    '',
+    [`${resources} /Annots [<< /Subtype /Stamp /Rect [0 0 9 9] /AP << /N 5 0 R >> >>]`, ''],
+    [formatRawStream('/Seal Do'), formatRawStream('Alpha'), formatRawStream('Bravo')],
+  );
+
+  expect(findWords(await keepPages(input, [0]), ['Alpha', 'Bravo'])).toEqual(['Alpha']);
+});
+
 test('keeps thousands of tags in order, without those of the deleted page', async () => {
   const output = await keepPages(buildTaggedPdf(4, 200), [0, 2, 3]);
 
