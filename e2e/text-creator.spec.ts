@@ -1,6 +1,7 @@
 import { checkPdf, readPageTexts, readPdfInfo, readWordBoxes } from '../test/pdf/readers';
 import { createNumberedWords } from '../test/text/numberedWords';
 import { getButton, openApp, openTab, tapButton } from './support/app';
+import { shrinkViewportByKeyboard } from './support/capture';
 import { getEditorBody, pasteInEditor, selectInEditor, typeInEditor } from './support/editor';
 import { listFiles, readDocument } from './support/storage';
 import { expect, test } from './support/test';
@@ -147,4 +148,23 @@ test('a draft can be discarded', async ({ page }) => {
   await tapButton(page, 'Discard');
   await expect(getButton(page, 'Text')).toBeVisible();
   await expect(getDraftRows(page)).toHaveCount(0);
+});
+
+test('the title and the page options stay available in a split screen', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 400 });
+  await openTextCreator(page);
+
+  await expect(getTitle(page)).toBeVisible();
+  await expect(getButton(page, 'Page size')).toBeVisible();
+});
+
+test("the title and the page options give way to a small phone's keyboard", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openTextCreator(page);
+  await typeInEditor(page, 'Dear Sam');
+
+  await shrinkViewportByKeyboard(page);
+
+  await expect(getTitle(page)).toBeHidden();
+  await expect(getButton(page, 'Page size')).toBeHidden();
 });

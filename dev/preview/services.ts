@@ -8,6 +8,7 @@ import { openPreviewDatabase } from './database';
 import { createPreviewFileSystem } from './fileSystem';
 import { createPreviewImageCodec } from './imageCodec';
 import { createPreviewIncomingFiles } from './incomingFiles';
+import { createPreviewKeyboard } from './keyboard';
 import { createPreviewOcr } from './ocr';
 import { PreviewPdfView } from './PreviewPdfView';
 import { PreviewWebViewHost } from './PreviewWebViewHost';
@@ -27,6 +28,7 @@ export async function createPreviewServices(): Promise<Services> {
     fileSystem,
     imageCodec: createPreviewImageCodec(),
     incomingFiles: createPreviewIncomingFiles(),
+    keyboard: createPreviewKeyboard(),
     ocr: createPreviewOcr(parameters.get('ocr')),
     openDatabase: openPreviewDatabase,
     openSystemSettings: () => showToast('On a phone, this opens Settings'),

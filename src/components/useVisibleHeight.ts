@@ -1,5 +1,8 @@
+import { useSyncExternalStore } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { useServices } from '../services/context';
 
 const MAX_TIGHT_HEIGHT = 450;
 
@@ -9,7 +12,14 @@ export function useVisibleHeight(): number {
   return useSafeAreaFrame().height - keyboardHeight;
 }
 
-/** True while the keyboard of a small phone leaves room only for what the user is typing in. */
+/** For hiding decoration: true above the keyboard of a small phone, and in a split screen. */
 export function useIsSpaceTight(): boolean {
   return useVisibleHeight() <= MAX_TIGHT_HEIGHT;
+}
+
+/** For hiding controls, which closing the keyboard must bring back even in a split screen. */
+export function useIsSpaceTightAboveKeyboard(maxHeight = MAX_TIGHT_HEIGHT): boolean {
+  const { keyboard } = useServices();
+  const isKeyboardVisible = useSyncExternalStore(keyboard.subscribe, keyboard.isVisible);
+  return useVisibleHeight() <= maxHeight && isKeyboardVisible;
 }

@@ -11,6 +11,7 @@ import { createDeviceDictation } from './dictation';
 import { createDeviceFileSystem } from './fileSystem';
 import { createDeviceImageCodec } from './imageCodec';
 import { createDeviceIncomingFiles } from './incomingFiles';
+import { createDeviceKeyboard } from './keyboard';
 import { createDeviceOcr } from './ocr';
 import { createDeviceSharing } from './sharing';
 
@@ -25,6 +26,7 @@ export function createDeviceServices(): Services {
     fileSystem,
     imageCodec: createDeviceImageCodec(),
     incomingFiles: createDeviceIncomingFiles(),
+    keyboard: createDeviceKeyboard(),
     ocr: createDeviceOcr(),
     openDatabase: openDeviceDatabase,
     openSystemSettings: () => void Linking.openSettings(),

@@ -7,6 +7,7 @@ import type { Dictation } from './dictation';
 import type { FileSystem } from './fileSystem';
 import type { ImageCodec } from './imageCodec';
 import type { IncomingFiles } from './incomingFiles';
+import type { Keyboard } from './keyboard';
 import type { Ocr } from './ocr';
 import type { PdfView } from './pdfView';
 import type { Renderer } from './renderer';
@@ -21,6 +22,7 @@ export interface Services {
   fileSystem: FileSystem;
   imageCodec: ImageCodec;
   incomingFiles: IncomingFiles;
+  keyboard: Keyboard;
   ocr: Ocr;
   openDatabase: OpenDatabase;
   /** Opens the app's page in the system's Settings. */

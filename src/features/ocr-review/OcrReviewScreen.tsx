@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { showToast } from '../../components/Toast';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
-import { useVisibleHeight } from '../../components/useVisibleHeight';
+import { useIsSpaceTightAboveKeyboard } from '../../components/useVisibleHeight';
 import { formatNumber } from '../../core/format';
 import { OCR_CHIP } from '../ocr/chip';
 import type { ScreenProps } from '../routes';
@@ -22,7 +22,7 @@ import { useReview } from './useReview';
 
 const TITLE = 'Recognised text';
 /** Above a keyboard, the footer gives its room to the scan and the text. */
-const MIN_HEIGHT_WITH_FOOTER = 540;
+const MAX_HEIGHT_WITHOUT_FOOTER = 540;
 
 function describePosition(
   pageIndex: number,
@@ -42,7 +42,7 @@ export function OcrReviewScreen({ navigation, route }: ScreenProps<'OcrReview'>)
   const guard = useLeaveGuard(review.hasChanges, {
     message: 'Your corrections have not been saved.',
   });
-  const visibleHeight = useVisibleHeight();
+  const isFooterHidden = useIsSpaceTightAboveKeyboard(MAX_HEIGHT_WITHOUT_FOOTER);
   const selectWord = useCallback(
     (wordIndex: number) => dispatch({ type: 'selectWord', wordIndex }),
     [dispatch],
@@ -95,11 +95,7 @@ export function OcrReviewScreen({ navigation, route }: ScreenProps<'OcrReview'>)
             }}
           />
         }
-        footer={
-          visibleHeight >= MIN_HEIGHT_WITH_FOOTER && (
-            <ExportButtons document={document} pages={state.pages} />
-          )
-        }
+        footer={!isFooterHidden && <ExportButtons document={document} pages={state.pages} />}
       >
         <ScanExcerpt
           renderedDocument={renderedDocument}

@@ -6,13 +6,13 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { OptionSheet } from '../../components/OptionSheet';
 import { Text } from '../../components/Text';
+import { useIsSpaceTightAboveKeyboard } from '../../components/useVisibleHeight';
 import { formatCount } from '../../core/format';
 import { MAX_WORD_COUNT } from '../../core/limits';
 import { MARGIN_NAMES, type MarginName, MARGINS_MM } from '../../core/margins';
 import { spacing } from '../../theme';
 import { countBodyWords } from './draftBody';
 import type { DraftSession } from './draftSession';
-import { useIsSpaceTight } from '../../components/useVisibleHeight';
 
 const PAGE_SIZE_OPTIONS = [
   { value: 'A4', label: 'A4', description: '210 × 297 mm' },
@@ -42,7 +42,7 @@ export function PageOptions({ session, onOpenSheet }: PageOptionsProps) {
   const margin = useStore(session.store, (state) => state.margin);
   const wordCount = useStore(session.store, (state) => countBodyWords(state.body));
   const [openSheet, setOpenSheet] = useState<'pageSize' | 'margin' | null>(null);
-  const isHidden = useIsSpaceTight();
+  const isHidden = useIsSpaceTightAboveKeyboard();
 
   function showSheet(name: typeof openSheet) {
     onOpenSheet();

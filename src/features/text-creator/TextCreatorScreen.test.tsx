@@ -11,6 +11,7 @@ import { TextCreatorScreen } from './TextCreatorScreen';
 
 const Stack = createNativeStackNavigator();
 const INITIAL_TEXT = { title: 'Notes', paragraphs: [{ text: 'a < b' }], origin: 'dictated' };
+const CLOSED_KEYBOARD = { isVisible: () => false, subscribe: () => () => {} };
 
 async function renderScreen(params?) {
   const navigation = createNavigationContainerRef();
@@ -24,7 +25,7 @@ async function renderScreen(params?) {
     return <View testID="webView" {...props} />;
   }
   render(
-    <ServicesContext value={{ WebViewHost }}>
+    <ServicesContext value={{ keyboard: CLOSED_KEYBOARD, WebViewHost }}>
       <LibraryContext value={{ drafts }}>
         <NavigationContainer
           ref={navigation}

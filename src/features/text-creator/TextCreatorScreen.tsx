@@ -14,6 +14,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { showErrorToast, showToast } from '../../components/Toast';
 import { useLeaveGuard } from '../../components/useLeaveGuard';
+import { useIsSpaceTightAboveKeyboard } from '../../components/useVisibleHeight';
 import { AppError } from '../../core/errors';
 import { useLibrary } from '../../documents/hooks';
 import { useOperation } from '../../documents/useOperation';
@@ -28,7 +29,6 @@ import { PageOptions } from './PageOptions';
 import { RichTextEditor, type RichTextEditorHandle } from './RichTextEditor';
 import { TitleRow } from './TitleRow';
 import { useDraftSession } from './useDraftSession';
-import { useIsSpaceTight } from '../../components/useVisibleHeight';
 
 const SUBTITLES: Record<SaveStatus, string> = {
   none: 'Saved as you type',
@@ -49,7 +49,7 @@ export function TextCreatorScreen({ navigation, route }: ScreenProps<'TextCreato
 
   const protectedDocumentId = route.params?.initialText?.protectedDocumentId;
   const isProtected = protectedDocumentId !== undefined;
-  const isSpaceTight = useIsSpaceTight();
+  const isSpaceTight = useIsSpaceTightAboveKeyboard();
   const guard = useLeaveGuard(!isEmpty && (isProtected || saveStatus === 'failed'), {
     title: 'Discard this text?',
     message: isProtected

@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 
 import { IconButton } from '../../components/IconButton';
 import { TextInput } from '../../components/TextInput';
+import { useIsSpaceTightAboveKeyboard } from '../../components/useVisibleHeight';
 import { MAX_NAME_LENGTH } from '../../core/limits';
 import { createThemedStyles, spacing, typography } from '../../theme';
 import { type DraftSession, isDraftEmpty } from './draftSession';
-import { useIsSpaceTight } from '../../components/useVisibleHeight';
 
 /** Matches the padding in the editor's style sheet. */
 const TEXT_INSET = 20;
@@ -24,7 +24,7 @@ export function TitleRow({ session, onSubmit, onDiscard }: TitleRowProps) {
   const title = useStore(session.store, (state) => state.title);
   const isEmpty = useStore(session.store, isDraftEmpty);
   const [isFocused, setIsFocused] = useState(false);
-  const isHidden = useIsSpaceTight() && !isFocused;
+  const isHidden = useIsSpaceTightAboveKeyboard() && !isFocused;
   return (
     <View style={[styles.row, isHidden && styles.hidden]}>
       <TextInput
