@@ -3,7 +3,7 @@ import { buildTextPdf } from '../test/pdf/fixtures';
 import { checkPdf, readPdfInfo } from '../test/pdf/readers';
 import { openAppWithDocument, tapButton } from './support/app';
 import { buildLargePhotoPdf } from './support/pageTools';
-import { listFiles, readDocument } from './support/storage';
+import { listFiles, readDocument, setDiskState } from './support/storage';
 import { expect, test } from './support/test';
 
 test('acceptance 10: compresses a 10 MB photo PDF on High', async ({ page }) => {
@@ -34,4 +34,26 @@ test('saves no copy of a PDF that would not shrink', async ({ page }) => {
   await tapButton(page.getByRole('dialog'), 'Compress');
   await expect(page.getByText('Already optimised.')).toBeVisible();
   expect(await listFiles(page)).toEqual(['Note.pdf']);
+});
+
+test('the levels do not reopen between the progress and the result', async ({ page }) => {
+  await openAppWithDocument(page, 'Photos', await buildLargePhotoPdf(1));
+  await tapButton(page, 'Compress');
+  await page.getByRole('radio', { name: /^High.*about/ }).waitFor();
+  await setDiskState(page, 'stalled');
+  await tapButton(page.getByRole('dialog'), 'Compress');
+  await page.getByRole('dialog', { name: 'Compressing' }).waitFor();
+  await expect(page.getByRole('radio', { includeHidden: true })).toHaveCount(0);
+  const levels = await page.evaluateHandle(() => {
+    const state = { hasReopened: false };
+    new MutationObserver(() => {
+      if (document.querySelector('[role=radio]')) state.hasReopened = true;
+    }).observe(document.body, { childList: true, subtree: true });
+    return state;
+  });
+
+  await setDiskState(page);
+
+  await expect(page.getByRole('heading', { name: /% smaller/ })).toBeVisible();
+  expect(await levels.jsonValue()).toEqual({ hasReopened: false });
 });

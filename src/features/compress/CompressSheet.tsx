@@ -62,10 +62,11 @@ export function CompressSheet({ document, isOpen, onClose }: CompressSheetProps)
 
   async function saveCompressedCopy() {
     setResult(undefined);
-    const saved = await operation.run('Compressing', (task) =>
-      compressDocument(library, services, document, level, task, cache),
-    );
-    if (saved !== undefined) setResult(saved ?? 'alreadyOptimized');
+    await operation.run('Compressing', async (task) => {
+      const saved = await compressDocument(library, services, document, level, task, cache);
+      // If the operation ended first, the levels would reopen until the result is set.
+      setResult(saved ?? 'alreadyOptimized');
+    });
   }
 
   function shareCopy(sharedCopy: Document) {
