@@ -11,13 +11,7 @@ import { Pressable } from '../../components/Pressable';
 import { Text } from '../../components/Text';
 import type { Point, Quad } from '../../core/geometry';
 import { createThemedStyles, radii, spacing } from '../../theme';
-import {
-  areCornersValid,
-  clampCorner,
-  CORNER_NAMES,
-  describeCornerPosition,
-  replaceCorner,
-} from './corners';
+import { clampCorner, CORNER_NAMES, describeCornerPosition, replaceCorner } from './corners';
 import { EditorPanel, usePanelTileHeight } from './EditorPanel';
 
 /** As shares of the photo's width or height. */
@@ -93,11 +87,8 @@ export function CornerButtons({
     const { x, y } = corners[cornerIndex]!;
     const target = { x: x + direction.x * step, y: y + direction.y * step };
     const corner = clampCorner(target, detectedCorners ?? []);
-    const nextCorners = replaceCorner(corners, cornerIndex, corner);
-    onChange(nextCorners);
-    AccessibilityInfo.announceForAccessibility(
-      areCornersValid(nextCorners) ? describeCornerPosition(corner) : 'The corners cross',
-    );
+    onChange(replaceCorner(corners, cornerIndex, corner));
+    AccessibilityInfo.announceForAccessibility(describeCornerPosition(corner));
   }
 
   function selectNextCorner() {

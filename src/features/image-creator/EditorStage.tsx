@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { createThemedStyles, radii, spacing } from '../../theme';
@@ -13,6 +13,10 @@ interface EditorStageProps {
 /** The card that holds the page editor's photo. */
 export function EditorStage({ problem, children }: EditorStageProps) {
   const styles = useStyles();
+  // VoiceOver and TalkBack do not announce a view with the role `alert`.
+  useEffect(() => {
+    if (problem) AccessibilityInfo.announceForAccessibility(problem);
+  }, [problem]);
   return (
     <View style={styles.stage}>
       {children}
