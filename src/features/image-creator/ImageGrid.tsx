@@ -83,6 +83,7 @@ export function ImageGrid({ scrollRef, header, children, onResize }: ImageGridPr
     [viewport, images.length, contentHeight],
   );
   const { columnCount, rowPitch } = layout;
+  const rowCount = Math.ceil(images.length / columnCount);
 
   const scrollOffset = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
@@ -136,9 +137,7 @@ export function ImageGrid({ scrollRef, header, children, onResize }: ImageGridPr
               {header}
             </View>
             {images.length > 0 && (
-              <View
-                style={{ height: Math.ceil(images.length / columnCount) * rowPitch - spacing.md }}
-              >
+              <View style={[styles.grid, { height: rowCount * rowPitch - spacing.md }]}>
                 {listMountedItems(layout, firstVisibleRow, drag.move).map(
                   ({ itemIndex, cellIndex }) => {
                     const image = images[itemIndex];
@@ -176,6 +175,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.gutter },
   header: { gap: spacing.md },
+  // A cell's origin includes the gutter, which `content` has as its padding.
+  grid: { marginHorizontal: -spacing.gutter },
   lifted: {
     ...floatingShadow,
     position: 'absolute',

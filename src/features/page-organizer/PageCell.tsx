@@ -1,16 +1,13 @@
 import { memo } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
 
 import { Pressable } from '../../components/Pressable';
 import { Text } from '../../components/Text';
 import type { PagePlacement } from '../../pdf/organize/organizePages';
 import type { RenderedDocument } from '../../services/renderer';
-import { createThemedStyles, radii } from '../../theme';
-import { getCellOrigin, type GridLayout } from './gridLayout';
+import { CellThumbnail, GridCell } from './GridCell';
+import type { GridLayout } from './gridLayout';
 import { PageThumbnail } from './PageThumbnail';
-
-const SHIFT_ANIMATION = { duration: 180 };
 
 interface PageCellProps {
   renderedDocument: RenderedDocument;
@@ -18,7 +15,6 @@ interface PageCellProps {
   page: PagePlacement;
   cellIndex: number;
   isSelected: boolean;
-  /** Shows the empty cell where the dragged page would land. */
   isDropTarget: boolean;
   onPress: (sourceIndex: number) => void;
 }
@@ -40,17 +36,9 @@ export const PageCell = memo(function PageCell({
   onPress,
   ...props
 }: PageCellProps) {
-  const styles = useStyles();
   const { page, isSelected } = props;
-  const { x, y } = getCellOrigin(layout, cellIndex);
-  const positionStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: withTiming(x, SHIFT_ANIMATION) },
-      { translateY: withTiming(y, SHIFT_ANIMATION) },
-    ],
-  }));
   return (
-    <Animated.View style={[styles.cell, positionStyle]}>
+    <GridCell layout={layout} cellIndex={cellIndex}>
       <Pressable
         role="checkbox"
         aria-checked={isSelected}
@@ -58,11 +46,9 @@ export const PageCell = memo(function PageCell({
         onPress={() => onPress(page.sourceIndex)}
         style={styles.content}
       >
-        {/* Unmounting or unflattening the view that a drag began on would end the drag. */}
-        <View collapsable={false} style={isDropTarget && styles.hidden}>
+        <CellThumbnail layout={layout} isDropTarget={isDropTarget}>
           <PageThumbnail {...props} size={layout.thumbnail} />
-        </View>
-        {isDropTarget && <View style={[styles.dropTarget, layout.thumbnail]} />}
+        </CellThumbnail>
         <Text
           variant="metadata"
           color={isSelected || isDropTarget ? 'primary' : 'textSecondary'}
@@ -72,20 +58,8 @@ export const PageCell = memo(function PageCell({
           {cellIndex + 1}
         </Text>
       </Pressable>
-    </Animated.View>
+    </GridCell>
   );
 });
 
-const useStyles = createThemedStyles((colors) => ({
-  cell: { position: 'absolute', top: 0, left: 0 },
-  content: { gap: 4 },
-  hidden: { opacity: 0 },
-  dropTarget: {
-    position: 'absolute',
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderColor: colors.primary,
-    borderRadius: radii.control,
-    backgroundColor: colors.primaryMuted,
-  },
-}));
+const styles = StyleSheet.create({ content: { gap: 4 } });
