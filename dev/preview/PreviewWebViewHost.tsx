@@ -46,9 +46,9 @@ export function PreviewWebViewHost({
   const reportFailure = useEffectEvent(() => onTerminated?.());
 
   useEffect(() => {
-    const listener = (event: MessageEvent<string>) => receiveMessage(event);
-    window.addEventListener('message', listener);
-    return () => window.removeEventListener('message', listener);
+    const handleMessage = (event: MessageEvent<string>) => receiveMessage(event);
+    window.addEventListener('message', handleMessage);
+    return () => window.removeEventListener('message', handleMessage);
   }, []);
 
   useEffect(() => {

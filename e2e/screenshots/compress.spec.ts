@@ -2,7 +2,7 @@ import { generatePagePhoto } from '../../test/images/photos';
 import { buildPhotoPdf, toJpegImage } from '../../test/pages/photoPdf';
 import { buildLeasePdf, buildSignedLeasePdf } from '../../test/viewer/fixtures';
 import { openAppWithDocument, tapButton } from '../support/app';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { waitForPageImage } from '../support/pages';
 import { setDiskState } from '../support/storage';
 import { test } from '../support/test';
@@ -25,18 +25,18 @@ test('compress @main', async ({ page }) => {
   await openDocument(page, await buildScannedPdf());
   await setDiskState(page, 'stalled');
   await tapButton(page, 'Compress');
-  await capture(page, 'compress-estimating', { isLoading: true });
+  await captureScreen(page, 'compress-estimating', { isLoading: true });
   await setDiskState(page);
   await waitForEstimates(page);
-  await capture(page, 'compress');
+  await captureScreen(page, 'compress');
 
   await setDiskState(page, 'stalled');
   await startCompressing(page);
   await page.getByRole('progressbar', { name: 'Compressing' }).waitFor();
-  await capture(page, 'compress-progress');
+  await captureScreen(page, 'compress-progress');
   await setDiskState(page);
   await page.getByRole('heading', { name: /% smaller/ }).waitFor();
-  await capture(page, 'compress-done');
+  await captureScreen(page, 'compress-done');
 });
 
 test('compress on a full disk', async ({ page }) => {
@@ -44,10 +44,10 @@ test('compress on a full disk', async ({ page }) => {
   await setDiskState(page, 'full');
   await tapButton(page, 'Compress');
   await page.getByText('Sizes could not be estimated').waitFor();
-  await capture(page, 'compress-estimate-failed');
+  await captureScreen(page, 'compress-estimate-failed');
   await startCompressing(page);
   await page.getByText('Not enough space').waitFor();
-  await capture(page, 'compress-failed');
+  await captureScreen(page, 'compress-failed');
 });
 
 test('compress without a saving @main', async ({ page }) => {
@@ -55,12 +55,12 @@ test('compress without a saving @main', async ({ page }) => {
   await tapButton(page, 'Compress');
   await startCompressing(page);
   await page.getByText('Already optimised.').waitFor();
-  await capture(page, 'compress-already-optimized');
+  await captureScreen(page, 'compress-already-optimized');
 });
 
 test('compress a digitally signed PDF', async ({ page }) => {
   await openDocument(page, buildSignedLeasePdf());
   await tapButton(page, 'Compress');
   await waitForEstimates(page);
-  await capture(page, 'compress-signed');
+  await captureScreen(page, 'compress-signed');
 });

@@ -1,7 +1,7 @@
 import { buildScanPdf } from '../../test/ocr/scanPdf';
 import { buildLeasePdf } from '../../test/viewer/fixtures';
 import { openApp, openAppWithDocument, setAppState, tapButton } from '../support/app';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { startRecognition } from '../support/ocr';
 import { waitForPageImage } from '../support/pages';
 import { openMerge } from '../support/pageTools';
@@ -20,7 +20,7 @@ test('a search that stops', async ({ page }) => {
   isFailing = true;
   await page.getByRole('searchbox').fill('deposit');
   await page.getByText('The pages could not be read').waitFor();
-  await capture(page, 'search-failed');
+  await captureScreen(page, 'search-failed');
 });
 
 test('a page that cannot be rendered', async ({ page }) => {
@@ -29,7 +29,7 @@ test('a page that cannot be rendered', async ({ page }) => {
   await openAppWithDocument(page, 'Lease agreement', lease);
   await tapButton(page, 'Pages');
   await page.getByRole('checkbox').getByLabel('This page could not be shown').waitFor();
-  await capture(page, 'organizer-page-failed');
+  await captureScreen(page, 'organizer-page-failed');
 });
 
 test('a damaged PDF among those to merge', async ({ page }) => {
@@ -37,7 +37,7 @@ test('a damaged PDF among those to merge', async ({ page }) => {
   await openApp(page, { documents });
   await openMerge(page, ['Lease', 'Download']);
   await page.getByText('Damaged · remove it to merge').waitFor();
-  await capture(page, 'merge-damaged');
+  await captureScreen(page, 'merge-damaged');
 });
 
 test('a review whose file another app replaces', async ({ page }) => {
@@ -50,5 +50,5 @@ test('a review whose file another app replaces', async ({ page }) => {
   await writeDocument(page, 'Lease agreement.pdf', scan);
   await setAppState(page, 'active');
   await page.getByText('Nothing to review').waitFor();
-  await capture(page, 'review-empty');
+  await captureScreen(page, 'review-empty');
 });

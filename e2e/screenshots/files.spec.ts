@@ -1,7 +1,7 @@
 import { buildDrawingPdf, buildLetterPdf } from '../../test/documents/fixtures';
 import { encryptWithQpdf } from '../../test/pdf/readers';
 import { getButton, openApp, openTab, pickFiles, tapButton } from '../support/app';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { test } from '../support/test';
 import { dragTouch, getCenter } from '../support/touch';
 
@@ -28,50 +28,50 @@ test('no files @main', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Files');
   await page.getByRole('heading', { name: 'No PDFs yet' }).waitFor();
-  await capture(page, 'files-empty');
+  await captureScreen(page, 'files-empty');
 });
 
 test('list, search and selection @main', async ({ page }) => {
   await openFiles(page);
-  await capture(page, 'files');
+  await captureScreen(page, 'files');
 
   await dragTouch(page, [await getCenter(getButton(page, 'Lease agreement'))], { holdMs: 700 });
   await page.getByRole('checkbox', { name: /^Letter to the bank/ }).tap();
-  await capture(page, 'files-selection');
+  await captureScreen(page, 'files-selection');
   await tapButton(page, 'Delete');
-  await capture(page, 'files-delete-several');
+  await captureScreen(page, 'files-delete-several');
   await tapButton(page, 'Cancel');
   await tapButton(page, 'Done');
 
   await page.getByRole('searchbox').fill('deposit');
   await page.getByText('3 PDFs found').waitFor();
-  await capture(page, 'files-search');
+  await captureScreen(page, 'files-search');
   await page.getByRole('searchbox').fill('giraffe');
   await page.getByText('No matches').waitFor();
-  await capture(page, 'files-no-matches');
+  await captureScreen(page, 'files-no-matches');
 });
 
 test('row actions', async ({ page }) => {
   await openFiles(page);
   const center = await getCenter(getButton(page, 'Letter to the bank'));
   await dragTouch(page, [center, { ...center, x: center.x - 160 }]);
-  await capture(page, 'files-swipe');
+  await captureScreen(page, 'files-swipe');
 
   await tapButton(page, 'Rename');
-  await capture(page, 'files-rename');
+  await captureScreen(page, 'files-rename');
   await page.getByRole('textbox', { name: 'Name' }).fill('');
   await tapButton(page, 'Save');
-  await capture(page, 'files-rename-invalid');
+  await captureScreen(page, 'files-rename-invalid');
   await tapButton(page, 'Cancel');
 
   await tapButton(page, 'Sort by');
-  await capture(page, 'files-sort');
+  await captureScreen(page, 'files-sort');
   await page.getByRole('radio', { name: /^Date/ }).tap();
 
   await tapButton(page, `Options for ${LONG_NAME}`);
-  await capture(page, 'files-menu');
+  await captureScreen(page, 'files-menu');
   await tapButton(page, 'Delete');
-  await capture(page, 'files-delete');
+  await captureScreen(page, 'files-delete');
 });
 
 test('import failures @main', async ({ page }) => {
@@ -84,5 +84,5 @@ test('import failures @main', async ({ page }) => {
     { name: 'Ticket.pdf', mimeType, buffer: Buffer.alloc(0) },
   ]);
   await page.getByText('2 files could not be imported').waitFor();
-  await capture(page, 'files-import-failures');
+  await captureScreen(page, 'files-import-failures');
 });

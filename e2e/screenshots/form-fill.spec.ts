@@ -1,7 +1,7 @@
 import { buildApplicationForm, buildFormPdf, formatText } from '../../test/forms/fixtures';
 import { buildTextPdf } from '../../test/pdf/fixtures';
 import { openAppWithDocument, tapButton } from '../support/app';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { test } from '../support/test';
 
 async function openForm(page, bytes) {
@@ -15,18 +15,18 @@ test('form fill @main', async ({ page }) => {
   await tapButton(page, 'Next field');
   await tapButton(page, 'Next field');
   await page.keyboard.type('SW1Y4');
-  await capture(page, 'form-fill');
+  await captureScreen(page, 'form-fill');
 
   await tapButton(page, 'Country');
-  await capture(page, 'form-fill-options');
+  await captureScreen(page, 'form-fill-options');
   await page.getByRole('radio', { name: 'United Kingdom' }).tap();
   await tapButton(page, 'Next field');
   await page.getByRole('radio', { name: 'Student' }).tap();
   await tapButton(page, 'Next field');
-  await capture(page, 'form-fill-second-page');
+  await captureScreen(page, 'form-fill-second-page');
 
   await tapButton(page, 'Back');
-  await capture(page, 'form-fill-discard');
+  await captureScreen(page, 'form-fill-discard');
 });
 
 test('form fill with scripts, a password, a long list and an error', async ({ page }) => {
@@ -40,25 +40,25 @@ test('form fill with scripts, a password, a long list and an error', async ({ pa
   await openForm(page, buildFormPdf(fields, { contents, formEntries: '/CO [7 0 R]' }));
   await tapButton(page, 'Year opened');
   await page.getByRole('searchbox').fill('199');
-  await capture(page, 'form-fill-option-search');
+  await captureScreen(page, 'form-fill-option-search');
   await page.getByRole('radio', { name: '1998' }).tap();
 
   await page.getByRole('textbox', { name: 'Account holder' }).fill('Ada ሀ');
   await tapButton(page, 'Save');
   await page.getByText('Some characters cannot go in a PDF').waitFor();
-  await capture(page, 'form-fill-failed');
+  await captureScreen(page, 'form-fill-failed');
   await tapButton(page, 'Close');
-  await capture(page, 'form-fill-field-error');
+  await captureScreen(page, 'form-fill-field-error');
 });
 
 test('form fill without fields', async ({ page }) => {
   await openForm(page, buildTextPdf(['Letter']));
   await page.getByText('This PDF has no fillable fields.').waitFor();
-  await capture(page, 'form-fill-empty');
+  await captureScreen(page, 'form-fill-empty');
 });
 
 test('form fill of an XFA-only form', async ({ page }) => {
   await openForm(page, buildFormPdf([], { formEntries: '/XFA 5 0 R' }));
   await page.getByText(/It uses XFA/).waitFor();
-  await capture(page, 'form-fill-xfa');
+  await captureScreen(page, 'form-fill-xfa');
 });

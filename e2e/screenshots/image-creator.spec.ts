@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { convertToPickedFile } from '../../test/images/fixtures';
 import { generatePagePhoto, generateWholePhoto } from '../../test/images/photos';
 import { getButton, openApp, pickFiles, tapButton } from '../support/app';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { HOLD_MS } from '../support/pageTools';
 import { setDiskState } from '../support/storage';
 import { expect, test } from '../support/test';
@@ -29,50 +29,50 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('image creator and page editor @main', async ({ page }) => {
-  await capture(page, 'image-creator-empty');
+  await captureScreen(page, 'image-creator-empty');
   await pickPhotos(page);
-  await capture(page, 'image-creator');
+  await captureScreen(page, 'image-creator');
   await tapButton(page, 'Clean up');
   await expect(page.getByText('hold to reorder')).toBeVisible();
-  await capture(page, 'image-creator-cleaned');
+  await captureScreen(page, 'image-creator-cleaned');
 
   await tapButton(page, 'Image 1');
   await expect(page.getByRole('radio', { name: 'Black and white' }).locator('img')).toBeVisible();
-  await capture(page, 'scan-editor');
+  await captureScreen(page, 'scan-editor');
   await tapButton(page, 'Preview');
   await expect(page.getByRole('img', { name: 'Preview of the page' })).toBeVisible();
-  await capture(page, 'scan-editor-preview');
+  await captureScreen(page, 'scan-editor-preview');
 
   await tapButton(page, 'Corners');
   await tapButton(page, 'Bottom right corner');
   await tapButton(page, 'Move bottom right corner left');
-  await capture(page, 'scan-editor-corner-buttons');
+  await captureScreen(page, 'scan-editor-corner-buttons');
   await tapButton(page, 'Close');
   const start = await getCenter(getButton(page, 'Bottom left corner'));
   await dragTouch(page, [start, { x: start.x + 3, y: start.y - 3 }], {
-    beforeRelease: () => capture(page, 'scan-editor-magnifier'),
+    beforeRelease: () => captureScreen(page, 'scan-editor-magnifier'),
   });
   await dragTouch(page, [start, { x: start.x + 400, y: start.y - 60 }]);
-  await capture(page, 'scan-editor-crossed');
+  await captureScreen(page, 'scan-editor-crossed');
 });
 
 test('image creator problems @main', async ({ page }) => {
   const jpegs = [await generateWholePhoto('scenery', 1), Buffer.from('<html>')];
   await pickFiles(page, 'Photos', jpegs.map(convertToPickedFile));
   await expect(page.getByText('Image 2 (IMG_1.jpeg) cannot be read')).toBeVisible();
-  await capture(page, 'image-creator-unreadable');
+  await captureScreen(page, 'image-creator-unreadable');
 
   await setDiskState(page, 'stalled');
   await tapButton(page, 'Create PDF');
   await page.getByRole('progressbar', { name: 'Creating PDF' }).waitFor();
-  await capture(page, 'image-creator-progress');
+  await captureScreen(page, 'image-creator-progress');
   await setDiskState(page, 'full');
   await expect(page.getByText('Not enough space')).toBeVisible();
-  await capture(page, 'image-creator-failed');
+  await captureScreen(page, 'image-creator-failed');
   await tapButton(page, 'Close');
 
   await tapButton(page, 'Back');
-  await capture(page, 'image-creator-discard');
+  await captureScreen(page, 'image-creator-discard');
 });
 
 test('reordering', async ({ page }) => {
@@ -82,16 +82,16 @@ test('reordering', async ({ page }) => {
   const to = await getCenter(getButton(page, 'Image 2'));
   await dragTouch(page, [from, { x: to.x + 30, y: to.y + 40 }], {
     holdMs: HOLD_MS,
-    beforeRelease: () => capture(page, 'image-creator-dragging'),
+    beforeRelease: () => captureScreen(page, 'image-creator-dragging'),
   });
 
   await tapButton(page, 'Image 5');
   await tapButton(page, 'Move');
-  await capture(page, 'scan-editor-move');
+  await captureScreen(page, 'scan-editor-move');
   await tapButton(page, 'Close sheet');
   await tapButton(page, 'Rotate');
   await tapButton(page, 'Back');
-  await capture(page, 'scan-editor-discard');
+  await captureScreen(page, 'scan-editor-discard');
 });
 
 test('a batch over the limits', async ({ page }) => {
@@ -103,43 +103,43 @@ test('a batch over the limits', async ({ page }) => {
     page.waitForEvent('filechooser'),
     tapButton(page, 'Photos'),
   ]);
-  await capture(page, 'image-creator-adding', { isLoading: true });
+  await captureScreen(page, 'image-creator-adding', { isLoading: true });
 
   await chooser.setFiles(Array(202).fill(photoPath));
   await page.getByText('2 photos were not added').waitFor();
-  await capture(page, 'image-creator-limit', { isLoading: true });
+  await captureScreen(page, 'image-creator-limit', { isLoading: true });
   await getButton(page, 'Image 12').locator('img').waitFor({ timeout: 120_000 });
   await expect(page.getByText('Large photos will be reduced')).toBeVisible();
-  await capture(page, 'image-creator-large', { isLoading: true });
+  await captureScreen(page, 'image-creator-large', { isLoading: true });
 });
 
 test('the page editor while it loads and after a failure', async ({ page }) => {
   await setDiskState(page, 'stalled');
   await pickFiles(page, 'Photos', [convertToPickedFile(await generateWholePhoto('scenery', 1))]);
   await getButton(page, 'Image 1').waitFor();
-  await capture(page, 'image-creator-preparing', { isLoading: true });
+  await captureScreen(page, 'image-creator-preparing', { isLoading: true });
   await tapButton(page, 'Image 1');
-  await capture(page, 'scan-editor-loading', { isLoading: true });
+  await captureScreen(page, 'scan-editor-loading', { isLoading: true });
   await setDiskState(page, 'full');
   await getButton(page, 'Try again').waitFor();
-  await capture(page, 'scan-editor-failed');
+  await captureScreen(page, 'scan-editor-failed');
 
   await setDiskState(page);
   await tapButton(page, 'Try again');
   await tapButton(page, 'Auto');
   await expect(page.getByRole('radio', { name: 'Black and white' }).locator('img')).toBeVisible();
-  await capture(page, 'scan-editor-no-page');
+  await captureScreen(page, 'scan-editor-no-page');
 
   await setDiskState(page, 'stalled-reads');
   await tapButton(page, 'Preview');
-  await capture(page, 'scan-editor-preview-loading', { isLoading: true });
+  await captureScreen(page, 'scan-editor-preview-loading', { isLoading: true });
   await page.evaluate(async () => {
     const root = await navigator.storage.getDirectory();
     await root.removeEntry('temporary', { recursive: true });
   });
   await setDiskState(page);
   await page.getByRole('heading', { name: 'No preview' }).waitFor();
-  await capture(page, 'scan-editor-preview-failed');
+  await captureScreen(page, 'scan-editor-preview-failed');
 });
 
 test('camera @main', async ({ page, context }) => {
@@ -148,18 +148,18 @@ test('camera @main', async ({ page, context }) => {
   await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
   await tapButton(page, 'Take photo');
   await expect(page.getByRole('img', { name: 'Last photo' }).locator('img')).toBeVisible();
-  await capture(page, 'camera');
+  await captureScreen(page, 'camera');
 
   await tapButton(page, 'Done');
   await tapButton(page, 'Remove image 1');
-  await capture(page, 'image-creator-remove-shot');
+  await captureScreen(page, 'image-creator-remove-shot');
 });
 
 test('camera denied', async ({ page, context }) => {
   await context.grantPermissions([]);
   await tapButton(page, 'Camera');
   await expect(getButton(page, 'Open Settings')).toBeVisible();
-  await capture(page, 'camera-denied');
+  await captureScreen(page, 'camera-denied');
 });
 
 test('camera unavailable', async ({ page, context }) => {
@@ -175,5 +175,5 @@ test('camera unavailable', async ({ page, context }) => {
   });
   await tapButton(page, 'Camera');
   await expect(getButton(page, 'Try again')).toBeVisible();
-  await capture(page, 'camera-unavailable');
+  await captureScreen(page, 'camera-unavailable');
 });

@@ -11,7 +11,7 @@ import {
   openTab,
   tapButton,
 } from '../support/app';
-import { capture, captureWithKeyboard, shrinkViewportByKeyboard } from '../support/capture';
+import { captureScreen, captureWithKeyboard, shrinkViewportByKeyboard } from '../support/capture';
 import { getEditorBody, typeInEditor } from '../support/editor';
 import { startRecognition } from '../support/ocr';
 import { getCheckbox, openMerge } from '../support/pageTools';
@@ -79,7 +79,7 @@ test('keyboard in Watermark @main', async ({ page }) => {
   // KeyboardAwareScrollView does nothing in a browser, so the tap scrolls to the field in its place.
   await shrinkViewportByKeyboard(page);
   await getField(page, 'Text').tap();
-  await capture(page, 'keyboard-watermark');
+  await captureScreen(page, 'keyboard-watermark');
 });
 
 test('keyboard in Merge @main', async ({ page }) => {

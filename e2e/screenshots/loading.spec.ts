@@ -7,7 +7,7 @@ import {
   setAppState,
   tapButton,
 } from '../support/app';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { waitForPageImage } from '../support/pages';
 import { deleteDocument, setDiskState } from '../support/storage';
 import { test } from '../support/test';
@@ -21,12 +21,12 @@ const TOOL_SCREENS = {
   Pages: 'organizer',
 };
 
-const captureLoading = (page, name) => capture(page, `${name}-loading`, { isLoading: true });
+const captureLoading = (page, name) => captureScreen(page, `${name}-loading`, { isLoading: true });
 
 test('storage that cannot be opened at launch @main', async ({ page }) => {
   await page.goto('/?database=full');
   await getButton(page, 'Try again').waitFor();
-  await capture(page, 'launch-failed');
+  await captureScreen(page, 'launch-failed');
 });
 
 test('the first scan of the documents', async ({ page }) => {
@@ -72,7 +72,7 @@ for (const [label, name] of Object.entries(TOOL_SCREENS)) {
     await setAppState(page, 'background');
     await setAppState(page, 'active');
     await page.getByRole('heading', { name: 'This file is no longer here' }).waitFor();
-    await capture(page, `${name}-missing`);
+    await captureScreen(page, `${name}-missing`);
     await tapButton(page, 'Go back');
     await page.getByRole('tab', { name: 'Create' }).waitFor();
   });

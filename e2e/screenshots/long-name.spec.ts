@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from '../../src/core/limits';
 import { buildLeasePdf, buildSignedLeasePdf } from '../../test/viewer/fixtures';
 import { fillField, getButton, openApp, tapButton } from '../support/app';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { openMerge } from '../support/pageTools';
 import { test } from '../support/test';
 
@@ -16,27 +16,27 @@ test('a name of the greatest length @main', async ({ page }) => {
   };
   await openApp(page, { documents });
   await getButton(page, LONG_NAME).locator('img').waitFor();
-  await capture(page, 'long-name-home');
+  await captureScreen(page, 'long-name-home');
 
   await tapButton(page, LONG_NAME);
   await tapButton(page, 'Watermark');
-  await capture(page, 'long-name-watermark');
+  await captureScreen(page, 'long-name-watermark');
   await tapButton(page, 'Back');
   await tapButton(page, 'Share');
-  await capture(page, 'long-name-share');
+  await captureScreen(page, 'long-name-share');
   await tapButton(page, 'Rename');
-  await capture(page, 'long-name-rename');
+  await captureScreen(page, 'long-name-rename');
 
   await openApp(page);
   await openMerge(page, [LONG_NAME, 'Schedule']);
   await tapButton(page, 'Merge');
   await getButton(page, 'Merge anyway').waitFor();
-  await capture(page, 'long-name-signed-merge');
+  await captureScreen(page, 'long-name-signed-merge');
 
   await openApp(page);
   await tapButton(page, 'Text');
   await fillField(page, 'Title', LONG_NAME);
-  await capture(page, 'long-name-text');
+  await captureScreen(page, 'long-name-text');
   await tapButton(page, 'Back');
-  await capture(page, 'long-name-draft');
+  await captureScreen(page, 'long-name-draft');
 });

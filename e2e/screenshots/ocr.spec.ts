@@ -6,7 +6,7 @@ import {
   openRecentDocument,
   tapButton,
 } from '../support/app';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { startRecognition, waitForRecognition } from '../support/ocr';
 import { test } from '../support/test';
 
@@ -18,21 +18,21 @@ async function openLease(page, query = {}) {
 test('recognition and review @main', async ({ page }) => {
   await openLease(page);
   await getButton(page, 'Run OCR').waitFor();
-  await capture(page, 'ocr-banner');
+  await captureScreen(page, 'ocr-banner');
   await tapButton(page, 'OCR');
   await getButton(page, 'Language').waitFor();
-  await capture(page, 'ocr-options');
+  await captureScreen(page, 'ocr-options');
   await tapButton(page, 'Recognise and save to this file');
   await waitForRecognition(page);
-  await capture(page, 'ocr-summary');
+  await captureScreen(page, 'ocr-summary');
   await page.getByRole('button', { name: /^Check \d+ word/ }).tap();
   await page.getByRole('img', { name: 'Scan of page 1' }).locator('img').waitFor();
-  await capture(page, 'ocr-review');
+  await captureScreen(page, 'ocr-review');
   await page.getByRole('textbox', { name: 'Correction' }).fill('deposit');
   await tapButton(page, 'Next');
-  await capture(page, 'ocr-review-correction');
+  await captureScreen(page, 'ocr-review-correction');
   await tapButton(page, 'Back');
-  await capture(page, 'ocr-review-discard');
+  await captureScreen(page, 'ocr-review-discard');
 });
 
 test('Redo', async ({ page }) => {
@@ -48,12 +48,12 @@ test('Redo', async ({ page }) => {
   await tapButton(page, 'Save');
   await tapButton(page, 'OCR');
   await page.getByRole('switch', { name: /^Redo/ }).tap();
-  await capture(page, 'ocr-redo');
+  await captureScreen(page, 'ocr-redo');
   await tapButton(page, 'Language');
-  await capture(page, 'ocr-languages');
+  await captureScreen(page, 'ocr-languages');
   await page.getByRole('radio', { name: 'German' }).tap();
   await tapButton(page, 'Recognise and save to this file');
-  await capture(page, 'ocr-redo-confirmation');
+  await captureScreen(page, 'ocr-redo-confirmation');
 });
 
 for (const [scenario, title] of [
@@ -65,6 +65,6 @@ for (const [scenario, title] of [
     await openLease(page, { ocr: scenario });
     await startRecognition(page);
     await page.getByRole('dialog', { name: title }).waitFor();
-    await capture(page, `ocr-${scenario}`);
+    await captureScreen(page, `ocr-${scenario}`);
   });
 }

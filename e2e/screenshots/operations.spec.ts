@@ -9,7 +9,7 @@ import {
   pickFiles,
   tapButton,
 } from '../support/app';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { typeInEditor } from '../support/editor';
 import { startRecognition } from '../support/ocr';
 import { dragAcrossWords, waitForPageImage, waitForPageWords } from '../support/pages';
@@ -26,10 +26,10 @@ async function captureProgressAndFailure(page, name, start) {
   await setDiskState(page, 'stalled');
   await start();
   await page.getByRole('dialog').getByRole('progressbar').waitFor();
-  await capture(page, `${name}-progress`);
+  await captureScreen(page, `${name}-progress`);
   await setDiskState(page, 'full');
   await page.getByText('Not enough space').waitFor();
-  await capture(page, `${name}-failed`);
+  await captureScreen(page, `${name}-failed`);
   await setDiskState(page);
 }
 
@@ -46,7 +46,7 @@ test('saving and splitting pages', async ({ page }) => {
   await captureProgressAndFailure(page, 'organizer', () => tapButton(page, 'Apply'));
   await tapButton(page, 'Close');
   await tapButton(page, 'Back');
-  await capture(page, 'organizer-discard');
+  await captureScreen(page, 'organizer-discard');
   await tapButton(page, 'Keep editing');
 
   await tapButton(page, 'Split to single pages');
@@ -55,7 +55,7 @@ test('saving and splitting pages', async ({ page }) => {
   await tapButton(page, 'Split to single pages');
   await tapButton(page, 'Make 6 PDFs');
   await page.getByText('Split into 6 PDFs').waitFor();
-  await capture(page, 'split-done');
+  await captureScreen(page, 'split-done');
 });
 
 test('merging', async ({ page }) => {
@@ -65,7 +65,7 @@ test('merging', async ({ page }) => {
   await captureProgressAndFailure(page, 'merge', () => tapButton(page, 'Merge'));
   await tapButton(page, 'Close');
   await tapButton(page, 'Back');
-  await capture(page, 'merge-discard');
+  await captureScreen(page, 'merge-discard');
 });
 
 test('adding a watermark', async ({ page }) => {
@@ -86,7 +86,7 @@ test('saving highlights', async ({ page }) => {
   await captureProgressAndFailure(page, 'highlight', () => tapButton(page, 'Save'));
   await tapButton(page, 'Close');
   await tapButton(page, 'Back');
-  await capture(page, 'highlight-discard');
+  await captureScreen(page, 'highlight-discard');
 });
 
 test('signing', async ({ page }) => {
@@ -98,7 +98,7 @@ test('signing', async ({ page }) => {
     { x: 0.8, y: 0.6 },
   ]);
   await tapButton(page, 'Back');
-  await capture(page, 'signature-pad-discard');
+  await captureScreen(page, 'signature-pad-discard');
   await tapButton(page, 'Keep editing');
   await captureProgressAndFailure(page, 'signature-pad', () => tapButton(page, 'Save signature'));
   await tapButton(page, 'Close');
@@ -155,11 +155,11 @@ test('a digitally signed PDF @main', async ({ page }) => {
   await tapButton(page, 'Watermark');
   await tapButton(page, 'Apply');
   await warning.waitFor();
-  await capture(page, 'signed-edit');
+  await captureScreen(page, 'signed-edit');
 
   await openApp(page);
   await openMerge(page, ['Lease agreement', 'Schedule']);
   await tapButton(page, 'Merge');
   await warning.waitFor();
-  await capture(page, 'signed-merge');
+  await captureScreen(page, 'signed-merge');
 });

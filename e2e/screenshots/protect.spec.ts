@@ -1,6 +1,6 @@
 import { buildTextPdf } from '../../test/pdf/fixtures';
 import { openAppWithDocument, tapButton } from '../support/app';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { fillPasswords, openProtectedDocument } from '../support/protect';
 import { test } from '../support/test';
 
@@ -10,23 +10,23 @@ const pdf = buildTextPdf(['Salary review\n\nYour new salary takes effect on 1 Ap
 test('setting a password @main', async ({ page }) => {
   await openAppWithDocument(page, NAME, pdf);
   await tapButton(page, 'Protect');
-  await capture(page, 'protect-empty');
+  await captureScreen(page, 'protect-empty');
   await fillPasswords(page, { Password: 'heron lake', 'Confirm password': 'heron lane' });
   await tapButton(page, 'Protect PDF');
-  await capture(page, 'protect-mismatch');
+  await captureScreen(page, 'protect-mismatch');
   await fillPasswords(page, { 'Confirm password': 'heron lake' });
   await tapButton(page, 'Protect PDF');
   await page.getByText('Protected with a password').waitFor();
-  await capture(page, 'protect-done');
+  await captureScreen(page, 'protect-done');
 });
 
 test('changing or removing a password @main', async ({ page }) => {
   await openProtectedDocument(page, NAME, pdf, 'heron lake');
   await tapButton(page, 'Protect');
-  await capture(page, 'protect-change');
+  await captureScreen(page, 'protect-change');
   await page.getByRole('radio', { name: 'Remove' }).tap();
   await fillPasswords(page, { 'Current password': 'heron lane' });
   await tapButton(page, 'Remove password');
   await page.getByText('Incorrect password').waitFor();
-  await capture(page, 'protect-remove-incorrect');
+  await captureScreen(page, 'protect-remove-incorrect');
 });

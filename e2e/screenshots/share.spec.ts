@@ -1,16 +1,16 @@
 import { buildLetterPdf } from '../../test/documents/fixtures';
 import { openAppWithDocument, tapButton } from '../support/app';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { test } from '../support/test';
 
 test('share and export @main', async ({ page }) => {
   await openAppWithDocument(page, 'Lease agreement', buildLetterPdf('Lease agreement', 12));
   await page.getByText('Opening PDF').waitFor({ state: 'detached' });
   await tapButton(page, 'Share');
-  await capture(page, 'share');
+  await captureScreen(page, 'share');
   await tapButton(page, 'Export pages as images');
-  await capture(page, 'share-images');
+  await captureScreen(page, 'share-images');
   await page.getByRole('radio', { name: 'Selected pages' }).tap();
   await page.getByRole('checkbox', { name: 'Page 3', exact: true }).tap();
-  await capture(page, 'share-images-selected');
+  await captureScreen(page, 'share-images-selected');
 });

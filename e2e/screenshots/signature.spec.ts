@@ -1,6 +1,6 @@
 import { buildTextPdf } from '../../test/pdf/fixtures';
 import { openApp, openAppWithDocument, openTab, tapButton } from '../support/app';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { drawStroke } from '../support/signature';
 import { test } from '../support/test';
 
@@ -39,40 +39,40 @@ async function drawHandwriting(page) {
 test('sign @main', async ({ page }) => {
   await openAppWithDocument(page, 'Lease agreement', buildTextPdf([LEASE, 'Schedule']));
   await tapButton(page, 'Sign');
-  await capture(page, 'sign-first-use');
+  await captureScreen(page, 'sign-first-use');
 
   await tapButton(page, 'Draw your signature');
-  await capture(page, 'signature-pad-empty');
+  await captureScreen(page, 'signature-pad-empty');
   await tapButton(page, 'Sign sideways');
-  await capture(page, 'signature-pad-sideways');
+  await captureScreen(page, 'signature-pad-sideways');
   await tapButton(page, 'Sign upright');
   await page.getByRole('radio', { name: 'Blue' }).tap();
   await drawHandwriting(page);
-  await capture(page, 'signature-pad');
+  await captureScreen(page, 'signature-pad');
 
   await tapButton(page, 'Save signature');
   await page.getByRole('button', { name: 'Signature 1 on page 1' }).waitFor();
-  await capture(page, 'sign-selected');
+  await captureScreen(page, 'sign-selected');
   await tapButton(page, 'Move');
-  await capture(page, 'sign-move');
+  await captureScreen(page, 'sign-move');
   await tapButton(page, 'Done');
-  await capture(page, 'sign-tray');
+  await captureScreen(page, 'sign-tray');
   await tapButton(page, 'Back');
-  await capture(page, 'sign-discard');
+  await captureScreen(page, 'sign-discard');
 });
 
 test('saved signatures', async ({ page }) => {
   await openApp(page);
   await openTab(page, 'Settings');
   await tapButton(page, 'Saved signatures');
-  await capture(page, 'signatures-empty');
+  await captureScreen(page, 'signatures-empty');
 
   await tapButton(page, 'Draw a signature');
   await drawHandwriting(page);
   await tapButton(page, 'Save signature');
   await page.getByText('Added to your signatures').waitFor();
   await page.getByText('Added to your signatures').waitFor({ state: 'hidden' });
-  await capture(page, 'signatures');
+  await captureScreen(page, 'signatures');
   await tapButton(page, 'Delete signature 1');
-  await capture(page, 'signatures-delete');
+  await captureScreen(page, 'signatures-delete');
 });

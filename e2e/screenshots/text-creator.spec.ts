@@ -1,7 +1,7 @@
 import { buildScanPdf } from '../../test/ocr/scanPdf';
 import { encryptWithQpdf } from '../../test/pdf/readers';
 import { openApp, openAppWithDocument, tapButton } from '../support/app';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { getEditorBody, pasteInEditor, selectInEditor, typeInEditor } from '../support/editor';
 import { startRecognition } from '../support/ocr';
 import { breakDatabase } from '../support/storage';
@@ -24,25 +24,25 @@ async function openTextCreator(page) {
 
 test('writing @main', async ({ page }) => {
   await openTextCreator(page);
-  await capture(page, 'text-empty');
+  await captureScreen(page, 'text-empty');
   await page.getByRole('textbox', { name: 'Title' }).fill('Letter to the bank');
   await pasteInEditor(page, LETTER_HTML);
   await selectInEditor(page, 'February');
   await page.getByText('Draft saved').waitFor();
-  await capture(page, 'text-editing');
+  await captureScreen(page, 'text-editing');
   await tapButton(page, 'Normal margin');
-  await capture(page, 'text-margin');
+  await captureScreen(page, 'text-margin');
   await tapButton(page, 'Close sheet');
   await tapButton(page, 'Page size');
-  await capture(page, 'text-page-size');
+  await captureScreen(page, 'text-page-size');
 });
 
 test('lists and right-to-left text', async ({ page }) => {
   await openTextCreator(page);
   await pasteInEditor(page, MIXED_HTML);
-  await capture(page, 'text-right-to-left');
+  await captureScreen(page, 'text-right-to-left');
   await tapButton(page, 'Discard draft');
-  await capture(page, 'text-discard');
+  await captureScreen(page, 'text-discard');
 });
 
 test('a draft that cannot be stored @main', async ({ page }) => {
@@ -51,7 +51,7 @@ test('a draft that cannot be stored @main', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Title' }).fill('Letter to the bank');
   await pasteInEditor(page, LETTER_HTML);
   await page.getByText('The phone may be out of space.').waitFor();
-  await capture(page, 'text-draft-not-saved');
+  await captureScreen(page, 'text-draft-not-saved');
 });
 
 test('text from a protected PDF', async ({ page }) => {
@@ -63,9 +63,9 @@ test('text from a protected PDF', async ({ page }) => {
   await tapButton(page, 'Check 2 words');
   await tapButton(page, 'Edit as text');
   await getEditorBody(page).getByText('The tenant').waitFor();
-  await capture(page, 'text-protected');
+  await captureScreen(page, 'text-protected');
   await tapButton(page, 'Back');
-  await capture(page, 'text-protected-discard');
+  await captureScreen(page, 'text-protected-discard');
 });
 
 test('failures', async ({ page }) => {
@@ -73,14 +73,14 @@ test('failures', async ({ page }) => {
   await page.context().route(/editor.*\.html/, (route) => route.abort(), { times: 1 });
   await tapButton(page, 'Text');
   await page.getByText('The editor could not open').waitFor();
-  await capture(page, 'text-editor-failed');
+  await captureScreen(page, 'text-editor-failed');
   await tapButton(page, 'Try again');
   await getEditorBody(page).waitFor();
   await tapButton(page, 'Export PDF');
-  await capture(page, 'text-empty-export');
+  await captureScreen(page, 'text-empty-export');
   await typeInEditor(page, 'Hello ሰላም');
   await page.getByText('2 words').waitFor();
   await tapButton(page, 'Export PDF');
   await page.getByText('Sheaf has no font').waitFor();
-  await capture(page, 'text-unsupported-characters');
+  await captureScreen(page, 'text-unsupported-characters');
 });

@@ -1,5 +1,5 @@
 import { openApp, setAppState, tapButton } from '../support/app';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { test } from '../support/test';
 
 async function openVoiceCreator(page, query = {}) {
@@ -9,27 +9,27 @@ async function openVoiceCreator(page, query = {}) {
 
 test('dictation @main', async ({ page }) => {
   await openVoiceCreator(page);
-  await capture(page, 'voice-idle');
+  await captureScreen(page, 'voice-idle');
   await tapButton(page, 'Start dictation');
   await page.getByText('gutter').waitFor();
-  await capture(page, 'voice-listening');
+  await captureScreen(page, 'voice-listening');
   await setAppState(page, 'background');
-  await capture(page, 'voice-paused');
+  await captureScreen(page, 'voice-paused');
 });
 
 test('missing language', async ({ page }) => {
   await openVoiceCreator(page, { dictation: 'missing-language' });
   await tapButton(page, 'Language');
-  await capture(page, 'voice-languages');
+  await captureScreen(page, 'voice-languages');
   await page.getByRole('radio', { name: 'German (DE)' }).tap();
   await tapButton(page, 'Start dictation');
-  await capture(page, 'voice-language-unavailable');
+  await captureScreen(page, 'voice-language-unavailable');
 });
 
 test('denied', async ({ page }) => {
   await openVoiceCreator(page, { dictation: 'denied' });
   await tapButton(page, 'Start dictation');
-  await capture(page, 'voice-denied');
+  await captureScreen(page, 'voice-denied');
 });
 
 for (const scenario of ['busy', 'interrupted']) {
@@ -37,11 +37,11 @@ for (const scenario of ['busy', 'interrupted']) {
     await openVoiceCreator(page, { dictation: scenario });
     await tapButton(page, 'Start dictation');
     await page.getByRole('dialog').waitFor();
-    await capture(page, `voice-${scenario}`);
+    await captureScreen(page, `voice-${scenario}`);
   });
 }
 
 test('unsupported', async ({ page }) => {
   await openVoiceCreator(page, { dictation: 'unsupported' });
-  await capture(page, 'voice-unsupported');
+  await captureScreen(page, 'voice-unsupported');
 });

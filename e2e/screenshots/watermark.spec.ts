@@ -1,6 +1,6 @@
 import { buildTextPdf } from '../../test/pdf/fixtures';
 import { openAppWithDocument, tapButton } from '../support/app';
-import { capture } from '../support/capture';
+import { captureScreen } from '../support/capture';
 import { test } from '../support/test';
 
 const CLAUSE = 'The tenant agrees to pay the rent on the first day of each month.';
@@ -14,13 +14,13 @@ async function openWatermark(page) {
 
 test('watermark @main', async ({ page }) => {
   await openWatermark(page);
-  await capture(page, 'watermark');
+  await captureScreen(page, 'watermark');
   await page.getByRole('radio', { name: 'Page range' }).tap();
   await page.getByRole('textbox', { name: 'To page' }).fill('9');
   await page.getByRole('alert').scrollIntoViewIfNeeded();
-  await capture(page, 'watermark-invalid-range');
+  await captureScreen(page, 'watermark-invalid-range');
   await tapButton(page, 'Back');
-  await capture(page, 'watermark-discard');
+  await captureScreen(page, 'watermark-discard');
 });
 
 test('invalid text and the result', async ({ page }) => {
@@ -28,9 +28,9 @@ test('invalid text and the result', async ({ page }) => {
   const textField = page.getByRole('textbox', { name: 'Text', exact: true });
   await textField.fill('ሰላም');
   await page.getByRole('alert').waitFor();
-  await capture(page, 'watermark-unsupported-characters');
+  await captureScreen(page, 'watermark-unsupported-characters');
   await textField.fill('DRAFT');
   await tapButton(page, 'Apply');
   await page.getByText('Watermark added').waitFor();
-  await capture(page, 'watermark-done');
+  await captureScreen(page, 'watermark-done');
 });

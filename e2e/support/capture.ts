@@ -47,7 +47,11 @@ async function waitForContent(page: Page): Promise<void> {
 }
 
 /** Writes screenshots/<project>/<name>.png and checks the screen's accessibility. */
-export async function capture(page: Page, name: string, { isLoading = false } = {}): Promise<void> {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  { isLoading = false } = {},
+): Promise<void> {
   const projectName = test.info().project.name;
   if (!isLoading) await waitForContent(page);
   if (projectName === 'large-text') await page.evaluate(scaleText, LARGE_TEXT_SCALE);
@@ -74,7 +78,7 @@ export async function captureWithKeyboard(
   const size = page.viewportSize()!;
   await input.tap();
   await shrinkViewportByKeyboard(page);
-  await capture(page, `keyboard-${name}`);
+  await captureScreen(page, `keyboard-${name}`);
   for (const control of [input, ...otherControls]) {
     await expect.soft(control, `keyboard-${name}`).toBeInViewport({ ratio: 0.99 });
   }

@@ -31,21 +31,21 @@ export async function dragTouch(
   { holdMs = 0, stepCount = 10, beforeRelease }: DragOptions = {},
 ): Promise<void> {
   const session = await page.context().newCDPSession(page);
-  const dispatch = (type: 'touchStart' | 'touchMove' | 'touchEnd', touchPoints: Point[]) =>
+  const dispatchTouch = (type: 'touchStart' | 'touchMove' | 'touchEnd', touchPoints: Point[]) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
   let [previousPoint] = path;
-  await dispatch('touchStart', [previousPoint]);
+  await dispatchTouch('touchStart', [previousPoint]);
   // On the page's own clock, so that its long-press timer fires first even when it is busy.
   await page.evaluate((delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)), holdMs);
   for (const point of path.slice(1)) {
     for (let step = 1; step <= stepCount; step++) {
-      await dispatch('touchMove', [interpolatePoint(previousPoint, point, step / stepCount)]);
+      await dispatchTouch('touchMove', [interpolatePoint(previousPoint, point, step / stepCount)]);
       await page.waitForTimeout(FRAME_MS);
     }
     previousPoint = point;
   }
   await beforeRelease?.();
-  await dispatch('touchEnd', []);
+  await dispatchTouch('touchEnd', []);
   await session.detach();
 }
 

@@ -29,14 +29,14 @@ export function useDocumentData<Data>(documentId: string, read: ReadData<Data>) 
     if (!renderedDocument) return undefined;
     const controller = new AbortController();
     const task = createTask({ signal: controller.signal });
-    const publish = (outcome: Omit<Result<Data>, 'renderedDocument'>) => {
+    const publishOutcome = (outcome: Omit<Result<Data>, 'renderedDocument'>) => {
       if (!controller.signal.aborted) setResult({ renderedDocument, ...outcome });
     };
     library
       .readDocument(documentId, (pdf) => read(pdf, renderedDocument, task), task)
       .then(
-        (data) => publish({ data }),
-        (error: unknown) => publish({ error }),
+        (data) => publishOutcome({ data }),
+        (error: unknown) => publishOutcome({ error }),
       );
     return () => controller.abort();
   }, [library, documentId, renderedDocument, read]);

@@ -10,7 +10,7 @@ function createWords(text, rect) {
   return createOcrResult([[{ text, quad, confidence: 0.9, isUncertain: false }]]).words;
 }
 
-const overlaps = (first, second) =>
+const isOverlapping = (first, second) =>
   first.x < second.x + second.width &&
   second.x < first.x + first.width &&
   first.y < second.y + second.height &&
@@ -42,7 +42,7 @@ test('every strip gets a tile of its own inside a mosaic, in order', () => {
         });
         expect(
           targets.some((target, index) =>
-            targets.slice(index + 1).some((other) => overlaps(target, other)),
+            targets.slice(index + 1).some((other) => isOverlapping(target, other)),
           ),
         ).toBe(false);
       }

@@ -161,13 +161,13 @@ const EDITS = {
 
 const plainPdf = buildLinkedPdf(WORDS);
 const packedPdf = transformWithQpdf(plainPdf, ['--object-streams=generate', '--linearize']);
-const encrypt = (bytes, name) =>
+const encryptBytes = (bytes, name) =>
   encryptWithQpdf(bytes, 'user', { encryption: QPDF_ENCRYPTIONS[name] });
 const INPUTS = {
   plain: { bytes: plainPdf },
   packed: { bytes: packedPdf },
-  rc4: { bytes: encrypt(plainPdf, 'RC4-128'), password: 'user' },
-  aes: { bytes: encrypt(packedPdf, 'AES-128'), password: 'user' },
+  rc4: { bytes: encryptBytes(plainPdf, 'RC4-128'), password: 'user' },
+  aes: { bytes: encryptBytes(packedPdf, 'AES-128'), password: 'user' },
 };
 
 function expectState(bytes, { pages, password }) {

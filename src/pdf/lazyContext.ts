@@ -41,7 +41,7 @@ export function createLazyContext(loader?: ObjectLoader): LazyContext {
     return objects.has(ref) ? objects.get(ref) : loader?.loadObject(ref.objectNumber);
   }
 
-  function resolve(value: PDFObject | undefined): PDFObject | undefined {
+  function resolveValue(value: PDFObject | undefined): PDFObject | undefined {
     if (!(value instanceof PDFRef)) return value;
     const knownObject = objects.get(value);
     if (knownObject) return knownObject;
@@ -54,9 +54,9 @@ export function createLazyContext(loader?: ObjectLoader): LazyContext {
     // New objects are numbered above the file's, so that no dangling reference can reach them.
     largestObjectNumber: MAX_OBJECT_NUMBER,
     lookup: (value: PDFObject | undefined, ...types: unknown[]) =>
-      types.length === 0 ? resolve(value) : lookup(resolve(value), ...types),
+      types.length === 0 ? resolveValue(value) : lookup(resolveValue(value), ...types),
     lookupMaybe: (value: PDFObject | undefined, ...types: unknown[]) =>
-      lookupMaybe(resolve(value), ...types),
+      lookupMaybe(resolveValue(value), ...types),
     assign: (ref: PDFRef, object: PDFObject) => void objects.set(ref, object),
     delete: (ref: PDFRef) => Boolean(objects.set(ref, undefined)),
     loader,

@@ -39,9 +39,9 @@ describe('a page with a megabyte of content', () => {
 
   test('is drawn on with pauses', async () => {
     const page = (await openBytes(bytes)).getPage(0);
-    const draw = (task) => runStepsInTask(appendPageContentInSteps(page, ''), task);
+    const drawContent = (task) => runStepsInTask(appendPageContentInSteps(page, ''), task);
 
-    expect(await countPauses(draw)).toBeGreaterThan(100);
+    expect(await countPauses(drawContent)).toBeGreaterThan(100);
   });
 
   test('is kept with pauses when another page is deleted', async () => {

@@ -35,17 +35,17 @@ export function createCallQueue(): CallQueue {
 
   return (run, priority, signals) =>
     new Promise((resolve, reject) => {
-      const call = () => run().then(resolve, reject).finally(removeListeners);
+      const startCall = () => run().then(resolve, reject).finally(removeListeners);
       const removeListeners = () =>
-        signals.forEach((signal) => signal.removeEventListener('abort', cancel));
-      const cancel = () => {
-        pendingCalls[priority].delete(call);
+        signals.forEach((signal) => signal.removeEventListener('abort', cancelCall));
+      const cancelCall = () => {
+        pendingCalls[priority].delete(startCall);
         removeListeners();
         reject(new AppError('cancelled', 'renderer call was aborted'));
       };
-      if (signals.some((signal) => signal.aborted)) return cancel();
-      signals.forEach((signal) => signal.addEventListener('abort', cancel));
-      pendingCalls[priority].add(call);
+      if (signals.some((signal) => signal.aborted)) return cancelCall();
+      signals.forEach((signal) => signal.addEventListener('abort', cancelCall));
+      pendingCalls[priority].add(startCall);
       runNextCall();
     });
 }

@@ -14,7 +14,7 @@ export function createRendererClient(worker: WorkerFunctions): Renderer {
   const enqueue = createCallQueue();
   let nextDocumentId = 1;
 
-  async function execute<Result>(
+  async function executeRequest<Result>(
     request: WorkerRequest,
     { priority = 'normal', signal }: CallOptions = {},
     closeSignal?: AbortSignal,
@@ -36,7 +36,7 @@ export function createRendererClient(worker: WorkerFunctions): Renderer {
     const documentReference = { id: nextDocumentId++, uri, password };
     const closeController = new AbortController();
     const call: CallFunction<DocumentCalls> = (name, params, options) =>
-      execute({ name, params, documentReference }, options, closeController.signal);
+      executeRequest({ name, params, documentReference }, options, closeController.signal);
 
     async function close() {
       closeController.abort();
@@ -61,5 +61,8 @@ export function createRendererClient(worker: WorkerFunctions): Renderer {
     }
   }
 
-  return { openDocument, call: (name, params, options) => execute({ name, params }, options) };
+  return {
+    openDocument,
+    call: (name, params, options) => executeRequest({ name, params }, options),
+  };
 }

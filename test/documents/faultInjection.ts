@@ -40,7 +40,7 @@ export function injectFaults(realFileSystem: FileSystem, openRealDatabase: OpenD
     return true;
   }
 
-  function guard<Parameters extends unknown[], Result>(
+  function wrapWrite<Parameters extends unknown[], Result>(
     kind: StepKind,
     write: (...parameters: Parameters) => Promise<Result>,
     createError?: () => Error,
@@ -51,7 +51,7 @@ export function injectFaults(realFileSystem: FileSystem, openRealDatabase: OpenD
 
   const fileSystem: FileSystem = {
     ...realFileSystem,
-    createSink: guard('allocate', async (uri: string) => {
+    createSink: wrapWrite('allocate', async (uri: string) => {
       const sink = await realFileSystem.createSink(uri);
       return {
         // Two steps per write leave half of the bytes in the file when the second one fails.
@@ -60,19 +60,19 @@ export function injectFaults(realFileSystem: FileSystem, openRealDatabase: OpenD
           if (beginStep('allocate')) sink.write(bytes.subarray(0, middle));
           if (beginStep('allocate')) sink.write(bytes.subarray(middle));
         },
-        close: () => sink.close().then(guard('unlink', async () => {})),
+        close: () => sink.close().then(wrapWrite('unlink', async () => {})),
       };
     }),
-    writeBytes: guard('allocate', realFileSystem.writeBytes),
-    writeBase64: guard('allocate', realFileSystem.writeBase64),
-    copy: guard('allocate', realFileSystem.copy),
-    replace: guard('unlink', realFileSystem.replace),
-    delete: guard('unlink', realFileSystem.delete),
+    writeBytes: wrapWrite('allocate', realFileSystem.writeBytes),
+    writeBase64: wrapWrite('allocate', realFileSystem.writeBase64),
+    copy: wrapWrite('allocate', realFileSystem.copy),
+    replace: wrapWrite('unlink', realFileSystem.replace),
+    delete: wrapWrite('unlink', realFileSystem.delete),
   };
 
   const openDatabase: OpenDatabase = async (...parameters) => {
     const database = await openRealDatabase(...parameters);
-    const commit = guard('allocate', () => database.execAsync('COMMIT'), createSqliteError);
+    const commit = wrapWrite('allocate', () => database.execAsync('COMMIT'), createSqliteError);
     return {
       ...database,
       execAsync: (sql) => (sql === 'COMMIT' ? commit() : database.execAsync(sql)),

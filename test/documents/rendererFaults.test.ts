@@ -7,7 +7,7 @@ import { runOperation } from './runOperation';
 function createDyingRenderer(liveCallCount) {
   const renderer = createNodeRenderer();
   let callCount = 0;
-  const guard =
+  const wrapCall =
     (call) =>
     async (...parameters) => {
       if (callCount++ < liveCallCount) return call(...parameters);
@@ -16,12 +16,14 @@ function createDyingRenderer(liveCallCount) {
   async function openDocument(...parameters) {
     const renderedDocument = await renderer.openDocument(...parameters);
     const names = ['renderPage', 'getPageWords', 'getPageText', 'call'];
-    const methods = Object.fromEntries(names.map((name) => [name, guard(renderedDocument[name])]));
+    const methods = Object.fromEntries(
+      names.map((name) => [name, wrapCall(renderedDocument[name])]),
+    );
     return { ...renderedDocument, ...methods };
   }
   return {
-    openDocument: guard(openDocument),
-    call: guard(renderer.call),
+    openDocument: wrapCall(openDocument),
+    call: wrapCall(renderer.call),
     hasDied: () => callCount > liveCallCount,
   };
 }

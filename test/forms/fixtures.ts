@@ -71,9 +71,9 @@ export function buildFormPdf(fields: FieldSource[], options: FormOptions = {}): 
 
 /** A two-page form with one field of each kind, labelled only by the text on its pages. */
 export function buildApplicationForm(): Uint8Array {
-  const box = (y: number, width = 260, height = 22) =>
+  const formatBox = (y: number, width = 260, height = 22) =>
     `/Rect [190 ${y + 15 - height} ${190 + width} ${y + 15}] /MK << /BC [0.6] /BG [0.96 0.97 1] >>`;
-  const button = (x: number, y: number, onState: string) =>
+  const formatButton = (x: number, y: number, onState: string) =>
     `/Rect [${x} ${y - 2} ${x + 12} ${y + 10}] /AS /Off ${formatButtonAppearances(onState)}`;
   const countries =
     '[(FR) (France)] [(DE) (Germany)] [(IE) (Ireland)] [(ES) (Spain)] [(GB) (United Kingdom)]';
@@ -100,20 +100,24 @@ export function buildApplicationForm(): Uint8Array {
   ];
   return buildFormPdf(
     [
-      { entries: `/T (postcode) /FT /Tx /Ff ${1 << 24} /MaxLen 7 ${box(636, 154)}` },
-      { entries: `/T (name) /FT /Tx /Ff 2 ${box(700)}` },
-      { entries: `/T (birth) /FT /Tx ${dateFormat} ${box(668, 120)}` },
-      { entries: `/T (country) /FT /Ch /Ff ${1 << 17} /Opt [${countries}] ${box(604)}` },
+      { entries: `/T (postcode) /FT /Tx /Ff ${1 << 24} /MaxLen 7 ${formatBox(636, 154)}` },
+      { entries: `/T (name) /FT /Tx /Ff 2 ${formatBox(700)}` },
+      { entries: `/T (birth) /FT /Tx ${dateFormat} ${formatBox(668, 120)}` },
+      { entries: `/T (country) /FT /Ch /Ff ${1 << 17} /Opt [${countries}] ${formatBox(604)}` },
       {
         entries: `/T (membership) /FT /Btn /Ff ${1 << 15}`,
-        kids: [button(190, 572, 'A'), button(270, 572, 'S'), button(360, 572, 'F')],
+        kids: [
+          formatButton(190, 572, 'A'),
+          formatButton(270, 572, 'S'),
+          formatButton(360, 572, 'F'),
+        ],
       },
-      { entries: `/T (reference) /FT /Tx /Ff 1 /V (LM-2041) ${box(540, 120)}` },
+      { entries: `/T (reference) /FT /Tx /Ff 1 /V (LM-2041) ${formatBox(540, 120)}` },
       ...[
-        `/T (subjects) /FT /Ch /Ff ${1 << 21} /Opt [(Fiction) (History) (Science)] ${box(720, 260, 48)}`,
-        `/T (branch) /FT /Ch /Ff ${(1 << 17) | (1 << 18)} /Opt [(Central) (Riverside)] ${box(650)}`,
-        `/T (notes) /FT /Tx /Ff ${1 << 12} ${box(618, 260, 70)}`,
-        `/T (terms) /FT /Btn ${button(72, 520, '1')}`,
+        `/T (subjects) /FT /Ch /Ff ${1 << 21} /Opt [(Fiction) (History) (Science)] ${formatBox(720, 260, 48)}`,
+        `/T (branch) /FT /Ch /Ff ${(1 << 17) | (1 << 18)} /Opt [(Central) (Riverside)] ${formatBox(650)}`,
+        `/T (notes) /FT /Tx /Ff ${1 << 12} ${formatBox(618, 260, 70)}`,
+        `/T (terms) /FT /Btn ${formatButton(72, 520, '1')}`,
       ].map((entries) => ({ entries, pageIndex: 1 })),
     ],
     { contents: [firstPage.join(''), secondPage.join('')] },

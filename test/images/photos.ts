@@ -115,12 +115,12 @@ export async function generatePagePhoto(
   const view = createView(random, page, FRAME, scene === 'hiddenCorner' ? 1 : 0);
   const pixels = await rasterizeArtwork(drawDesk(random, desk, FRAME), scale);
   await positionPage(pixels, page, view);
-  const normalize = (quad: Quad) =>
+  const normalizeQuad = (quad: Quad) =>
     mapQuad(quad, ({ x, y }) => ({ x: x / FRAME.width, y: y / FRAME.height }));
   return {
     jpeg: await simulateCamera(random, pixels, scene === 'shadow' || random.getBoolean(0.25)),
-    corners: normalize(getPageCorners(view, page)),
-    printCorners: normalize(mapQuad(convertRectToQuad(page.printBounds), view.convertToPhoto)),
+    corners: normalizeQuad(getPageCorners(view, page)),
+    printCorners: normalizeQuad(mapQuad(convertRectToQuad(page.printBounds), view.convertToPhoto)),
     page,
   };
 }

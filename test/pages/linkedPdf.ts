@@ -45,12 +45,12 @@ function formatGrayImage(samples: string): string {
 
 function buildPageObjects(words: string[], index: number): Record<PageObject, string> {
   const word = words[index];
-  const ref = (name: PageObject, offset = 0) => formatPageRef(name, index + offset);
-  const previous = index > 0 ? `/Prev ${ref('bookmark', -1)}` : '';
-  const next = index < words.length - 1 ? `/Next ${ref('bookmark', 1)}` : '';
+  const formatNearbyRef = (name: PageObject, offset = 0) => formatPageRef(name, index + offset);
+  const previous = index > 0 ? `/Prev ${formatNearbyRef('bookmark', -1)}` : '';
+  const next = index < words.length - 1 ? `/Next ${formatNearbyRef('bookmark', 1)}` : '';
   return {
-    page: `<< /Type /Page /Parent ${formatRef('pageTree')} /Contents ${ref('content')}
-      /Annots [${ref('widget')} ${ref('link')}] /Thumb ${ref('thumbnail')} /StructParents ${index} >>`,
+    page: `<< /Type /Page /Parent ${formatRef('pageTree')} /Contents ${formatNearbyRef('content')}
+      /Annots [${formatNearbyRef('widget')} ${formatNearbyRef('link')}] /Thumb ${formatNearbyRef('thumbnail')} /StructParents ${index} >>`,
     content: formatRawStream(
       `/P << /MCID 0 >> BDC BT /F1 14 Tf 20 170 Td (${word}) Tj ET EMC
       /OC /Layer${index} BDC /Form${index} Do EMC`,
@@ -61,23 +61,23 @@ function buildPageObjects(words: string[], index: number): Record<PageObject, st
       `/Subtype /Form /BBox [0 0 200 200] /Resources ${formatRef('resources')}`,
     ),
     thumbnail: formatGrayImage(`${word} thumbnail`),
-    widget: `<< /Subtype /Widget /FT /Tx /T (field${index}) /V (${word} value) /P ${ref('page')}
+    widget: `<< /Subtype /Widget /FT /Tx /T (field${index}) /V (${word} value) /P ${formatNearbyRef('page')}
       /F 2 /Rect [20 100 180 120] >>`,
     link: `<< /Subtype /Link /Rect [20 130 180 150] /Border [0 0 0]
       /A << /S /GoTo /D (page${(index + 1) % words.length}) >> >>`,
     bookmark: `<< /Title (${word} title) /Parent ${formatRef('outline')} ${previous} ${next}
-      /Dest (page${index}) /SE ${ref('element')} >>`,
-    element: `<< /S /P /P ${formatRef('section')} /Pg ${ref('page')} /K 0 /Alt (${word} tag) >>`,
+      /Dest (page${index}) /SE ${formatNearbyRef('element')} >>`,
+    element: `<< /S /P /P ${formatRef('section')} /Pg ${formatNearbyRef('page')} /K 0 /Alt (${word} tag) >>`,
     layer: `<< /Type /OCG /Name (${word} layer) >>`,
   };
 }
 
 function buildDocumentObjects(words: string[]): Record<DocumentObject, string> {
-  const join = (format: (index: number) => string) => words.map((_, n) => format(n)).join(' ');
-  const listRefs = (name: PageObject) => join((index) => formatPageRef(name, index));
+  const joinWords = (format: (index: number) => string) => words.map((_, n) => format(n)).join(' ');
+  const listRefs = (name: PageObject) => joinWords((index) => formatPageRef(name, index));
   const listResources = (name: PageObject, prefix: string) =>
-    join((index) => `/${prefix}${index} ${formatPageRef(name, index)}`);
-  const destinations = join(
+    joinWords((index) => `/${prefix}${index} ${formatPageRef(name, index)}`);
+  const destinations = joinWords(
     (n) => `(page${n}) [${formatPageRef('page', n)} /Fit] (${words[n]}) [${n} /Fit]`,
   );
   return {
@@ -99,7 +99,7 @@ function buildDocumentObjects(words: string[]): Record<DocumentObject, string> {
     outline: `<< /First ${formatPageRef('bookmark', 0)} /Count ${words.length}
       /Last ${formatPageRef('bookmark', words.length - 1)} >>`,
     structureRoot: `<< /Type /StructTreeRoot /K ${formatRef('section')}
-      /ParentTree << /Nums [${join((n) => `${n} [${formatPageRef('element', n)}]`)}] >> >>`,
+      /ParentTree << /Nums [${joinWords((n) => `${n} [${formatPageRef('element', n)}]`)}] >> >>`,
     section: `<< /S /Sect /P ${formatRef('structureRoot')} /K [${listRefs('element')}]
       /ActualText (${words.join(' ')}) >>`,
     attachment: formatRawStream('attached notes'),

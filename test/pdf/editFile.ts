@@ -19,17 +19,19 @@ import { editBytes, writeBytes } from './memoryFiles';
  */
 
 const input = new Uint8Array(readFileSync(0));
-const edit = (apply: (pdf: PdfFile, task: Task) => unknown) => () => editBytes(input, apply);
+const createEdit = (apply: (pdf: PdfFile, task: Task) => unknown) => () => editBytes(input, apply);
 
 const TOOLS: Record<string, () => Promise<unknown>> = {
-  draw: edit((pdf) => appendPageContent(pdf.getPage(0), '')),
-  organize: edit((pdf, task) => organizePages(pdf, [{ sourceIndex: 0, rotation: 0 }], task)),
-  split: edit(async (pdf, task) => writeBytes(await (await createPageExtractor(pdf, task))(0))),
-  merge: edit(async (pdf, task) => writeBytes(await mergePdfs([pdf, pdf], task))),
-  fill: edit(readForm),
-  findSignature: edit(isDigitallySigned),
-  compress: edit(listCompressibleImages),
-  recognize: edit((pdf) => removeInvisibleText(pdf.getPage(0))),
+  draw: createEdit((pdf) => appendPageContent(pdf.getPage(0), '')),
+  organize: createEdit((pdf, task) => organizePages(pdf, [{ sourceIndex: 0, rotation: 0 }], task)),
+  split: createEdit(async (pdf, task) =>
+    writeBytes(await (await createPageExtractor(pdf, task))(0)),
+  ),
+  merge: createEdit(async (pdf, task) => writeBytes(await mergePdfs([pdf, pdf], task))),
+  fill: createEdit(readForm),
+  findSignature: createEdit(isDigitallySigned),
+  compress: createEdit(listCompressibleImages),
+  recognize: createEdit((pdf) => removeInvisibleText(pdf.getPage(0))),
   async exportText() {
     // Loading the font engine takes longer than most of the other tools run.
     const { createTextPdf } = await import('../../src/pdf/text/createTextPdf');

@@ -32,8 +32,8 @@ export async function rewriteBytes(bytes: Uint8Array, password?: string): Promis
 }
 
 export function protectBytes(bytes: Uint8Array, newPassword: string, password?: string) {
-  const protect = async (pdf: PdfFile, task: Task) => {
+  const setSecurity = async (pdf: PdfFile, task: Task) => {
     pdf.security = await createSecurity(newPassword, task);
   };
-  return editBytes(bytes, protect, password);
+  return editBytes(bytes, setSecurity, password);
 }

@@ -27,10 +27,10 @@ function applyAppearance({ scheme, fontScale, colors }: EditorAppearance): void 
 function startEditor(html: string): Editor {
   const editor = createEditor(document.body.appendChild(document.createElement('main')), html);
   let sentBlocks: readonly Node[] = [];
-  const serialize = (block: Node) => getHTMLFromFragment(Fragment.from(block), editor.schema);
+  const serializeBlock = (block: Node) => getHTMLFromFragment(Fragment.from(block), editor.schema);
   const sendChange = () => {
     const blocks = editor.state.doc.children;
-    sendMessage({ type: 'change', change: diffBlocks(sentBlocks, blocks, serialize) });
+    sendMessage({ type: 'change', change: diffBlocks(sentBlocks, blocks, serializeBlock) });
     sentBlocks = blocks;
   };
   const sendToolbarState = () => sendMessage({ type: 'toolbar', state: getToolbarState(editor) });

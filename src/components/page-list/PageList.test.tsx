@@ -18,14 +18,14 @@ function createRenderedDocument(pageCount) {
   };
 }
 
-const settle = () => act(() => jest.advanceTimersByTimeAsync(500));
+const advanceTimers = () => act(() => jest.advanceTimersByTimeAsync(500));
 
 async function renderList(props = {}) {
   const renderedDocument = createRenderedDocument(5000);
   const ref = createRef();
   render(<PageList ref={ref} renderedDocument={renderedDocument} {...props} />);
   fireEvent(screen.getByTestId('page-list'), 'layout', { nativeEvent: { layout: VIEWPORT_SIZE } });
-  await settle();
+  await advanceTimers();
   return { renderedDocument, ref };
 }
 
@@ -39,7 +39,7 @@ async function dragFinger(from, to) {
     { state: State.ACTIVE, ...to, translationX: to.x - from.x, translationY: to.y - from.y },
     { state: State.END, ...to, velocityX: 0, velocityY: 0 },
   ]);
-  await settle();
+  await advanceTimers();
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -60,7 +60,7 @@ test('a jump reports the page and cancels the requests of the pages that it leav
   const { renderedDocument, ref } = await renderList({ onPageChange });
   const [, , { signal }] = renderedDocument.renderPage.mock.calls[0];
   act(() => ref.current.scrollToPage(4999));
-  await settle();
+  await advanceTimers();
   expect(onPageChange.mock.calls).toEqual([[4999]]);
   expect(getMountedPageIds()).toEqual(['page-4998', 'page-4999']);
   expect(signal.aborted).toBe(true);
@@ -72,7 +72,7 @@ test('a screen reader moves to the next page', async () => {
   fireEvent(screen.getByLabelText('Page 1 of 5,000'), 'accessibilityAction', {
     nativeEvent: { actionName: 'nextPage' },
   });
-  await settle();
+  await advanceTimers();
   expect(onPageChange.mock.calls).toEqual([[1]]);
 });
 
@@ -80,7 +80,7 @@ test("a screen reader gets the current page's text", async () => {
   AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
   const { ref } = await renderList();
   act(() => ref.current.scrollToPage(1));
-  await settle();
+  await advanceTimers();
   expect(screen.getByLabelText('Page 2 of 5,000. Rent for month 2')).toBeOnTheScreen();
 });
 
@@ -94,10 +94,10 @@ test('the zoom buttons double the scale and restore it', async () => {
   const getScale = () => renderOverlay.mock.lastCall[0].scale;
   await renderList({ renderOverlay });
   fireEvent.press(screen.getByLabelText('Zoom in'));
-  await settle();
+  await advanceTimers();
   expect(getScale()).toBe(2);
   fireEvent.press(screen.getByLabelText('Zoom out'));
-  await settle();
+  await advanceTimers();
   expect(getScale()).toBe(1);
 });
 
@@ -118,7 +118,7 @@ describe('PageImage', () => {
     const renderedDocument = createRenderedDocument(1);
     for (let mountCount = 0; mountCount < 2; mountCount++) {
       render(<PageImage renderedDocument={renderedDocument} pageIndex={0} width={100} />);
-      await settle();
+      await advanceTimers();
       screen.unmount();
     }
     expect(renderedDocument.renderPage).toHaveBeenCalledTimes(1);
@@ -126,7 +126,7 @@ describe('PageImage', () => {
 
   test("keeps its image out of the image library's caches", async () => {
     render(<PageImage renderedDocument={createRenderedDocument(1)} pageIndex={0} width={100} />);
-    await settle();
+    await advanceTimers();
     expect(screen.UNSAFE_getByProps({ contentFit: 'fill' }).props.cachePolicy).toBe('none');
   });
 
@@ -134,7 +134,7 @@ describe('PageImage', () => {
     const renderedDocument = createRenderedDocument(1);
     renderedDocument.renderPage.mockRejectedValue(new Error('broken page'));
     render(<PageImage renderedDocument={renderedDocument} pageIndex={0} width={100} />);
-    await settle();
+    await advanceTimers();
     expect(screen.getByLabelText('This page could not be shown')).toBeOnTheScreen();
   });
 });

@@ -84,7 +84,7 @@ export async function openConnection(
   const mutex = new Mutex();
   let database = await openDatabase(schema.fileName);
 
-  async function rebuild(): Promise<void> {
+  async function rebuildDatabase(): Promise<void> {
     const rowsByTable = new Map<string, Row[]>();
     for (const table of schema.salvagedTables) {
       rowsByTable.set(table, await salvageRows(database, table));
@@ -97,7 +97,7 @@ export async function openConnection(
     });
   }
 
-  function run<Result>(access: () => Promise<Result>): Promise<Result> {
+  function runAccess<Result>(access: () => Promise<Result>): Promise<Result> {
     return mutex.runExclusive(async () => {
       try {
         return await access();
@@ -106,15 +106,15 @@ export async function openConnection(
           throw new AppError('notEnoughSpace', `${schema.fileName} cannot grow`, { cause: error });
         }
         if (!hasMessage(error, CORRUPTION_MESSAGE)) throw error;
-        await rebuild();
+        await rebuildDatabase();
         return access();
       }
     });
   }
 
-  await run(() => applyMigrations(database, schema));
+  await runAccess(() => applyMigrations(database, schema));
   return {
-    query: (sql, parameters = []) => run(() => database.getAllAsync(sql, parameters)),
-    write: (update) => run(() => runInTransaction(database, () => update(database))),
+    query: (sql, parameters = []) => runAccess(() => database.getAllAsync(sql, parameters)),
+    write: (update) => runAccess(() => runInTransaction(database, () => update(database))),
   };
 }

@@ -55,7 +55,7 @@ export function createDocumentDirectory(
     }
   }
 
-  async function add(newFiles: readonly NewFile[]): Promise<CatalogEntry[]> {
+  async function addFiles(newFiles: readonly NewFile[]): Promise<CatalogEntry[]> {
     const allocateFileName = createFileNameAllocator(await listFileNames());
     const createdAt = Date.now();
     const moves: FileInfo[] = [];
@@ -71,7 +71,7 @@ export function createDocumentDirectory(
     return saved;
   }
 
-  async function replace(original: Document, stagedFile: StagedFile, onReplaced: () => void) {
+  async function replaceFile(original: Document, stagedFile: StagedFile, onReplaced: () => void) {
     const file = await getFile(stagedFile.uri);
     await checkUnchanged(original);
     await fileSystem.replace(stagedFile.uri, getUri(catalog.get(original.id)));
@@ -81,7 +81,7 @@ export function createDocumentDirectory(
     return entry;
   }
 
-  async function rename(documentId: string, name: string): Promise<CatalogEntry> {
+  async function renameFile(documentId: string, name: string): Promise<CatalogEntry> {
     const problem = describeNameProblem(name);
     if (problem) throw new AppError('invalidName', `name is invalid: ${problem}`);
     const { filePath } = catalog.get(documentId);
@@ -114,9 +114,9 @@ export function createDocumentDirectory(
     getUri,
     checkUnchanged,
     scan: () => scanDirectory(fileSystem, catalog, lock),
-    add: (newFiles) => lock.runExclusive(() => add(newFiles)),
-    replace: (...parameters) => lock.runExclusive(() => replace(...parameters)),
-    rename: (documentId, name) => lock.runExclusive(() => rename(documentId, name)),
+    add: (newFiles) => lock.runExclusive(() => addFiles(newFiles)),
+    replace: (...parameters) => lock.runExclusive(() => replaceFile(...parameters)),
+    rename: (documentId, name) => lock.runExclusive(() => renameFile(documentId, name)),
     delete: (documentIds) => lock.runExclusive(() => deleteDocuments(documentIds)),
   };
 }

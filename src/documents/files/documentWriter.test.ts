@@ -43,9 +43,9 @@ test('never overwrites a file that the list does not know yet', async () => {
 
 test('gives simultaneous saves different names', async () => {
   const { library, listFileNames } = await createTestLibrary();
-  const save = async () =>
+  const saveDocument = async () =>
     library.createDocument({ name: 'a', source: 'text', pdf: await openBytes(THREE_PAGES) }, task);
-  await Promise.all([save(), save()]);
+  await Promise.all([saveDocument(), saveDocument()]);
   expect(listFileNames('documents')).toEqual(['a (2).pdf', 'a.pdf']);
 });
 
@@ -135,10 +135,10 @@ test('saves nothing if verifySize throws', async () => {
 
 test('edits a protected file only once it is unlocked, and keeps its encryption', async () => {
   const { library, id, readPdf } = await createLibraryWith(encryptWithQpdf(THREE_PAGES, 'abcd'));
-  const edit = () => library.editDocument(id, { apply: removeFirstPage }, task);
-  await expect(edit()).rejects.toMatchObject({ code: 'passwordRequired' });
+  const editDocument = () => library.editDocument(id, { apply: removeFirstPage }, task);
+  await expect(editDocument()).rejects.toMatchObject({ code: 'passwordRequired' });
   await library.unlockDocument(id, 'abcd');
-  expect(await edit()).toMatchObject({ isProtected: true, pageCount: 2 });
+  expect(await editDocument()).toMatchObject({ isProtected: true, pageCount: 2 });
   expect(readPdfInfo(readPdf(id), { password: 'abcd' }).Encrypted).toMatch(/^yes/);
 });
 

@@ -39,7 +39,7 @@ export function useSizeEstimates(
     const levels = ESTIMATION_ORDER.filter((level) => estimates.sizes[level] === undefined);
     if (levels.length === 0) return;
     let current = estimates;
-    const update = (changes: Partial<SizeEstimates>) => {
+    const updateEstimates = (changes: Partial<SizeEstimates>) => {
       current = { ...current, ...changes };
       if (!task.signal.aborted) setStored({ key, estimates: current });
     };
@@ -47,17 +47,17 @@ export function useSizeEstimates(
       withImageEncoder(
         services,
         async (encoder) => {
-          update({ isSigned: isDigitallySigned(pdf), hasFailed: false });
+          updateEstimates({ isSigned: isDigitallySigned(pdf), hasFailed: false });
           const estimateSize = await createSizeEstimator(pdf, document.sizeBytes, encoder, task);
           for (const level of levels) {
-            update({ sizes: { ...current.sizes, [level]: await estimateSize(level) } });
+            updateEstimates({ sizes: { ...current.sizes, [level]: await estimateSize(level) } });
           }
         },
         cache,
       );
     await library
       .readDocument(document.id, estimateLevels, task)
-      .catch(() => update({ hasFailed: true }));
+      .catch(() => updateEstimates({ hasFailed: true }));
   });
 
   useEffect(() => {

@@ -25,14 +25,14 @@ export function useSearchResults(query: string): SearchResults {
   useEffect(() => {
     let isCurrent = true;
     let timer: ReturnType<typeof setTimeout> | undefined;
-    async function search() {
+    async function searchText() {
       timer = undefined;
       const pageMatches = await content.findText(query).catch(reportBackgroundError);
       if (isCurrent) setTextSearch({ query, pageMatches: pageMatches ?? [] });
     }
-    timer = setTimeout(search, TYPING_DELAY_MS);
+    timer = setTimeout(searchText, TYPING_DELAY_MS);
     const unsubscribe = content.subscribe(() => {
-      timer ??= setTimeout(search, REINDEX_DELAY_MS);
+      timer ??= setTimeout(searchText, REINDEX_DELAY_MS);
     });
     return () => {
       isCurrent = false;

@@ -32,11 +32,11 @@ function getLensPosition(focus: Point, { width, height }: Size, isDragging: bool
 
 export function Magnifier({ uri, photoRect, path, stageSize, isDragging }: MagnifierProps) {
   const [, focus] = path;
-  const magnify = ({ x, y }: Point) => ({
+  const magnifyPoint = ({ x, y }: Point) => ({
     x: RADIUS + (x - focus.x) * ZOOM,
     y: RADIUS + (y - focus.y) * ZOOM,
   });
-  const origin = magnify(photoRect);
+  const origin = magnifyPoint(photoRect);
   return (
     <View testID="magnifier" style={[styles.lens, getLensPosition(focus, stageSize, isDragging)]}>
       <Image
@@ -54,7 +54,7 @@ export function Magnifier({ uri, photoRect, path, stageSize, isDragging }: Magni
       />
       <Svg width={2 * RADIUS} height={2 * RADIUS} style={styles.guides}>
         <Polyline
-          points={path.map(magnify).flatMap(({ x, y }) => [x, y])}
+          points={path.map(magnifyPoint).flatMap(({ x, y }) => [x, y])}
           fill="none"
           stroke={fixedColors.pageAccent}
           strokeWidth={2}

@@ -13,9 +13,9 @@ async function createBatch(overrides = {}) {
   const getImages = () => batch.store.getState().images;
   const waitUntil = (predicate) =>
     new Promise((resolve) => {
-      const check = (state) => predicate(state) && resolve(state.images);
-      batch.store.subscribe(check);
-      check(batch.store.getState());
+      const checkState = (state) => predicate(state) && resolve(state.images);
+      batch.store.subscribe(checkState);
+      checkState(batch.store.getState());
     });
   return {
     ...context,

@@ -24,7 +24,7 @@ export function ReviewControls({ state, dispatch }: ReviewControlsProps) {
   const { pages, listIndex } = state;
   const word = getSelectedWord(state);
   const hasNextWord = findNextUncertainWord(state) !== undefined;
-  const advance = () => dispatch({ type: 'advance' });
+  const advanceToNextWord = () => dispatch({ type: 'advance' });
   const renderPageButton = (step: number) =>
     pages.length > 1 && (
       <IconButton
@@ -50,13 +50,17 @@ export function ReviewControls({ state, dispatch }: ReviewControlsProps) {
             returnKeyType={hasNextWord ? 'next' : 'done'}
             submitBehavior="submit"
             onChangeText={(text) => dispatch({ type: 'changeText', text })}
-            onSubmitEditing={advance}
+            onSubmitEditing={advanceToNextWord}
             trailing={
-              <Button label={hasNextWord ? 'Next' : 'Done'} size="small" onPress={advance} />
+              <Button
+                label={hasNextWord ? 'Next' : 'Done'}
+                size="small"
+                onPress={advanceToNextWord}
+              />
             }
           />
         ) : hasNextWord ? (
-          <Button label="Next word to check" size="small" onPress={advance} />
+          <Button label="Next word to check" size="small" onPress={advanceToNextWord} />
         ) : (
           <Text variant="metadata" color="textSecondary" isCentered>
             Tap any word to correct it

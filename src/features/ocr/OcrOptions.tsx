@@ -46,7 +46,7 @@ export function OcrOptions({ documentId, onStart, onReview }: OcrOptionsProps) {
   const canReview = hasCorrections || statuses.includes('recognized');
   const canRedo = canReview || statuses.includes('recognizedElsewhere');
   const hasWork = pageIndexes.length > 0;
-  const start = () => onStart({ pageIndexes, shouldTurnUpright });
+  const startRecognition = () => onStart({ pageIndexes, shouldTurnUpright });
   return (
     <>
       <Text color="textSecondary">{describePlan(statuses, pageIndexes)}</Text>
@@ -77,7 +77,7 @@ export function OcrOptions({ documentId, onStart, onReview }: OcrOptionsProps) {
       {hasWork && (
         <Button
           label="Recognise and save to this file"
-          onPress={isRedo && hasCorrections ? () => setIsConfirmingRedo(true) : start}
+          onPress={isRedo && hasCorrections ? () => setIsConfirmingRedo(true) : startRecognition}
         />
       )}
       {canReview && (
@@ -95,7 +95,7 @@ export function OcrOptions({ documentId, onStart, onReview }: OcrOptionsProps) {
         isDestructive
         onConfirm={() => {
           setIsConfirmingRedo(false);
-          start();
+          startRecognition();
         }}
         onClose={() => setIsConfirmingRedo(false)}
       />

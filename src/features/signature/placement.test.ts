@@ -24,7 +24,7 @@ test('a signature moved to a smaller page shrinks to fit', () => {
 });
 
 test('any sequence of edits keeps the proportions and stays inside the page', () => {
-  const size = (min, max) =>
+  const createSizeArbitrary = (min, max) =>
     fc.record({ width: fc.integer({ min, max }), height: fc.integer({ min, max }) });
   const coordinate = fc.integer({ min: -3000, max: 3000 });
   const point = fc.record({ x: coordinate, y: coordinate });
@@ -36,14 +36,20 @@ test('any sequence of edits keeps the proportions and stays inside the page', ()
   );
 
   fc.assert(
-    fc.property(size(4, 400), size(20, 5000), point, fc.array(edit), (ink, page, center, edits) => {
-      const initialRect = centerRect(getInitialSize(ink, page), center, page);
-      const rect = edits.reduce((current, applyEdit) => applyEdit(current, page), initialRect);
+    fc.property(
+      createSizeArbitrary(4, 400),
+      createSizeArbitrary(20, 5000),
+      point,
+      fc.array(edit),
+      (ink, page, center, edits) => {
+        const initialRect = centerRect(getInitialSize(ink, page), center, page);
+        const rect = edits.reduce((current, applyEdit) => applyEdit(current, page), initialRect);
 
-      expect(rect.width / rect.height).toBeCloseTo(ink.width / ink.height);
-      expect(Math.min(rect.x, rect.y)).toBeGreaterThan(-1e-6);
-      expect(rect.x + rect.width).toBeLessThan(page.width + 1e-6);
-      expect(rect.y + rect.height).toBeLessThan(page.height + 1e-6);
-    }),
+        expect(rect.width / rect.height).toBeCloseTo(ink.width / ink.height);
+        expect(Math.min(rect.x, rect.y)).toBeGreaterThan(-1e-6);
+        expect(rect.x + rect.width).toBeLessThan(page.width + 1e-6);
+        expect(rect.y + rect.height).toBeLessThan(page.height + 1e-6);
+      },
+    ),
   );
 });

@@ -59,7 +59,7 @@ export function RichTextEditor({ getHtml, onChange, onToolbarState, ref }: RichT
     }
   }
 
-  function restart() {
+  function restartEditor() {
     setStatus('loading');
     setStartCount((count) => count + 1);
   }
@@ -67,7 +67,7 @@ export function RichTextEditor({ getHtml, onChange, onToolbarState, ref }: RichT
   function handleTermination() {
     onToolbarState(null);
     // A page that dies while loading would do so again, so that waits for the user.
-    if (status === 'ready') restart();
+    if (status === 'ready') restartEditor();
     else setStatus('failed');
   }
 
@@ -78,7 +78,7 @@ export function RichTextEditor({ getHtml, onChange, onToolbarState, ref }: RichT
         isError
         title="The editor could not open"
         message="Your text is safe, and you can still export it."
-        action={{ label: 'Try again', onPress: restart }}
+        action={{ label: 'Try again', onPress: restartEditor }}
       />
     );
   }

@@ -72,7 +72,7 @@ export function createDraftSession(initial: DraftContent, drafts: DraftStore | n
     }
   }
 
-  function change(state: Partial<DraftState>) {
+  function applyChange(state: Partial<DraftState>) {
     store.setState(state);
     hasUnsavedChanges = true;
     // The timer is not restarted, so continuous typing is saved too.
@@ -82,9 +82,9 @@ export function createDraftSession(initial: DraftContent, drafts: DraftStore | n
   return {
     store,
     getContent,
-    update: change,
+    update: applyChange,
     changeBody: (bodyChange) =>
-      change({ body: applyBodyChange(store.getState().body, bodyChange) }),
+      applyChange({ body: applyBodyChange(store.getState().body, bodyChange) }),
     flush,
     async discard() {
       isDiscarded = true;

@@ -30,12 +30,12 @@ export function useDraftSession({
   );
 
   useEffect(() => {
-    const flush = () => void session.flush();
-    flush();
-    const subscription = AppState.addEventListener('change', flush);
+    const flushSession = () => void session.flush();
+    flushSession();
+    const subscription = AppState.addEventListener('change', flushSession);
     return () => {
       subscription.remove();
-      flush();
+      flushSession();
     };
   }, [session]);
 

@@ -65,7 +65,7 @@ export function createDictationSession(dictation: Dictation) {
     }
   }
 
-  function stop(nextStatus: typeof statusAfterStop) {
+  function stopListening(nextStatus: typeof statusAfterStop) {
     if (store.getState().status !== 'listening') return;
     statusAfterStop = nextStatus;
     store.setState({ status: 'stopping' });
@@ -88,21 +88,21 @@ export function createDictationSession(dictation: Dictation) {
     connect(): () => void {
       const unsubscribe = dictation.subscribe(handleEvent);
       return () => {
-        stop('paused');
+        stopListening('paused');
         unsubscribe();
       };
     },
     start,
     /** Ignored while starting, because Android's permission prompt puts the app in the background. */
     pause() {
-      if (!isStarting) stop('paused');
+      if (!isStarting) stopListening('paused');
     },
-    finish: () => stop('finished'),
+    finish: () => stopListening('finished'),
     /** Starts or finishes. The second tap of a double tap does not undo the start. */
     toggle(newLocale: string) {
       if (store.getState().status !== 'listening') return start(newLocale);
       const hasResult = resultTime >= userStartTime;
-      if (hasResult || Date.now() - userStartTime >= DOUBLE_TAP_MS) stop('finished');
+      if (hasResult || Date.now() - userStartTime >= DOUBLE_TAP_MS) stopListening('finished');
     },
     clearFailure: () => store.setState({ failure: undefined }),
   };

@@ -26,7 +26,7 @@ const COARSE_GRAIN_PX = 60;
 const services = createNodeImageServices();
 afterAll(services.close);
 
-function compress(bytes, level = 'high') {
+function compressBytes(bytes, level = 'high') {
   return withImageEncoder(services, async (encoder) => {
     const pdf = await openBytes(bytes);
     await compressPdf(pdf, level, encoder, createTask());
@@ -59,7 +59,7 @@ describe('resolution', () => {
     ['medium', 600],
     ['high', 400],
   ])('%s gives an image drawn 4 inches wide %i pixels', async (level, width) => {
-    const output = await compress(buildPhotoPdf([{ image: photo }]), level);
+    const output = await compressBytes(buildPhotoPdf([{ image: photo }]), level);
     expect(readImageSize(output)).toEqual({ width, height: width * 0.75 });
   });
 
@@ -71,7 +71,9 @@ describe('resolution', () => {
         const [cos, sin] = [Math.cos, Math.sin].map((f) => f((degrees * Math.PI) / 180).toFixed(6));
         const rotation = `${cos} ${sin} ${-sin} ${cos} 0 0 cm`;
         const content = `q 9 0 0 9 0 0 cm Q ${rotation} ${inches * 144} 0 0 ${inches * 108} 0 0 cm /Fm0 Do`;
-        const { width } = readImageSize(await compress(buildPhotoPdf([{ image: photo, content }])));
+        const { width } = readImageSize(
+          await compressBytes(buildPhotoPdf([{ image: photo, content }])),
+        );
         expect([inches * 100 - 1, inches * 100]).toContain(width);
       },
     );
@@ -80,25 +82,27 @@ describe('resolution', () => {
 
   test('serves the largest use of an image that is drawn twice', async () => {
     const content = 'q 288 0 0 216 0 0 cm /Im0 Do Q 72 0 0 54 0 0 cm /Im0 Do';
-    const output = await compress(buildPhotoPdf([{ image: photo, content }]));
+    const output = await compressBytes(buildPhotoPdf([{ image: photo, content }]));
     expect(readImageSize(output).width).toBe(400);
   });
 
   test('caps a "Fit to image" page at the pixel count of A4', async () => {
-    const output = await compress(buildPhotoPdf([{ image: photo, size: SIZE }]));
+    const output = await compressBytes(buildPhotoPdf([{ image: photo, size: SIZE }]));
     const { width, height } = readImageSize(output);
     expect((width * height) / (827 * 1169)).toBeCloseTo(1, 2);
   });
 
   test('does not cap a large-format scan', async () => {
     const image = await createJpegPhoto(1, { width: 2400, height: 1800 });
-    const output = await compress(buildPhotoPdf([{ image, size: { width: 1440, height: 1080 } }]));
+    const output = await compressBytes(
+      buildPhotoPdf([{ image, size: { width: 1440, height: 1080 } }]),
+    );
     expect(readImageSize(output).width).toBe(2000);
   });
 
   test('does not cap the background of a poster with text', async () => {
     const content = 'q 1200 0 0 900 0 0 cm /Im0 Do Q BT /F1 90 Tf (Sale) Tj ET';
-    const output = await compress(buildPhotoPdf([{ image: photo, size: SIZE, content }]));
+    const output = await compressBytes(buildPhotoPdf([{ image: photo, size: SIZE, content }]));
     expect(readImageSize(output)).toEqual(SIZE);
   });
 });
@@ -156,7 +160,7 @@ describe('appearance', () => {
 
   test.each(Object.keys(builders))('%s shrinks and looks the same', async (name) => {
     const input = await builders[name]();
-    const output = await compress(input);
+    const output = await compressBytes(input);
     checkPdf(output);
     expect(output.length).toBeLessThan(input.length / 3);
     expect(measureDifference(input, output)).toBeLessThan(6);
@@ -165,7 +169,7 @@ describe('appearance', () => {
   test('a CMYK JPEG shrinks and keeps its colors', async () => {
     const image = await createJpeg(createCoarseTexture().toColourspace('cmyk'), '/DeviceCMYK');
     const input = buildPhotoPdf([{ image: addEntries(image, '/Decode [1 0 1 0 1 0 1 0]') }]);
-    const output = await compress(input);
+    const output = await compressBytes(input);
     expect(output.length).toBeLessThan(input.length / 3);
     // Each reader has its own conversion of DeviceCMYK, and poppler's differs from PDFium's.
     expect(measureDifference(input, output)).toBeLessThan(12);
@@ -187,14 +191,14 @@ describe('appearance', () => {
 
   test.each(Object.keys(exactImages))('%s is left as it is', async (name) => {
     const image = await exactImages[name]();
-    const output = await compress(buildPhotoPdf([{ image }]));
+    const output = await compressBytes(buildPhotoPdf([{ image }]));
     expect(Buffer.from(output).includes(Buffer.from(image.bytes))).toBe(true);
   });
 
   test('a photo under a transfer function is left as it is', async () => {
     const content = '/GS0 gs 288 0 0 216 0 0 cm /Im0 Do';
     const state = '<< /TR << /FunctionType 2 /Domain [0 1] /N 0.1 >> >>';
-    const output = await compress(buildPhotoPdf([{ image: photo, content }], state));
+    const output = await compressBytes(buildPhotoPdf([{ image: photo, content }], state));
     expect(readImageSize(output)).toEqual(SIZE);
   });
 
@@ -203,14 +207,14 @@ describe('appearance', () => {
       [1, 2, 3].map((seed) => createJpegPhoto(seed, SIZE, COARSE_GRAIN_PX)),
     );
     const input = buildPhotoPdf(images.map((image) => ({ image })));
-    const output = await compress(input);
+    const output = await compressBytes(input);
     const differences = images.map((_, pageIndex) => measureDifference(input, output, pageIndex));
     expect(Math.max(...differences)).toBeLessThan(6);
   });
 
   test('invisible text stays, and does not prevent the "Fit to image" cap', async () => {
     const content = 'q 1200 0 0 900 0 0 cm /Im0 Do Q BT 3 Tr /F1 20 Tf 90 90 Td (Receipt) Tj ET';
-    const output = await compress(buildPhotoPdf([{ image: photo, size: SIZE, content }]));
+    const output = await compressBytes(buildPhotoPdf([{ image: photo, size: SIZE, content }]));
     expect(readPageTexts(output)).toEqual(['Receipt']);
     expect(readImageSize(output).width).toBeLessThan(SIZE.width);
   });
@@ -219,13 +223,13 @@ describe('appearance', () => {
 test('compresses uncompressed text without changing it', async () => {
   const text = Array(40).fill('The same line of text again and again').join('\n');
   const input = buildTextPdf([text, text]);
-  const output = await compress(input);
+  const output = await compressBytes(input);
   expect(output.length).toBeLessThan(input.length / 2);
   expect(readPageTexts(output)).toEqual([text, text]);
 });
 
 test('leaves no temporary files', async () => {
-  await compress(buildPhotoPdf([{ image: photo }]));
+  await compressBytes(buildPhotoPdf([{ image: photo }]));
   expect(await services.fileSystem.listFiles('temporary')).toEqual([]);
 });
 
@@ -243,7 +247,7 @@ test('refuses forms that draw each other an exponential number of times', async 
     `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 9 9] /Contents 4 0 R ${getResources(5)} >>`,
     ...forms,
   ]);
-  await expect(compress(input)).rejects.toMatchObject({ code: 'tooComplex' });
+  await expect(compressBytes(input)).rejects.toMatchObject({ code: 'tooComplex' });
 });
 
 describe('the estimate for 16 photos of mixed size and detail', () => {
@@ -262,7 +266,7 @@ describe('the estimate for 16 photos of mixed size and detail', () => {
   });
 
   test.each(COMPRESSION_LEVELS)('is within 25%% on %s, from 5 encodings', async (level) => {
-    const actualSize = (await compress(input, level)).length;
+    const actualSize = (await compressBytes(input, level)).length;
     const transcode = jest.fn(services.imageCodec.transcode);
     const estimate = await withImageEncoder(
       { ...services, imageCodec: { transcode } },

@@ -18,41 +18,43 @@ beforeAll(async () => {
 });
 
 /** Resolves to the compressed file's length, since each file gets a random identifier. */
-function compress(level, cache, imageCodec = services.imageCodec) {
-  const work = async (encoder) => {
+function compressInput(level, cache, imageCodec = services.imageCodec) {
+  const runEncoder = async (encoder) => {
     const pdf = await openBytes(input);
     await compressPdf(pdf, level, encoder, createTask());
     return (await writeBytes(pdf)).length;
   };
-  return withImageEncoder({ ...services, imageCodec }, work, cache);
+  return withImageEncoder({ ...services, imageCodec }, runEncoder, cache);
 }
 
 async function createCacheByEstimating(level) {
   const cache = new JpegCache();
-  const work = async (encoder) => {
+  const runEncoder = async (encoder) => {
     const pdf = await openBytes(input);
     const estimateSize = await createSizeEstimator(pdf, input.length, encoder, createTask());
     await estimateSize(level);
   };
-  await withImageEncoder(services, work, cache);
+  await withImageEncoder(services, runEncoder, cache);
   return cache;
 }
 
 test('compressing does not encode again the images that the estimate encoded', async () => {
   const transcode = jest.fn();
 
-  const length = await compress('high', await createCacheByEstimating('high'), { transcode });
+  const length = await compressInput('high', await createCacheByEstimating('high'), { transcode });
 
   expect(transcode).not.toHaveBeenCalled();
-  expect(length).toBe(await compress('high'));
+  expect(length).toBe(await compressInput('high'));
 });
 
 test('the images of one level are not used for another', async () => {
-  expect(await compress('low', await createCacheByEstimating('high'))).toBe(await compress('low'));
+  expect(await compressInput('low', await createCacheByEstimating('high'))).toBe(
+    await compressInput('low'),
+  );
 });
 
 test('images that do not fit in the cache are written from their files', async () => {
-  expect(await compress('high', new JpegCache(0))).toBe(await compress('high'));
+  expect(await compressInput('high', new JpegCache(0))).toBe(await compressInput('high'));
 });
 
 test.each([

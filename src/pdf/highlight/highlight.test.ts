@@ -145,7 +145,7 @@ test('the saved file holds what the screen showed, after any sequence of edits',
     }),
     { maxLength: 8 },
   );
-  const summarize = (highlights) =>
+  const summarizeHighlights = (highlights) =>
     highlights.map(({ pageIndex, text, colour }) => `${pageIndex} ${text} ${colour}`).sort();
 
   await fc.assert(
@@ -162,7 +162,9 @@ test('the saved file holds what the screen showed, after any sequence of edits',
         if (target) edits.push({ type, highlight: { ...target, colour } });
       }
       const result = await readSaved(await saveEdits(original, edits));
-      expect(summarize(result)).toEqual(summarize(applyHighlightEdits(saved, edits)));
+      expect(summarizeHighlights(result)).toEqual(
+        summarizeHighlights(applyHighlightEdits(saved, edits)),
+      );
     }),
     { numRuns: 40 },
   );

@@ -10,10 +10,11 @@ import { organizePages } from './organizePages';
 const WORDS = ['Alpha', 'Bravo', 'Charlie', 'Delta'];
 const linkedPdf = buildLinkedPdf(WORDS);
 
-const organize = (bytes, placements, password?) =>
+const organizeBytes = (bytes, placements, password?) =>
   editBytes(bytes, (pdf, task) => organizePages(pdf, placements, task), password);
 const toPlacements = (indexes) => indexes.map((sourceIndex) => ({ sourceIndex, rotation: 0 }));
-const keepPages = (bytes, indexes, password?) => organize(bytes, toPlacements(indexes), password);
+const keepPages = (bytes, indexes, password?) =>
+  organizeBytes(bytes, toPlacements(indexes), password);
 
 describe('deleting a page that a link, a bookmark, a tag and a field refer to', () => {
   let output;
@@ -76,7 +77,7 @@ test('any arrangement has exactly its pages, in order and rotated', async () => 
     selector: (placement) => placement.sourceIndex,
   });
   const property = fc.asyncProperty(placements, async (arrangement) => {
-    const output = await organize(linkedPdf, arrangement);
+    const output = await organizeBytes(linkedPdf, arrangement);
     const expectedWords = arrangement.map(({ sourceIndex }) => WORDS[sourceIndex]);
     const { rotations, labels } = readStructure(output);
     expect(readPageTexts(output)).toEqual(expectedWords);
@@ -89,7 +90,7 @@ test('any arrangement has exactly its pages, in order and rotated', async () => 
 
 test("adds to a page's own rotation", async () => {
   const input = buildTextPdf(['one'], '/Rotate -90');
-  const output = await organize(input, [{ sourceIndex: 0, rotation: 180 }]);
+  const output = await organizeBytes(input, [{ sourceIndex: 0, rotation: 180 }]);
   expect(readStructure(output).rotations).toEqual([90]);
 });
 

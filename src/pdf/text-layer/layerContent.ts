@@ -63,7 +63,7 @@ function formatLine(line: readonly LayerWord[], encodeText: (text: string) => st
   const lineSize = median(cells.map(({ size }) => size));
   const isClose = (first: number, second: number) =>
     Math.abs(first - second) <= MAX_EVENED_SHARE * lineSize;
-  const round = (value: number) => Math.round(10 * value) / 10;
+  const roundToTenth = (value: number) => Math.round(10 * value) / 10;
 
   const operations = [
     `${formatOperands(matrix.slice(0, 4), 4)} ${formatOperands(matrix.slice(4), 1)} Tm`,
@@ -71,9 +71,9 @@ function formatLine(line: readonly LayerWord[], encodeText: (text: string) => st
   let previous = { x: 0, y: 0, size: 0 };
   line.forEach((word, index) => {
     const [cell, nextCell] = [cells[index]!, cells[index + 1]];
-    const x = round(cell.x);
-    const y = isClose(cell.y, previous.y) ? previous.y : round(cell.y);
-    const size = round(isClose(cell.size, lineSize) ? lineSize : cell.size);
+    const x = roundToTenth(cell.x);
+    const y = isClose(cell.y, previous.y) ? previous.y : roundToTenth(cell.y);
+    const size = roundToTenth(isClose(cell.size, lineSize) ? lineSize : cell.size);
     const hasSpace = needsSpaceBetween(word.text, line[index + 1]?.text ?? '');
     // Readers take any gap for a space, so a CJK word extends to the next one.
     const isJoined = nextCell && !hasSpace && nextCell.x - cell.x - cell.width < size;

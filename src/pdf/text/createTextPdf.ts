@@ -12,7 +12,7 @@ import { setEntries } from '../objects';
 import { createPdf, type PdfFile } from '../pdfFile';
 import { normalizeCharacters, removeInvisible, splitLongText } from './characters';
 import { getMinimumHeight, layOutRows } from './layOutRows';
-import { paginate } from './paginate';
+import { paginateRows } from './paginate';
 import { type Block, getBlockText, parseBlocks } from './parseBlocks';
 import { TextShaper } from './shaper';
 import { TextPainter } from './textPainter';
@@ -78,7 +78,7 @@ export async function createTextPdf(
 
   const layoutTask = createSubtask(task, 0, LAYOUT_PROGRESS_SHARE);
   const rows = await layOutRows(shaper, blocks, size.width - 2 * margin, layoutTask);
-  const pages = paginate(rows, columnHeight);
+  const pages = paginateRows(rows, columnHeight);
   checkPageCount(pages.length);
 
   const pdf = createPdf();

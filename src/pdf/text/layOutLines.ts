@@ -80,7 +80,7 @@ export function* layOutLines(
     const usedWidth = lineWidth + sumWidths(spaces);
     return usedWidth > 0 && usedWidth + width > maxLineWidth;
   };
-  const append = (run: GlyphRun) => {
+  const appendRun = (run: GlyphRun) => {
     for (const space of spaces) runs.push(space);
     runs.push(run);
     lineWidth += sumWidths(spaces) + run.width;
@@ -110,11 +110,11 @@ export function* layOutLines(
     if (wordWidth > maxLineWidth) {
       for (const cluster of word.flatMap(splitIntoClusters)) {
         if (isOverflowing(cluster.width)) yield finishLine();
-        append(cluster);
+        appendRun(cluster);
       }
     } else if (word.length > 0) {
       if (isOverflowing(wordWidth)) yield finishLine();
-      word.forEach(append);
+      word.forEach(appendRun);
     }
     if (text[end - 1] === '\n') yield finishLine();
     else spaces = spaces.concat(shapeRange(wordEnd, end));

@@ -18,7 +18,7 @@ function groupKeptRows(rows: Row[]): Row[][] {
 }
 
 /** Fills pages with rows. Rows that keep together are split only if no page can hold them. */
-export function paginate(rows: Row[], pageHeight: number): PositionedRow[][] {
+export function paginateRows(rows: Row[], pageHeight: number): PositionedRow[][] {
   let page: PositionedRow[] = [];
   let bottom = 0;
   const pages = [page];

@@ -86,7 +86,7 @@ export class TextShaper {
 
   private splitByFont(text: string, style: TextStyle) {
     const groups: { font: StyledFont; graphemes: string[] }[] = [];
-    const append = (grapheme: string, font: StyledFont) => {
+    const appendGrapheme = (grapheme: string, font: StyledFont) => {
       const group = groups[groups.length - 1];
       if (group?.font === font && group.graphemes.length < MAX_RUN_LENGTH) {
         group.graphemes.push(grapheme);
@@ -97,13 +97,13 @@ export class TextShaper {
     for (const grapheme of splitGraphemes(text)) {
       const font = this.findFont(grapheme, style);
       if (font) {
-        append(grapheme, font);
+        appendGrapheme(grapheme, font);
         continue;
       }
       for (const character of removeInvisible(grapheme)) {
         const characterFont = this.findFont(character, style);
         if (!characterFont) throw createUnsupportedError([character]);
-        append(character, characterFont);
+        appendGrapheme(character, characterFont);
       }
     }
     return groups;

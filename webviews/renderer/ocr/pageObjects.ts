@@ -41,8 +41,8 @@ export interface PageObjects {
 function readMatrix({ pdfium }: PdfiumPage, object: number): Matrix {
   return withMemory(pdfium, 24, (output) => {
     pdfium.FPDFPageObj_GetMatrix(object, output);
-    const read = (index: number) => readValue(pdfium, output, 'float', index);
-    return [read(0), read(1), read(2), read(3), read(4), read(5)];
+    const readFloat = (index: number) => readValue(pdfium, output, 'float', index);
+    return [readFloat(0), readFloat(1), readFloat(2), readFloat(3), readFloat(4), readFloat(5)];
   });
 }
 

@@ -42,12 +42,12 @@ function createBackgroundField(imaging: Imaging, image: Mat): ColorField {
 }
 
 function getCorners({ edges: [top, right, bottom, left] }: Outline): Quad {
-  const intersect = (line: Line, other: Line) => getLinePoint(line, getCrossing(line, other));
+  const intersectLines = (line: Line, other: Line) => getLinePoint(line, getCrossing(line, other));
   return [
-    intersect(left, top),
-    intersect(top, right),
-    intersect(right, bottom),
-    intersect(bottom, left),
+    intersectLines(left, top),
+    intersectLines(top, right),
+    intersectLines(right, bottom),
+    intersectLines(bottom, left),
   ];
 }
 

@@ -15,11 +15,15 @@ export function warpPage(imaging: Imaging, photo: Mat, corners: Quad, size: Size
   const { cv, createMat } = imaging;
   const page = createMat();
   // OpenCV puts whole coordinates at the centers of pixels, not at their corners.
-  const shift = (quad: Quad) => mapQuad(quad, ({ x, y }) => ({ x: x - 0.5, y: y - 0.5 }));
+  const shiftQuad = (quad: Quad) => mapQuad(quad, ({ x, y }) => ({ x: x - 0.5, y: y - 0.5 }));
   cv.warpPerspective(
     photo,
     page,
-    getHomography(imaging, shift(corners), shift(convertRectToQuad({ x: 0, y: 0, ...size }))),
+    getHomography(
+      imaging,
+      shiftQuad(corners),
+      shiftQuad(convertRectToQuad({ x: 0, y: 0, ...size })),
+    ),
     new cv.Size(size.width, size.height),
     cv.INTER_LINEAR,
     cv.BORDER_CONSTANT,

@@ -56,8 +56,8 @@ test('a drag between two lines stays in its column', () => {
 test('a drag to the centre of a word reaches that word, at any text angle', () => {
   fc.assert(
     fc.property(fc.integer({ min: 0, max: 359 }), fc.nat(words.length - 1), (degrees, index) => {
-      const rotate = (point) => rotatePoint(point, convertToRadians(degrees));
-      const rotated = words.map((word) => ({ ...word, quad: mapQuad(word.quad, rotate) }));
+      const rotateByDegrees = (point) => rotatePoint(point, convertToRadians(degrees));
+      const rotated = words.map((word) => ({ ...word, quad: mapQuad(word.quad, rotateByDegrees) }));
       expect(findDragTargetIndex(groupLines(rotated), getQuadCenter(rotated[index].quad))).toBe(
         index,
       );
