@@ -10,15 +10,21 @@ import { dragTouch, getCenter } from './support/touch';
 const letter = buildTextPdf(['Letter 1', 'Letter 2']);
 const report = buildTextPdf(['Report 1', 'Report 2', 'Report 3']);
 
+/** react-native-sortables ignores touches until it has measured its rows and made them absolute. */
+const getSortableRow = (page, name) =>
+  page
+    .locator('[style*="position: absolute"][style*="z-index"]')
+    .getByText(name, { exact: true })
+    .filter({ visible: true });
+
 test('acceptance 5: merges two PDFs in the dragged order', async ({ page }) => {
   await openApp(page, { documents: { 'Letter.pdf': letter, 'Report.pdf': report } });
   await openMerge(page, ['Letter', 'Report']);
-  const getRowCenter = (name) =>
-    getCenter(page.getByText(name, { exact: true }).filter({ visible: true }));
-  await page.getByRole('textbox', { name: 'Name of the new PDF' }).fill('Both');
+  const getRowCenter = (name) => getCenter(getSortableRow(page, name));
   await dragTouch(page, [await getRowCenter('Report'), await getRowCenter('Letter')], {
     holdMs: HOLD_MS,
   });
+  await page.getByRole('textbox', { name: 'Name of the new PDF' }).fill('Both');
   await tapButton(page, 'Merge');
   await expect(page.getByText('Merged 2 PDFs')).toBeVisible();
 
