@@ -2,8 +2,8 @@ import { buildApplicationForm, buildFormPdf, buildLongForm } from '../test/forms
 import { readFieldValues } from '../test/forms/readFields';
 import { buildTextPdf } from '../test/pdf/fixtures';
 import { checkPdf, readPageTexts, renderPage } from '../test/pdf/readers';
-import { getButton, getField, openAppWithDocument, tapButton } from './support/app';
-import { readDocument } from './support/storage';
+import { getButton, getField, openAppWithDocument, setAppState, tapButton } from './support/app';
+import { deleteDocument, readDocument } from './support/storage';
 import { expect, test } from './support/test';
 
 async function openForm(page, bytes) {
@@ -93,4 +93,15 @@ test('an XFA-only form says why it cannot be filled', async ({ page }) => {
   await openForm(page, buildFormPdf([], { formEntries: '/XFA 5 0 R' }));
 
   await expect(page.getByText(/It uses XFA/)).toBeVisible();
+});
+
+test('a form whose file is deleted says so before it is saved', async ({ page }) => {
+  await openForm(page, buildApplicationForm());
+  await getField(page, 'Full name').fill('Dvořák');
+
+  await setAppState(page, 'background');
+  await deleteDocument(page, 'Form.pdf');
+  await setAppState(page, 'active');
+
+  await expect(page.getByRole('heading', { name: 'This file is no longer here' })).toBeVisible();
 });

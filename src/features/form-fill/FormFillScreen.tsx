@@ -5,7 +5,7 @@ import { useEffect, useState } from 'react';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { AppError } from '../../core/errors';
+import { AppError, hasErrorCode } from '../../core/errors';
 import { createTask } from '../../core/task';
 import { describeError } from '../../documents/errorMessages';
 import { useLibrary } from '../../documents/hooks';
@@ -35,11 +35,16 @@ function useForm(documentId: string) {
     return () => controller.abort();
   }, [library, documentId, renderedDocument, result]);
 
-  function retry() {
+  function retryLoad() {
     if (openError) retryOpen();
     setResult(null);
   }
-  return { form: result?.form, error: result?.error ?? openError, retry };
+  const isFileMissing = hasErrorCode(openError, 'fileMissing');
+  return {
+    form: isFileMissing ? undefined : result?.form,
+    error: result?.error ?? openError,
+    retry: retryLoad,
+  };
 }
 
 export function FormFillScreen({ navigation, route }: ScreenProps<'FormFill'>) {
