@@ -2,10 +2,10 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 
 interface EditorStageProps {
-  /** Shown along the bottom edge, since a toast would cover the top corners. */
+  /** Shown between the bottom corners, since a toast would cover the top ones. */
   problem?: string;
   children: ReactNode;
 }
@@ -40,10 +40,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
   problem: {
     position: 'absolute',
-    right: 0,
-    bottom: 0,
-    left: 0,
+    right: sizes.touchTarget,
+    bottom: spacing.xs,
+    left: sizes.touchTarget,
     padding: spacing.xs,
+    overflow: 'hidden',
+    borderRadius: radii.control,
     backgroundColor: colors.dangerMuted,
     pointerEvents: 'none',
   },
