@@ -34,6 +34,7 @@ export function createNodeWorkerContext(fileReader: FileReader = diskReader): Wo
         : fileReader.readBytes(uri);
       return new Uint8Array(await bytes);
     },
+    readFileDirectly: async (uri) => new Uint8Array(await fileReader.readBytes(uri)).buffer,
     async decodeImage(bytes, maxSidePx) {
       try {
         const { data, info } = await sharp(bytes)

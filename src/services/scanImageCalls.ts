@@ -34,8 +34,11 @@ export interface RenderScanParams {
 export interface ScanImageCalls {
   /** Returns `ScanSettings.corners`: null unless a page is found with confidence. */
   detectPage(params: { uri: string }): Quad | null;
-  /** Returns the offset at which each scan of a JPEG ends. */
-  findJpegScanEnds(params: { uri: string }): number[];
+  /**
+   * Returns the offset at which each scan of a JPEG ends. Returns null if the WebView cannot read
+   * the file directly, because sending it over the bridge costs more than the search.
+   */
+  findJpegScanEnds(params: { uri: string }): number[] | null;
   /** The result is opaque, with white behind the photo's transparency. */
   renderScan(params: RenderScanParams): EncodedImage;
   /** Checks the checksums and the compressed rows. Platform decoders accept some damaged files. */

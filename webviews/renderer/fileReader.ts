@@ -33,8 +33,12 @@ async function readChunks(uri: string, host: ChunkReader): Promise<ArrayBuffer |
   return bytes.buffer;
 }
 
+/** Resolves to null if only the bridge can deliver the file. */
+export async function readFileDirectly(uri: string): Promise<ArrayBuffer | null> {
+  return uri.startsWith('file:') ? requestFile(uri) : null;
+}
+
 /** Reads directly where the WebView allows it, and otherwise through the slower bridge. */
 export async function readFile(uri: string, host: ChunkReader): Promise<ArrayBuffer | null> {
-  const buffer = uri.startsWith('file:') ? await requestFile(uri) : null;
-  return buffer ?? readChunks(uri, host);
+  return (await readFileDirectly(uri)) ?? readChunks(uri, host);
 }

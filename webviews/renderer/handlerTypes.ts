@@ -14,6 +14,8 @@ export interface RgbaImage {
 export interface WorkerContext {
   /** Reads any URI that the app's `FileSystem` reads. Fails with `fileMissing`. */
   readFile(uri: string): Promise<Uint8Array<ArrayBuffer>>;
+  /** Resolves to null if the file would have to cross the bridge as base64. */
+  readFileDirectly(uri: string): Promise<ArrayBuffer | null>;
   /**
    * Applies the EXIF orientation, and scales the image down if its longer side exceeds
    * `maxSidePx`. Fails with `unreadableImage`.

@@ -3,7 +3,7 @@ import { createBirpc } from 'birpc';
 
 import type { HostFunctions, WorkerFunctions } from '../../src/services/rendererProtocol';
 import { listenToHost, sendToHost } from '../bridge';
-import { readFile } from './fileReader';
+import { readFile, readFileDirectly } from './fileReader';
 import type { PageFunctions } from './workerProtocol';
 
 const host = createBirpc<HostFunctions, WorkerFunctions>(
@@ -31,7 +31,7 @@ const workerThread = new Worker(
 );
 
 const worker: WorkerFunctions = createBirpc<WorkerFunctions, PageFunctions>(
-  { readFile: (uri) => readFile(uri, host) },
+  { readFile: (uri) => readFile(uri, host), readFileDirectly },
   {
     // Buffers among the message's fields are transferred instead of copied.
     post: (message: object) =>

@@ -14,7 +14,12 @@ async function readFile(uri: string): Promise<Uint8Array<ArrayBuffer>> {
 }
 
 const page: PageFunctions = createBirpc<PageFunctions, WorkerFunctions>(
-  createDispatcher(loadPdfEngine(wasmBytes.buffer), { readFile, decodeImage, encodeImage }),
+  createDispatcher(loadPdfEngine(wasmBytes.buffer), {
+    readFile,
+    readFileDirectly: (uri) => page.readFileDirectly(uri),
+    decodeImage,
+    encodeImage,
+  }),
   {
     post: (message) => self.postMessage(message),
     on: (onMessage) => self.addEventListener('message', (event) => onMessage(event.data)),

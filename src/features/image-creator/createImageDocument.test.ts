@@ -53,6 +53,7 @@ test('with cleanup off, a photo of a page is embedded as it is', async () => {
 
 test.each([
   ['running', undefined],
+  ['unable to read files', async () => null],
   ['unavailable', () => Promise.reject(new AppError('rendererUnavailable', 'worker died'))],
 ])('with the renderer %s, an image appended to a photo is left out', async (_state, call) => {
   const [{ jpeg }, appendedJpeg] = [await generatePagePhoto('dark', 1), await createJpeg()];

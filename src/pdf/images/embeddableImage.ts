@@ -20,12 +20,12 @@ const ORIENTATION_CYCLES: Orientation[][] = [
 ];
 
 /**
- * The renderer's worker has a JIT compiler and its own thread. Resolves to undefined if the renderer
- * is unavailable, so that photos still become a PDF, through the same search on Hermes.
+ * The renderer's worker has a JIT compiler and its own thread. Resolves to undefined if it cannot
+ * do the search, so that photos still become a PDF, through the same search on Hermes.
  */
 async function requestScanEnds(renderer: ImageServices['renderer'], uri: string) {
   try {
-    return await renderer.call('findJpegScanEnds', { uri });
+    return (await renderer.call('findJpegScanEnds', { uri })) ?? undefined;
   } catch (error) {
     if (hasErrorCode(error, 'rendererUnavailable')) return undefined;
     throw error;

@@ -48,7 +48,8 @@ export const scanHandlers: ImageHandlers<ScanImageCalls> = {
     return corners && mapQuad(corners, ({ x, y }) => ({ x: x / photo.width, y: y / photo.height }));
   },
   async findJpegScanEnds({ uri }, context) {
-    return findScanEnds(createMemorySource(await context.readFile(uri)));
+    const buffer = await context.readFileDirectly(uri);
+    return buffer && findScanEnds(createMemorySource(new Uint8Array(buffer)));
   },
   async renderScan(params, context) {
     const image = await renderPixels(params, context);
